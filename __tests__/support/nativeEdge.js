@@ -1,0 +1,28 @@
+import 'react-native-gesture-handler/jestSetup';
+import { runInThisContext } from 'node:vm';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
+jest.mock('expo-crypto', () => {
+  const { randomUUID, subtle } = require('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    randomUUID,
+    digest: (algorithm, bytes) => subtle.digest(algorithm, bytes),
+  };
+});
+
+// The preset's `fetch` answers nothing; this is Node's own.
+globalThis.fetch = runInThisContext('fetch');

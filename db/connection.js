@@ -1,0 +1,39 @@
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { migrate } from './migrate.js';
+
+export const DATABASE_NAME = 'rodavia.db';
+
+let database = null;
+let queueTail = Promise.resolve();
+
+function enqueue(job) {
+  const run = queueTail.then(job);
+  queueTail = run.catch(() => {});
+  return run;
+}
+
+async function open() {
+  const opened = await openDatabaseAsync(DATABASE_NAME);
+  try {
+    await migrate(opened);
+  } catch (error) {
+    await opened.closeAsync();
+    throw error;
+  }
+  return opened;
+}
+
+/**
+ * Runs a job alone on the one connection. expo-sqlite lets any query join an open transaction, so without
+ * the queue a read could see emptied tables and a write could be rolled back with a failed update.
+ * A job must not call `withDatabase`: it would wait for itself.
+ */
+export const withDatabase = (job) => enqueue(async () => job((database ??= await open())));
+
+export const closeDatabase = () =>
+  enqueue(async () => {
+    const closing = database;
+    database = null;
+    await closing?.closeAsync();
+  });

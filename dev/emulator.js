@@ -1,0 +1,35 @@
+import { createClient } from '@supabase/supabase-js';
+import { execFileSync, spawnSync } from 'node:child_process';
+
+import { CLIENT_OPTIONS } from '../domain/backendSettings.js';
+import { CONTENT_BUCKET } from '../domain/bundle/format.js';
+
+const runSupabase = (...words) => execFileSync('supabase', words, { encoding: 'utf8' });
+
+export const hasSupabaseCommand = () => !spawnSync('supabase', ['--help']).error;
+
+function readEmulatorSettings() {
+  const status = JSON.parse(runSupabase('status', '-o', 'json'));
+  return {
+    EXPO_PUBLIC_SUPABASE_URL: status.API_URL,
+    EXPO_PUBLIC_SUPABASE_KEY: status.PUBLISHABLE_KEY,
+    SUPABASE_SECRET_KEY: status.SECRET_KEY,
+  };
+}
+
+/** Starts the local emulator on this checkout's migrations and function, and gives its settings. */
+export function startEmulator() {
+  runSupabase('start');
+  return readEmulatorSettings();
+}
+
+export const editorClient = (settings) =>
+  createClient(settings.EXPO_PUBLIC_SUPABASE_URL, settings.SUPABASE_SECRET_KEY, CLIENT_OPTIONS);
+
+/** The settings of the running emulator, which is started first if it does not answer. */
+export async function ensureEmulator() {
+  if (spawnSync('supabase', ['status']).status !== 0) return startEmulator();
+  const settings = readEmulatorSettings();
+  const { error } = await editorClient(settings).storage.getBucket(CONTENT_BUCKET);
+  return error ? startEmulator() : settings;
+}
