@@ -1,11 +1,25 @@
 import * as v from 'valibot';
 
+// The one spelling of ISO 8601 that every engine's `Date` reads.
+const PORTABLE_TIMESTAMP =
+  /^\d{4}-\d\d-\d\dT([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{1,9})?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
+
+const onCalendar = v.check(
+  (date) => {
+    const [year, month, dayOfMonth] = date.slice(0, 10).split('-').map(Number);
+    return new Date(Date.UTC(year, month - 1, dayOfMonth)).getUTCMonth() === month - 1;
+  },
+  ({ received }) => `No such day in the calendar: ${received}`,
+);
+const spelledLike = (pattern, example) =>
+  v.regex(pattern, ({ received }) => `Expected a value like ${example} but received ${received}`);
+
 const text = v.pipe(v.string(), v.nonEmpty());
 const amount = v.pipe(v.number(), v.finite(), v.minValue(0));
 const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const versionNumber = v.pipe(v.number(), v.safeInteger(), v.minValue(1));
-const day = v.pipe(v.string(), v.isoDate());
-const moment = v.pipe(v.string(), v.isoTimestamp());
+const day = v.pipe(v.string(), spelledLike(/^\d{4}-\d\d-\d\d$/, '2026-09-22'), onCalendar);
+const moment = v.pipe(v.string(), spelledLike(PORTABLE_TIMESTAMP, '2026-09-22T09:00:00Z'), onCalendar);
 const category = v.picklist(['A', 'B', 'other']);
 
 const orNull = (schema) => v.nullish(schema, null);
@@ -47,7 +61,7 @@ export const ruleSchema = v.object({
   body: text,
   field: orNull(text),
   operator: orNull(v.picklist(['lte', 'lt', 'gte', 'eq', 'true'])),
-  value: orNull(v.union([v.number(), v.boolean()])),
+  value: orNull(v.union([v.pipe(v.number(), v.finite()), v.boolean()])),
   appliesTo: orNull(v.object({ categories: orNull(v.array(category)), selfBalancing: orNull(v.boolean()) })),
   legalRef: text,
   effectiveFrom: day,
@@ -68,7 +82,7 @@ export const infractionSchema = v.object({
 });
 
 export const municipalitySchema = v.object({
-  ineCode: v.pipe(v.string(), v.regex(/^\d{5}$/)),
+  ineCode: v.pipe(v.string(), spelledLike(/^\d{5}$/, '08019')),
   name: text,
   province: text,
   verified: v.nullish(v.boolean(), false),
