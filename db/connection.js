@@ -24,6 +24,12 @@ async function open() {
   return opened;
 }
 
+async function close() {
+  const closing = database;
+  database = null;
+  await closing?.closeAsync();
+}
+
 /**
  * Runs a job alone on the one connection. expo-sqlite lets any query join an open transaction, so without
  * the queue a read could see emptied tables and a write could be rolled back with a failed update.
@@ -31,9 +37,29 @@ async function open() {
  */
 export const withDatabase = (job) => enqueue(async () => job((database ??= await open())));
 
-export const closeDatabase = () =>
-  enqueue(async () => {
-    const closing = database;
-    database = null;
-    await closing?.closeAsync();
+export const closeDatabase = () => enqueue(close);
+
+async function rollBack() {
+  try {
+    await database.execAsync('ROLLBACK');
+  } catch {
+    // Either SQLite has rolled back by itself, or closing will. No later job may join the transaction.
+    await close().catch(() => {});
+  }
+}
+
+/**
+ * A job that is kept whole or not at all. Unlike `withTransactionAsync`, it rejects with the job's own error
+ * when a full disk has already ended the transaction.
+ */
+export const withTransaction = (job) =>
+  withDatabase(async () => {
+    try {
+      await database.execAsync('BEGIN IMMEDIATE');
+      await job(database);
+      await database.execAsync('COMMIT');
+    } catch (error) {
+      await rollBack();
+      throw error;
+    }
   });

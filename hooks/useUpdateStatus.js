@@ -1,0 +1,17 @@
+import { useShallow } from 'zustand/react/shallow';
+
+import { updateNow, useUpdateStore } from '../stores/updateStore.js';
+
+/** `progress` is that of the current phase. `failure` stays set while a retry runs. */
+export function useUpdateStatus() {
+  return useUpdateStore(
+    useShallow(({ phase, progress, failure, outcome, lastCheckAt }) => ({
+      phase,
+      progress,
+      failure,
+      outcome,
+      lastCheckAt,
+      updateNow,
+    })),
+  );
+}
