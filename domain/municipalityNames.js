@@ -1,11 +1,45 @@
-import { foldedWords } from '../utils/text.js';
+import { fold, foldedWords } from '../utils/text.js';
 
-const TRAILING_ARTICLE = /^(.+), (.+)$/;
+const ARTICLES = 'el|la|los|las|l|els|les|es|sa|ses|o|a|os|as|illes';
+const TRAILING_ARTICLE = new RegExp(`^(.+), (${ARTICLES})(['’]?)$`, 'i');
+const LEADING_ARTICLE = new RegExp(`^(?:${ARTICLES}) `);
+const NAME_PUNCTUATION = /[\s,.'’`´·/()-]+/;
 
-/** Every spelling of an official name, between bars: `Coruña, A` gives `|coruna a|a coruna|`. */
-export function municipalitySearchKey(name) {
-  const spellings = name
-    .split('/')
-    .flatMap((half) => (half.includes(', ') ? [half, half.replace(TRAILING_ARTICLE, '$2 $1')] : half));
-  return `|${spellings.map((spelling) => foldedWords(spelling).join(' ')).join('|')}|`;
+function leadWithArticle(name) {
+  const [, noun, article, apostrophe] = TRAILING_ARTICLE.exec(name) ?? [];
+  return noun ? `${article}${apostrophe || ' '}${noun}` : name;
 }
+
+const inReadingOrder = (name) => (name.includes(',') ? name.split('/').map(leadWithArticle).join('/') : name);
+
+/** A municipality or province as a heading shows it: `Coruña, A` gives `A Coruña`. */
+export function municipalityDisplayName(name) {
+  const ordered = inReadingOrder(name);
+  return ordered.charAt(0).toUpperCase() + ordered.slice(1);
+}
+
+/** The folded ways to write a name: each language's, with and without its article and apostrophes. */
+export function nameSpellings(name) {
+  const spellings = [];
+  for (const half of inReadingOrder(name).split('/')) {
+    const spelling = foldedWords(half).join(' ');
+    spellings.push(spelling);
+    if (LEADING_ARTICLE.test(spelling)) spellings.push(spelling.slice(spelling.indexOf(' ') + 1));
+    if (half.includes("'")) spellings.push(foldedWords(half.replaceAll("'", '')).join(' '));
+  }
+  return spellings;
+}
+
+/** `Coruña, A` gives `/ a coruna / coruna /`. Keys sort as the names that are shown do. */
+export const municipalitySearchKey = (name) => `/ ${nameSpellings(name).join(' / ')} /`;
+
+/** What a search key contains when the name equals, starts with, or has a word that starts with some text. */
+export const keyFragment = {
+  wholeName: (text) => `/ ${text} /`,
+  nameStart: (text) => `/ ${text}`,
+  wordStart: (text) => ` ${text}`,
+};
+
+/** Splits only at the punctuation that names have, so any other character must be found as typed. */
+export const queryWords = (query) =>
+  fold(inReadingOrder(query.trim())).split(NAME_PUNCTUATION).filter(Boolean);
