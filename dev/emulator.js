@@ -1,8 +1,10 @@
 import { createClient } from '@supabase/supabase-js';
 import { execFileSync, spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
 
 import { CLIENT_OPTIONS } from '../domain/backendSettings.js';
 import { CONTENT_BUCKET } from '../domain/bundle/format.js';
+import { PACKED_BOUNDARIES_FILE } from '../scripts/boundaries/packedFile.js';
 
 const runSupabase = (...words) => execFileSync('supabase', words, { encoding: 'utf8' });
 
@@ -19,6 +21,8 @@ function readEmulatorSettings() {
 
 /** Starts the local emulator on this checkout's migrations and function, and gives its settings. */
 export function startEmulator() {
+  // An existing pack is left alone: it may hold an editor's finer boundaries.
+  if (!existsSync(PACKED_BOUNDARIES_FILE)) execFileSync(process.execPath, ['scripts/packBoundaries.js']);
   runSupabase('start');
   return readEmulatorSettings();
 }
