@@ -1,0 +1,26 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, View } from 'react-native';
+
+import { useColors } from '../../context/AppearanceContext';
+import { radii } from '../../theme';
+
+export const iconFont = Ionicons.font;
+
+/** Decoration: the word beside it, or its control's label, carries the meaning. */
+export function Icon({ name, size = 20, tone = 'muted', color }) {
+  const colors = useColors();
+  return <Ionicons name={name} size={size} color={color ?? colors[tone]} aria-hidden />;
+}
+
+export function FeaturedIcon({ name, tone = 'primary', size = 44 }) {
+  const colors = useColors();
+  return (
+    <View style={[styles.circle, { width: size, height: size, backgroundColor: colors.tints[tone] }]}>
+      <Icon name={name} size={size / 2} tone={tone} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  circle: { alignItems: 'center', borderRadius: radii.pill, justifyContent: 'center' },
+});

@@ -1,0 +1,49 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { useGutter } from '../../hooks/useGutter';
+import { spacing } from '../../theme';
+
+/** Items side by side, which move to a new line when text is large or the screen narrow. */
+export const Wrap = ({ style, ...viewProps }) => <View style={[styles.wrap, style]} {...viewProps} />;
+
+export const Stack = ({ style, ...viewProps }) => <View style={[styles.stack, style]} {...viewProps} />;
+
+/** A page that scrolls, and keeps the focused field and its error above the keyboard. */
+export function ScrollPage({ style, ...scrollProps }) {
+  return (
+    <KeyboardAwareScrollView
+      bottomOffset={48}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.page, styles.stack, useGutter(), style]}
+      tabIndex={0}
+      {...scrollProps}
+    />
+  );
+}
+
+/** A page of rows, of which only about a screenful on either side of the view is mounted. */
+export function ListPage(listProps) {
+  return (
+    <FlatList
+      initialNumToRender={7}
+      maxToRenderPerBatch={4}
+      windowSize={3}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.page, styles.list, useGutter()]}
+      {...listProps}
+    />
+  );
+}
+
+/** What stays above a list while it scrolls. */
+export const PinnedBar = (viewProps) => <View style={[styles.bar, useGutter()]} {...viewProps} />;
+
+const styles = StyleSheet.create({
+  wrap: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
+  stack: { gap: 14 },
+  page: { flexGrow: 1, paddingBottom: spacing.xxl, paddingTop: 14 },
+  list: { gap: 10 },
+  bar: { gap: 10, paddingBottom: spacing.xs, paddingTop: 14 },
+});
