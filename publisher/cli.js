@@ -1,0 +1,68 @@
+import { Command, CommanderError, InvalidArgumentError } from 'commander';
+
+import { build } from './commands/build.js';
+import { check } from './commands/check.js';
+import { publish, rollback } from './commands/publish.js';
+import { EditorError } from './terminal.js';
+
+const EXIT_FAILED = 1;
+const EXIT_MISUSED = 2;
+
+const CLOSING_HELP = `
+publish and rollback read EXPO_PUBLIC_SUPABASE_URL and SUPABASE_SECRET_KEY from the environment or .env.
+Exit codes: 0 done or nothing to do, ${EXIT_FAILED} refused or failed, ${EXIT_MISUSED} wrong usage.
+The guide is docs/editing-content.md.`;
+
+function versionNumber(text) {
+  if (!/^[1-9]\d{0,8}$/.test(text)) throw new InvalidArgumentError('Expected a version number, such as 3.');
+  return Number(text);
+}
+
+const program = new Command('npm run content --')
+  .description("Rodavía's content tool: imports DGT's list, and checks, builds and publishes the content.")
+  .option('--content <dir>', 'the content folder', 'content')
+  .configureHelp({ showGlobalOptions: true })
+  .addHelpText('after', CLOSING_HELP)
+  .showHelpAfterError('Add --help to see the usage.')
+  .exitOverride();
+
+/** A command takes its arguments and then every option, and returns its closing words. */
+const command = (usage, run, description) =>
+  program
+    .command(usage)
+    .description(description)
+    .action(async function () {
+      console.log(await run(...this.processedArgs, this.optsWithGlobals()));
+    });
+
+const publishingCommand = (...definition) =>
+  command(...definition)
+    .option('--dry-run', 'show the difference and publish nothing')
+    .option('-y, --yes', 'do not ask before removing many vehicles');
+
+command(
+  'check [bundle.json]',
+  check,
+  "validate the content folder, or a built bundle, with the app's validator",
+);
+command('build', build, 'write the manifest, bundle and photos to a folder, with no server')
+  .requiredOption('--out <dir>', 'the folder to write to')
+  .option('--bundle-version <number>', "the bundle's version", versionNumber, 1);
+publishingCommand('publish', publish, 'make the content folder live as the next version');
+publishingCommand('rollback', rollback, "publish an earlier version's content as a new version").argument(
+  '<version>',
+  'the version to go back to',
+  versionNumber,
+);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (error instanceof CommanderError) {
+    process.exitCode = error.exitCode === 0 ? 0 : EXIT_MISUSED;
+  } else {
+    // The file system's own messages already name the path and the cause.
+    console.error(error instanceof EditorError || error.syscall ? `error: ${error.message}` : error);
+    process.exitCode = EXIT_FAILED;
+  }
+}
