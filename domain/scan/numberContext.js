@@ -1,0 +1,83 @@
+import { wordEnd, wordStart } from './lines.js';
+import {
+  CAPTION_WORD,
+  CERTIFICATE_CAPTION,
+  OTHER_CODE_CAPTION,
+  SERIAL_CAPTION,
+  UNIT_WORD,
+} from './vocabulary.js';
+
+// How far the text around a certificate-shaped run lets it be a certificate number.
+export const REFUSED = 0;
+/** It counts only when the name on the label agrees. */
+export const DOUBTFUL = 1;
+export const FIRM = 2;
+
+const CAPTION_REACH = 18;
+const CAPTION_WORDS = 3;
+const CODE_JOINER = /^[-/_.]$/;
+const DIGIT = /\d/;
+const ENDS_IN_YEAR_OR_SPEED = /(?:^|a.?o|year)20\d\d$|km.?h$/;
+const ENDS_IN_NUMBER_SIGN = /^(?:n|no|num|numero|vmp)$/;
+const STARTS_WITH_SPEED = /^(?:20\d\d)?\d\dk/;
+const YEAR = /^20\d\d(?:2\d)?$/;
+const LETTERS = /^[a-z]+$/;
+const GARBLED_CAPTION = /^[a-z]{4,}$/;
+const AMPERES = /^\d{1,3}$/;
+
+export const followsCertificateCaption = (line, from) =>
+  CERTIFICATE_CAPTION.test(line.chars.slice(Math.max(0, from - CAPTION_REACH), from));
+
+/** The word, or the part of one, that ends at this position. */
+const textBefore = (line, from) => (from > 0 ? line.chars.slice(wordStart(line, from - 1), from) : '');
+const textAfter = (line, to) => (to < line.chars.length ? line.chars.slice(to, wordEnd(line, to + 1)) : '');
+
+function followsOtherCaption(line, from) {
+  for (let start = from, words = 0; start > 0 && words < CAPTION_WORDS; words += 1) {
+    start = wordStart(line, start - 1);
+    if (OTHER_CODE_CAPTION.test(line.chars.slice(start, from))) return true;
+  }
+  return false;
+}
+
+function trustOnTheLeft(line, from) {
+  if (from === 0) return FIRM;
+  const gap = line.gaps[from];
+  const before = textBefore(line, from);
+  const followsField = ENDS_IN_YEAR_OR_SPEED.test(before) || line.chars.endsWith('kmh', from);
+  const continuesCode = (!gap || CODE_JOINER.test(gap)) && DIGIT.test(before);
+  if ((continuesCode && !followsField) || followsOtherCaption(line, from)) return REFUSED;
+  if (followsCertificateCaption(line, from)) return FIRM;
+  if (!gap && !followsField && !ENDS_IN_NUMBER_SIGN.test(before)) {
+    // "Altura 1076" ends in A and four digits.
+    return GARBLED_CAPTION.test(before) && !line.gaps[from + 1] ? DOUBTFUL : REFUSED;
+  }
+  if (!SERIAL_CAPTION.test(line.chars.slice(0, from))) return FIRM;
+  return continuesCode ? REFUSED : DOUBTFUL;
+}
+
+function trustOnTheRight(line, from, to) {
+  const gap = line.gaps[to];
+  const after = textAfter(line, to);
+  if (!after || STARTS_WITH_SPEED.test(line.chars.slice(to))) return FIRM;
+  const captioned = followsCertificateCaption(line, from);
+  if (UNIT_WORD.test(after) && !captioned) return REFUSED;
+  if (gap && !(CODE_JOINER.test(gap) && DIGIT.test(after))) return FIRM;
+  if (!DIGIT.test(after[0]) && CAPTION_WORD.test(after)) return FIRM;
+  // With a year and no more, it has the shape of a company's tax number.
+  if (YEAR.test(after) || LETTERS.test(after)) return captioned ? FIRM : DOUBTFUL;
+  return REFUSED;
+}
+
+/** A lone A may be amperes ("4,5 A 1050") or the Spanish "to" ("sube a 1050 metros"). */
+function mayBeAWord(line, from, to) {
+  if (from === 0 || line.chars[from] !== 'a' || !line.gaps[from + 1]) return false;
+  if (followsCertificateCaption(line, from)) return false;
+  return AMPERES.test(textBefore(line, from)) || (to < line.chars.length && line.raw.includes(' a '));
+}
+
+export function trustInContext(line, from, to) {
+  const left = trustOnTheLeft(line, from);
+  if (left === REFUSED) return REFUSED;
+  return Math.min(left, trustOnTheRight(line, from, to), mayBeAWord(line, from, to) ? DOUBTFUL : FIRM);
+}

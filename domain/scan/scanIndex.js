@@ -1,0 +1,150 @@
+import { compact } from '../../utils/text.js';
+import { shapeOf, splitWords } from './lines.js';
+import { COMMON_WORDS, FILLER_WORDS } from './vocabulary.js';
+
+/** A phrase may be misread in one character for each of these lengths that it reaches. */
+const EDIT_LENGTHS = [4, 7, 11];
+const MIN_DISTINCTIVE_LENGTH = 4;
+const MIN_VERSION_LENGTH = 3;
+const TRIGRAM = 3;
+const FILLERS = new RegExp([...FILLER_WORDS].filter((word) => word.length > TRIGRAM).join('|'), 'g');
+// A comma before a digit is a decimal one ("10,4AH").
+const ALTERNATIVES = /,(?!\d)|\/| y |[()]/;
+
+function addTo(map, key, value) {
+  const values = map.get(key);
+  if (values) values.push(value);
+  else map.set(key, [value]);
+}
+
+function newPhrase(id, chars, words) {
+  const shape = shapeOf(chars);
+  // "iScooter" is one edit from any "scooter", so fillers earn no edits.
+  const ownLength = chars.replace(FILLERS, '').length;
+  const maxEdits = EDIT_LENGTHS.filter((length) => ownLength >= length).length;
+  const pieces = [];
+  for (let piece = 0, at = 0; piece <= maxEdits; piece += 1) {
+    const end = Math.round(((piece + 1) * shape.length) / (maxEdits + 1));
+    pieces.push({ at, shape: shape.slice(at, end) });
+    at = end;
+  }
+  return {
+    id,
+    chars,
+    shape,
+    length: chars.length,
+    ownLength,
+    uncommonLength: words.filter((word) => !COMMON_WORDS.has(word)).join('').length,
+    endsOnLoneCharacter: words[words.length - 1].length === 1,
+    maxEdits,
+    pieces,
+    trigramsNeeded: 0,
+    brandOf: [],
+    modelOf: [],
+  };
+}
+
+/** Vehicles share phrases, so that a frame is searched for each only once. */
+function phraseOf(phrases, words) {
+  const chars = words.join('');
+  if (!phrases.has(chars)) phrases.set(chars, newPhrase(phrases.size, chars, words));
+  return phrases.get(chars);
+}
+
+function without(words, isDropped) {
+  const kept = words.filter((word) => !isDropped(word));
+  return kept.length > 0 ? kept : words;
+}
+
+const wordLists = (names) => names.map((name) => splitWords(name).words).filter((words) => words.length > 0);
+
+/** A cell may name several brands ("EVERCROSS, RCB"). Each is a list of spellings, fullest first. */
+function brandsIn(cell, phrases) {
+  return wordLists(cell.split(',')).map((words) => {
+    const short = without(words, (word) => FILLER_WORDS.has(word));
+    return [...new Set([phraseOf(phrases, words), phraseOf(phrases, short)])];
+  });
+}
+
+function toEntry(vehicle, ownBrands, brandsByName, phrases) {
+  const brands = [...ownBrands];
+  const withoutBrand = (words) => {
+    // An importer lists "Dualtron Victor" under its own name: the badge is a brand of that vehicle too.
+    const badge = words.length > 1 && brandsByName.get(words[0]);
+    if (badge && !brands.some(([name]) => name === badge[0])) brands.push(badge);
+    return without(badge ? words.slice(1) : words, (word) => FILLER_WORDS.has(word));
+  };
+  const modelsIn = (name, confirmed) =>
+    wordLists(name.split(' / '))
+      .map(withoutBrand)
+      .map((words) => ({
+        whole: phraseOf(phrases, words),
+        words: words.length > 1 ? words.map((word) => phraseOf(phrases, [word])) : [],
+        confirmed,
+      }));
+
+  const models = modelsIn(vehicle.model, true);
+  for (const alias of vehicle.aliases) models.push(...modelsIn(alias.name, alias.confirmed));
+  const versions = wordLists(vehicle.version?.split(ALTERNATIVES) ?? [])
+    .map((words) => phraseOf(phrases, words))
+    .filter((version) => version.length >= MIN_VERSION_LENGTH);
+  const number = vehicle.certificateNo ? compact(vehicle.certificateNo) : null;
+  return { id: vehicle.id, number, brands, models, versions };
+}
+
+/** Files a phrase under its trigrams. An edit spoils up to three of them. */
+function fileAnchor(anchors, phrase) {
+  if (phrase.trigramsNeeded > 0) return;
+  const count = phrase.length - TRIGRAM + 1;
+  phrase.trigramsNeeded = Math.max(1, Math.round(count / TRIGRAM), count - TRIGRAM * phrase.maxEdits);
+  for (let at = 0; at < count; at += 1) addTo(anchors, trigramAt(phrase.shape, at), phrase);
+}
+
+const trigramAt = (shape, at) =>
+  (shape.charCodeAt(at) << 14) | (shape.charCodeAt(at + 1) << 7) | shape.charCodeAt(at + 2);
+
+/** Prepares a catalog for matching. Build it once for each bundle version. */
+export function buildScanIndex(vehicles) {
+  const phrases = new Map();
+  const brandsByCell = new Map();
+  for (const { brand } of vehicles) {
+    if (!brandsByCell.has(brand)) brandsByCell.set(brand, brandsIn(brand, phrases));
+  }
+  const brandsByName = new Map([...brandsByCell.values()].flat().map((brand) => [brand[0].chars, brand]));
+  const tinyBrands = [...phrases.values()].filter((phrase) => phrase.length < TRIGRAM);
+
+  const anchors = new Map();
+  const byNumber = new Map();
+  for (const vehicle of vehicles) {
+    const entry = toEntry(vehicle, brandsByCell.get(vehicle.brand), brandsByName, phrases);
+    if (entry.number) addTo(byNumber, entry.number, entry);
+    for (const spelling of entry.brands.flat()) {
+      spelling.brandOf.push(entry);
+      fileAnchor(anchors, spelling);
+    }
+    for (const phrase of entry.models.flatMap((model) => [model.whole, ...model.words])) {
+      if (phrase.uncommonLength < MIN_DISTINCTIVE_LENGTH) continue;
+      phrase.modelOf.push(entry);
+      fileAnchor(anchors, phrase);
+    }
+  }
+  const laboratories = new Set([...byNumber.keys()].map((number) => number[0]));
+  return { phrases, anchors, tinyBrands, byNumber, laboratories };
+}
+
+/** The brands and distinctive models that these lines may hold, so that the rest are never compared. */
+export function likelyPhrases({ phrases, anchors, tinyBrands }, lines) {
+  const votes = new Uint16Array(phrases.size);
+  const likely = [...tinyBrands];
+  for (const { shape } of lines) {
+    for (let at = 0; at + TRIGRAM <= shape.length; at += 1) {
+      const filed = anchors.get(trigramAt(shape, at));
+      if (!filed) continue;
+      for (let next = 0; next < filed.length; next += 1) {
+        const phrase = filed[next];
+        if (++votes[phrase.id] === phrase.trigramsNeeded) likely.push(phrase);
+      }
+    }
+  }
+  return likely;
+}
