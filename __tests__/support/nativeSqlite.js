@@ -3,6 +3,16 @@ import Database from 'better-sqlite3';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setImmediate as nextTurn } from 'node:timers/promises';
+
+/** Set `beforeStatement = (sql) => …` to watch the statements, or to make one fail or wait. */
+export const sqliteHooks = { beforeStatement: null };
+
+// A device runs each statement on another thread, so other JavaScript gets a turn before the answer.
+async function handOver(sql) {
+  await nextTurn();
+  await sqliteHooks.beforeStatement?.(sql);
+}
 
 class NativeDatabase {
   constructor(file) {
@@ -14,6 +24,7 @@ class NativeDatabase {
     this.sqlite.pragma('foreign_keys = OFF');
   }
   async execAsync(sql) {
+    await handOver(sql);
     this.sqlite.exec(sql);
   }
   async prepareAsync(statement, sql) {
@@ -29,6 +40,7 @@ class NativeDatabase {
 
 class NativeStatement {
   async runAsync(_database, values, blobs, byPosition) {
+    await handOver(this.prepared.source);
     const entries = Object.entries({ ...values, ...blobs });
     const parameters = byPosition
       ? entries.map(([, value]) => value)
