@@ -16,6 +16,8 @@ const FIX_DEADLINE_MS = 15_000;
 const ANSWER_DEADLINE_MS = 10_000;
 const APPROXIMATE_METRES = 1000;
 const STALE_FIX_MS = 120_000;
+// Android's dialog would refuse a GPS fix to someone who declines Google's network location.
+const FIX_OPTIONS = { accuracy: Accuracy.High, mayShowUserSettingsDialog: false };
 
 const answerSchema = v.object({
   municipalities: v.array(v.object({ ineCode: v.string(), name: v.string(), province: v.string() })),
@@ -35,7 +37,7 @@ const isApproximate = (permission, { coords, timestamp }) =>
 async function readFix() {
   const permission = await requestForegroundPermissionsAsync();
   if (permission.status !== PermissionStatus.GRANTED) return null;
-  const fix = await withDeadline(FIX_DEADLINE_MS, () => getCurrentPositionAsync({ accuracy: Accuracy.High }));
+  const fix = await withDeadline(FIX_DEADLINE_MS, () => getCurrentPositionAsync(FIX_OPTIONS));
   return { position: roundedPosition(fix.coords), approximate: isApproximate(permission, fix) };
 }
 

@@ -1,7 +1,7 @@
 import { bbox, feature } from 'topojson-client';
 
+import { allMunicipalities } from '../../publisher/municipalityRows.js';
 import { encodePolyline } from '../../supabase/functions/resolve-municipality/polyline.js';
-import { readTopology } from './source.js';
 
 // How far a drawn border may be from the real one. es-atlas has 10 points to a shape; IGN's at 20 m has 69.
 const COARSE_MARGIN_METRES = 500;
@@ -16,27 +16,12 @@ const FIRST_CODE_OF_OTHER_LAND = '53000';
 const GALDAKAO_CODE = '48036';
 const USANSOLO = { ineCode: '48916', name: 'Usansolo', province: 'Bizkaia' };
 
-const shapesOf = (topology) => topology.objects.municipalities.geometries;
 const isMunicipality = (shape) => shape.id < FIRST_CODE_OF_OTHER_LAND;
-
-function namedMunicipalities() {
-  const atlas = readTopology();
-  const provinces = new Map(
-    atlas.objects.provinces.geometries.map(({ id, properties }) => [id, properties.name]),
-  );
-  return shapesOf(atlas)
-    .filter(isMunicipality)
-    .map(({ id, properties }) => ({
-      ineCode: id,
-      name: properties.name,
-      province: provinces.get(id.slice(0, 2)),
-    }));
-}
 
 /** Gives the function that lists the municipalities drawn as one shape. */
 function municipalityFinder(shapes) {
   const drawn = new Set(shapes.map((shape) => shape.id));
-  const named = namedMunicipalities();
+  const named = allMunicipalities([]);
   const missing = named.filter(({ ineCode }) => !drawn.has(ineCode));
   if (missing.length > 0) {
     const [{ name, ineCode }] = missing;
@@ -91,7 +76,7 @@ export function packBoundaries(topology) {
   if (!(west > -19 && east < 5 && south > 27 && north < 44)) {
     throw new Error('The boundaries must be those of Spain, in degrees, with longitude before latitude.');
   }
-  const shapes = shapesOf(topology);
+  const shapes = topology.objects.municipalities.geometries;
   const municipalitiesOf = municipalityFinder(shapes);
   const points = topology.arcs.reduce((sum, arc) => sum + arc.length, 0);
   return {

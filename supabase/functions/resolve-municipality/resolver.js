@@ -37,7 +37,9 @@ export function resolvePosition(boundaries, position) {
   const toPlane = planeAround(position);
   const areas = areasWithin(margin, toPlane, boundaries);
   const municipalities = areas.flatMap((area) => area.municipalities);
-  const wellInside = areas.some((area) => area.distance === 0 && area.toEdge > margin);
+  // The drawn frontier strays beyond the margin in places, and there the cost is another country's law.
+  const clearance = margin + boundaries.marginMetres;
+  const wellInside = areas.some((area) => area.distance === 0 && area.toEdge > clearance);
   const mayBeAbroad = !wellInside && LAND_BORDERS.some((box) => distanceToBox(toPlane, box) <= margin);
   return {
     municipalities: municipalities.slice(0, MOST_CHOICES),
