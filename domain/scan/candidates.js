@@ -36,10 +36,23 @@ function claimsIn(frames) {
   return [...claims.values()];
 }
 
+/** "G2" holds part of "G2 Pro" and all of "G2": there, any lead decides. */
+const isOutdone = (name, best) =>
+  best.fit - name.fit >= FIT_MARGIN || (best.fit > name.fit && best.model.whole && !name.model.whole);
+
+/** A document may print the listed factory code beside a retail name that other vehicles are listed under. */
+function isPrintedBeside({ reason, model }, best) {
+  const [hit] = model.hits;
+  if (reason !== 'brandAndModel' || !model.whole || !model.confirmed) return false;
+  if (hit.edits > 0 || hit.phrase.modelOf.length === 0) return false;
+  return !best.model.hits.some(({ phrase }) => phrase.shape.includes(hit.phrase.shape));
+}
+
 /** Whether the label's name `agrees` with this vehicle, `disagrees` with it, or is `silent`. */
-function stanceOf(name, bestFit) {
-  if (bestFit - name.fit >= FIT_MARGIN) return 'disagrees';
-  return name.reason || name.fit >= MIN_BACKING_FIT ? 'agrees' : 'silent';
+function stanceOf(name, best) {
+  if (best && isOutdone(name, best) && !isPrintedBeside(name, best)) return 'disagrees';
+  const isLegible = name.brandHits.length > 0 || (name.model.whole && name.model.hits[0].edits === 0);
+  return name.reason || (name.fit >= MIN_BACKING_FIT && isLegible) ? 'agrees' : 'silent';
 }
 
 /** Another frame, or another repair of the same run, gave nearly this number, and the name agrees with that. */
@@ -54,12 +67,12 @@ function isMisreading({ claim, stance }, other) {
   );
 }
 
-function byNumber(index, claims, names, bestFit) {
+function byNumber(index, claims, names, best) {
   const candidates = claims
     .flatMap((claim) =>
       index.byNumber.get(claim.sighting.number).map((entry) => {
         const name = names.get(entry);
-        const stance = stanceOf(name, bestFit);
+        const stance = stanceOf(name, best);
         const reason = claim.sighting.exact ? 'numberExact' : 'numberRepaired';
         const score = scoreOf(reason, stance === 'agrees' ? (1 + name.model.share) / 2 : 0);
         return { name, reason, score, stance, claim, spans: [claim.sighting, ...name.hits] };
@@ -70,7 +83,7 @@ function byNumber(index, claims, names, bestFit) {
 }
 
 function byName(name, best, fragments) {
-  const stance = stanceOf(name, best.fit);
+  const stance = stanceOf(name, best);
   const { number } = name.entry;
   // A brand has many numbers in a row, so one of them is near any other well-formed number.
   const isNear = (fragment) =>
@@ -106,9 +119,9 @@ export function rankCandidates(index, frames) {
   const named = [...names.values()].filter((name) => name.reason);
   const bestName = named.reduce((best, name) => (bestNameFirst(name, best) < 0 ? name : best), named[0]);
 
-  const candidates = byNumber(index, claims, names, bestName?.fit ?? 0);
+  const candidates = byNumber(index, claims, names, bestName);
   const numbered = new Set(candidates.map(({ name }) => name));
   const fragments = frames.flatMap((frame) => frame.numbers.fragments);
   for (const name of named) if (!numbered.has(name)) candidates.push(byName(name, bestName, fragments));
-  return { candidates: candidates.sort(bestFirst), bestName };
+  return { candidates: candidates.sort(bestFirst), named, bestName };
 }

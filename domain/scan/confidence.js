@@ -1,16 +1,18 @@
-import { BRAND_CAPTION, CAPTION_WORD } from './vocabulary.js';
+import { withinOneEdit } from './editDistance.js';
+import { captionsAnotherName, mayBeAnotherModel } from './unknownNames.js';
+import { BRAND_CAPTION, CAPTION_WORD, MODEL_CAPTION } from './vocabulary.js';
 
 const POSSIBLE_NAME = /^[a-z]{4,}$/;
 
-const holdsPossibleName = (line) =>
-  line.words.some((word) => POSSIBLE_NAME.test(word) && !CAPTION_WORD.test(word));
-const hasBrandCaption = (line) => line.words.some((word) => BRAND_CAPTION.test(word));
-const someLine = (frames, holds) => frames.some((frame) => frame.lines.some(holds));
+const hintsAtName = (word) =>
+  BRAND_CAPTION.test(word) ||
+  MODEL_CAPTION.test(word) ||
+  (POSSIBLE_NAME.test(word) && !CAPTION_WORD.test(word));
 
 /** A brand that the catalog lacks is a name too, and rereading a borrowed number makes it no truer. */
 const hasNoName = (frames) =>
   frames.some((frame) => frame.numbers.register) ||
-  !someLine(frames, (line) => holdsPossibleName(line) || hasBrandCaption(line));
+  !frames.some(({ lines }) => lines.some((line) => line.words.some(hintsAtName)));
 
 function isBacked({ name, stance, claim }, frames) {
   const readTwice = claim.frames.size > 1;
@@ -22,14 +24,16 @@ function isBacked({ name, stance, claim }, frames) {
 
 /** Whether the label holds another number with as good a title to be its certificate. */
 function isContested([first, ...others], frames) {
-  const { claim, stance } = first;
+  const { claim, stance, name } = first;
   const isRival = (other) =>
     other.claim &&
     other.stance === stance &&
     other.claim.frames.size >= claim.frames.size &&
     (other.claim.sighting.exact || !claim.sighting.exact);
   if (others.some(isRival) || frames.some(({ numbers }) => numbers.uncertified)) return true;
-  const isUnlistedRival = ({ isSingleUnit, expected }) => isSingleUnit || expected || stance === 'silent';
+  const isMisreading = (number) => name.model.whole && withinOneEdit(number, claim.sighting.number);
+  const isUnlistedRival = ({ isSingleUnit, expected, number }) =>
+    isSingleUnit || stance === 'silent' || (expected && !isMisreading(number));
   return frames.filter(({ numbers }) => numbers.unlisted.some(isUnlistedRival)).length >= claim.frames.size;
 }
 
@@ -39,10 +43,8 @@ function isContested([first, ...others], frames) {
  */
 export function numberWarning(candidates, frames, vouchedFor) {
   const [first] = candidates;
-  const namesUnknownBrand = (line) => hasBrandCaption(line) && holdsPossibleName(line);
-  if (first.stance === 'disagrees' || (first.stance === 'silent' && someLine(frames, namesUnknownBrand))) {
-    return 'numberDisagrees';
-  }
+  if (first.stance === 'disagrees' || captionsAnotherName(first.name, frames)) return 'numberDisagrees';
+  if (mayBeAnotherModel(first.name)) return 'numberUnconfirmed';
   return (vouchedFor || isBacked(first, frames)) && !isContested(candidates, frames)
     ? null
     : 'numberUnconfirmed';

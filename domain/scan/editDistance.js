@@ -25,4 +25,5 @@ export function align(wanted, at, text, position, step, budget) {
 }
 
 /** Equal, or apart by one changed, lost or added character. */
-export const withinOneEdit = (left, right) => align(`${left}$`, 0, `${right}$`, 0, 1, 1) !== null;
+export const withinOneEdit = (left, right) =>
+  Math.abs(left.length - right.length) <= 1 && align(`${left}$`, 0, `${right}$`, 0, 1, 1) !== null;

@@ -40,7 +40,7 @@ export function addFrame(index, evidence, frameText) {
   const frame = readFrame(index, frameText);
   if (frame.length === 0) return evidence;
   const alone = rankCandidates(index, [frame]);
-  const identity = identityOf(frame, alone.bestName);
+  const identity = identityOf(frame, alone);
 
   if (continuesLabel(evidence.identities, identity)) {
     const frames = [...evidence.frames, frame].slice(-MAX_FRAMES);

@@ -1,4 +1,4 @@
-import { followsLeadIn, phraseSearch } from './phraseSearch.js';
+import { followsLeadIn, phraseSearch, RUN_ON_COST } from './phraseSearch.js';
 
 /** Shorter names turn up by chance, inside other words and in dirt. */
 const SAFE_LENGTH = 5;
@@ -6,6 +6,8 @@ const SAFE_LENGTH = 5;
 const CLEAR_LENGTH_PER_EDIT = 6;
 /** Longer models are no everyday words, so they need no sign that the text is about a scooter. */
 const UNMISTAKABLE_LENGTH = 10;
+/** A faint brand and a faint model are listed when they explain this many characters between them. */
+const MIN_PAIR_FIT = 3.5;
 const SCATTERED_WORDS_WEIGHT = 0.8;
 const MISSING_CHARACTER_COST = 0.05;
 const UNCONFIRMED_ALIAS_COST = 0.25;
@@ -14,12 +16,13 @@ const NOT_READ = { hits: [], fit: 0, share: 0, whole: false, confirmed: false };
 
 const isClear = (hit) =>
   hit.opens &&
-  (hit.closes || hit.phrase.ownLength > SAFE_LENGTH) &&
+  (hit.closes || (hit.phrase.ownLength > SAFE_LENGTH && hit.edits === 0)) &&
   !hit.insideNumber &&
   (hit.edits + hit.lookAlikes / 2) * CLEAR_LENGTH_PER_EDIT <= hit.phrase.length;
 
 const isPossibleBrand = (hit) =>
-  hit.phrase.ownLength > SAFE_LENGTH || (hit.opens && (hit.edits === 0 || hit.phrase.length >= SAFE_LENGTH));
+  hit.phrase.ownLength > SAFE_LENGTH ||
+  (hit.opens && (hit.edits === 0 || hit.closes || hit.phrase.length >= SAFE_LENGTH));
 
 const speaksOfScooters = (page, hit) => page.hasScooterCue || 2 * hit.phrase.length >= page.length;
 
@@ -43,9 +46,11 @@ function isPossibleModel(page, entry, brandHits, hit) {
   const followsBrand = brandHits.some((brand) =>
     page.find(brand.phrase).some((other) => other.line === line && other.to === from),
   );
-  const opens = followsBrand || (phrase.length > 1 ? hit.opens : followsLeadIn(line, from));
-  const meetsVersion = (version) => page.find(version).some((next) => next.line === line && next.from === to);
-  return opens && (hit.closes || phrase.length > SAFE_LENGTH || entry.versions.some(meetsVersion));
+  const opens =
+    followsBrand ||
+    (phrase.length > 1 ? hit.opens : followsLeadIn(line, from) || line.chars === phrase.chars);
+  const meetsVersion = (start) => line.chars.startsWith(start, to);
+  return opens && (hit.closes || phrase.length > SAFE_LENGTH || entry.versionStarts.some(meetsVersion));
 }
 
 const isWholeWord = (hit) => hit.phrase.length >= SAFE_LENGTH || (hit.edits === 0 && hit.opens && hit.closes);
@@ -86,11 +91,17 @@ function readModel(page, entry, brandHits) {
 }
 
 function readVersion(page, entry, model) {
+  const isInPlace = ({ phrase, line, from }) =>
+    phrase.uncommonLength > 0 ||
+    line === model.hits[0]?.line ||
+    followsLeadIn(line, from) ||
+    line.chars === phrase.chars;
   let best = null;
   for (const version of entry.versions) {
-    const hit = page.find(version).find((other) => (other.edits === 0 ? other.closes : isWholeWord(other)));
-    const repeatsModel = model.hits.some(({ phrase }) => phrase.chars.includes(version.chars));
-    if (hit && !repeatsModel && hit.fit > (best?.fit ?? 0)) best = hit;
+    const hit = page
+      .find(version)
+      .find((other) => (other.edits === 0 ? other.closes : isWholeWord(other)) && isInPlace(other));
+    if (hit && hit.fit > (best?.fit ?? 0)) best = hit;
   }
   return best;
 }
@@ -110,7 +121,9 @@ function reasonFor(page, brandHits, model) {
   if (model === NOT_READ) return hasClearBrand ? 'brandOnly' : null;
   const hasClearModel = model.hits.some((hit) => modelStandsAlone(page, hit));
   if (brandHits.length === 0) return hasClearModel ? 'modelOnly' : null;
-  const backEachOther = model.whole && totalFit(brandHits) + model.fit >= SAFE_LENGTH - 1;
+  const oneIsExact = brandHits[0].edits === 0 || model.hits[0].edits === 0;
+  const backEachOther =
+    model.whole && totalFit(brandHits) + model.fit >= (oneIsExact ? MIN_PAIR_FIT : 2 * MIN_PAIR_FIT);
   return hasClearBrand || hasClearModel || backEachOther ? 'brandAndModel' : null;
 }
 
@@ -120,14 +133,13 @@ function readName(page, entry) {
   const reason = reasonFor(page, brandHits, model);
   const version = reason && readVersion(page, entry, model);
   const hits = brandHits.concat(model.hits, version ?? []);
-  return {
-    entry,
-    reason,
-    brandHits,
-    model,
-    hits,
-    fit: totalFit(brandHits) + model.fit + (version?.fit ?? 0),
-  };
+  // A space lost between the model and its version leaves neither running on into something else.
+  const joined =
+    version &&
+    !version.opens &&
+    model.hits.some((hit) => hit.line === version.line && hit.to === version.from);
+  const fit = totalFit(brandHits) + model.fit + (version?.fit ?? 0) + (joined ? 2 * RUN_ON_COST : 0);
+  return { entry, reason, brandHits, model, hits, fit };
 }
 
 /**

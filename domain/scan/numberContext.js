@@ -1,8 +1,10 @@
+import { withinOneEdit } from './editDistance.js';
 import { wordEnd, wordStart } from './lines.js';
 import {
   CAPTION_WORD,
   CERTIFICATE_CAPTION,
   OTHER_CODE_CAPTION,
+  OTHER_CODES,
   SERIAL_CAPTION,
   UNIT_WORD,
 } from './vocabulary.js';
@@ -18,7 +20,7 @@ const CAPTION_WORDS = 3;
 const CODE_JOINER = /^[-/_.]$/;
 const DIGIT = /\d/;
 const ENDS_IN_YEAR_OR_SPEED = /(?:^|a.?o|year)20\d\d$|km.?h$/;
-const ENDS_IN_NUMBER_SIGN = /^(?:n|no|num|numero|vmp)$/;
+const NUMBER_CAPTION_END = /^(?:n|no)$|(?:num|numero|number|vmp|dgt|cert|cado|cate|cion)$/;
 const STARTS_WITH_SPEED = /^(?:20\d\d)?\d\dk/;
 const YEAR = /^20\d\d(?:2\d)?$/;
 const LETTERS = /^[a-z]+$/;
@@ -35,7 +37,9 @@ const textAfter = (line, to) => (to < line.chars.length ? line.chars.slice(to, w
 function followsOtherCaption(line, from) {
   for (let start = from, words = 0; start > 0 && words < CAPTION_WORDS; words += 1) {
     start = wordStart(line, start - 1);
-    if (OTHER_CODE_CAPTION.test(line.chars.slice(start, from))) return true;
+    const caption = line.chars.slice(start, from);
+    if (OTHER_CODE_CAPTION.test(caption)) return true;
+    if (words === 0 && OTHER_CODES.some((other) => withinOneEdit(caption, other))) return true;
   }
   return false;
 }
@@ -47,11 +51,11 @@ function trustOnTheLeft(line, from) {
   const followsField = ENDS_IN_YEAR_OR_SPEED.test(before) || line.chars.endsWith('kmh', from);
   const continuesCode = (!gap || CODE_JOINER.test(gap)) && DIGIT.test(before);
   if ((continuesCode && !followsField) || followsOtherCaption(line, from)) return REFUSED;
+  const endsAWord = !gap && !followsField && !NUMBER_CAPTION_END.test(before);
+  // "Altura 1076" and "Año 2025" end in a letter and four digits.
+  if (endsAWord && (line.gaps[from + 1] || line.chars.startsWith('20', from + 1))) return REFUSED;
   if (followsCertificateCaption(line, from)) return FIRM;
-  if (!gap && !followsField && !ENDS_IN_NUMBER_SIGN.test(before)) {
-    // "Altura 1076" ends in A and four digits.
-    return GARBLED_CAPTION.test(before) && !line.gaps[from + 1] ? DOUBTFUL : REFUSED;
-  }
+  if (endsAWord) return GARBLED_CAPTION.test(before) ? DOUBTFUL : REFUSED;
   if (!SERIAL_CAPTION.test(line.chars.slice(0, from))) return FIRM;
   return continuesCode ? REFUSED : DOUBTFUL;
 }

@@ -5,7 +5,7 @@ import { NAME_LEAD_IN } from './vocabulary.js';
 // A hit's `fit` is the number of characters that it explains, less these costs.
 const EDIT_COST = 2;
 const LOOK_ALIKE_COST = 0.125;
-const RUN_ON_COST = 0.5;
+export const RUN_ON_COST = 0.5;
 const STRAY_LETTER_COST = 1.25;
 const LONGEST_LEAD_IN = 7;
 
@@ -32,7 +32,7 @@ function toHit(phrase, line, from, to, edits) {
     phrase.length -
     EDIT_COST * edits -
     LOOK_ALIKE_COST * lookAlikes -
-    RUN_ON_COST * (Number(!opens) + Number(!closes)) -
+    RUN_ON_COST * (1 + edits) * (Number(!opens) + Number(!closes)) -
     STRAY_LETTER_COST * Number(endsOnStrayLetter && edits === 0);
   const insideNumber = splitsDigits(line, from) || splitsDigits(line, to);
   return { phrase, line, from, to, edits, lookAlikes, opens, closes, insideNumber, fit };

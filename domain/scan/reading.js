@@ -65,7 +65,7 @@ export function labelNotices(frames, [first]) {
   }
   const register = found('register').find(({ letters }) => letters) ?? found('register')[0];
   if (!register || first) return [];
-  return notice('registerLabelOnly', register, `m ${register.digits} ${register.letters ?? ''}`.trim());
+  return notice('registerLabelOnly', register, `m ${register.digits} ${register.letters}`.trim());
 }
 
 /**

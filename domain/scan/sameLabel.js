@@ -6,11 +6,11 @@ const YEAR_AND_SPEED = /(?:20\d\d)?\d\dk/g;
 const SHARED_DIGITS = 4;
 
 /** What tells this frame's label from another with the same captions. */
-export function identityOf({ lines, numbers }, bestName) {
-  const model = bestName?.model.whole ? bestName.model.hits[0] : null;
+export function identityOf({ lines, numbers }, { named, bestName }) {
+  const models = named.filter(({ model }) => model.whole).map(({ model }) => model.hits[0]);
   return {
     brands: bestName?.brandHits.map((hit) => hit.phrase.shape) ?? [],
-    models: model?.edits === 0 && model.phrase.length > 1 ? [model.phrase.shape] : [],
+    models: models.filter((hit) => hit.edits === 0 && hit.phrase.length > 1).map((hit) => hit.phrase.shape),
     numbers: [...numbers.listed, ...numbers.unlisted].filter(({ firm }) => firm).map(({ number }) => number),
     registers: numbers.register ? [numbers.register.digits] : [],
     serials: lines.flatMap((line) => line.chars.replace(YEAR_AND_SPEED, ' ').match(SERIAL) ?? []),

@@ -34,7 +34,8 @@ function newPhrase(id, chars, words) {
     shape,
     length: chars.length,
     ownLength,
-    uncommonLength: words.filter((word) => !COMMON_WORDS.has(word)).join('').length,
+    uncommonLength: words.filter((word) => !COMMON_WORDS.has(word) && !FILLER_WORDS.has(word)).join('')
+      .length,
     endsOnLoneCharacter: words[words.length - 1].length === 1,
     maxEdits,
     pieces,
@@ -72,24 +73,43 @@ function toEntry(vehicle, ownBrands, brandsByName, phrases) {
     // An importer lists "Dualtron Victor" under its own name: the badge is a brand of that vehicle too.
     const badge = words.length > 1 && brandsByName.get(words[0]);
     if (badge && !brands.some(([name]) => name === badge[0])) brands.push(badge);
-    return without(badge ? words.slice(1) : words, (word) => FILLER_WORDS.has(word));
+    const own = without(words, (word) => brands.some(([name]) => name.chars === word));
+    return own.slice(
+      Math.max(
+        0,
+        own.findIndex((word) => !FILLER_WORDS.has(word)),
+      ),
+    );
   };
+  const toModel = (words, confirmed) => ({
+    whole: phraseOf(phrases, words),
+    words: words.length > 1 ? words.map((word) => phraseOf(phrases, [word])) : [],
+    confirmed,
+  });
   const modelsIn = (name, confirmed) =>
-    wordLists(name.split(' / '))
-      .map(withoutBrand)
-      .map((words) => ({
-        whole: phraseOf(phrases, words),
-        words: words.length > 1 ? words.map((word) => phraseOf(phrases, [word])) : [],
-        confirmed,
-      }));
+    wordLists(name.split(' / ')).map((words) => toModel(withoutBrand(words), confirmed));
 
   const models = modelsIn(vehicle.model, true);
   for (const alias of vehicle.aliases) models.push(...modelsIn(alias.name, alias.confirmed));
-  const versions = wordLists(vehicle.version?.split(ALTERNATIVES) ?? [])
-    .map((words) => phraseOf(phrases, words))
-    .filter((version) => version.length >= MIN_VERSION_LENGTH);
+  const versions = [];
+  const versionNames = wordLists(vehicle.version?.split(ALTERNATIVES) ?? []);
+  for (const words of versionNames) {
+    const version = toModel(withoutBrand(words), true);
+    const { chars } = version.whole;
+    if (models.some(({ whole }) => whole.chars.includes(chars))) continue;
+    // "KQi 100P" is a fuller name for "KQi 100", not something printed after it.
+    if (models.some(({ whole }) => chars.includes(whole.chars))) models.push(version);
+    else if (chars.length >= MIN_VERSION_LENGTH) versions.push(version.whole);
+  }
   const number = vehicle.certificateNo ? compact(vehicle.certificateNo) : null;
-  return { id: vehicle.id, number, brands, models, versions };
+  return {
+    id: vehicle.id,
+    number,
+    brands,
+    models,
+    versions,
+    versionStarts: versionNames.map(([word]) => word),
+  };
 }
 
 /** Files a phrase under its trigrams. An edit spoils up to three of them. */

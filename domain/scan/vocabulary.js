@@ -5,10 +5,15 @@ const wordSet = (words) => new Set(words.split(' '));
 /** Words of a catalog name that a label may leave out, and that identify nothing. */
 export const FILLER_WORDS = wordSet('electric scooter kickscooter ekickscooter mi racing bikes motorsport');
 
+const VARIANTS = 'pro max plus lite mini ultra dual duo evo sport master turbo limited elite xl xxl';
+
+/** Words that make another model of the name before them. */
+export const VARIANT_WORDS = wordSet(VARIANTS);
+
 /** Words that tell a brand's models apart, but are printed on all sorts of goods. */
 export const COMMON_WORDS = wordSet(
-  'pro max plus lite mini ultra dual duo evo eco air one go gen urban city sport smart special limited ' +
-    'elite advance advanced safety connected suspension essential serie series model xl xxl eu es de us ii',
+  `${VARIANTS} eco air one go gen urban city smart special advance advanced safety connected suspension ` +
+    'essential serie series model eu es de us ii',
 );
 
 /** Captions that spell part of a name: "Max load" names no Max model, nor "V. max 25 km/h" a brand. */
@@ -20,17 +25,19 @@ export const NAME_LEAD_IN = /(?:marca|brand|make|m[o0]de[il1][o0]?|vmp|scooter|v
 
 export const BRAND_CAPTION = /^(?:marca|brand|make)/;
 
+export const MODEL_CAPTION = /^(?:marcay|y)?model/;
+
 export const SCOOTER_CUE = /scooter|patinete|vmp|\dkm.?h|velocidad|movilidad/;
 
 /** Loose enough for a garbled "certificado", "certificación" or "certificate". */
 export const CERTIFICATE_CAPTION = /cert|[ft]icad|icaci|homolog|approval/;
 
-const OTHER_CODES = 'serie|serial|bastidor|modelo?|informe|report|lote|batch';
+/** Captions of serial, tax, model and other numbers that are no certificate. */
+export const OTHER_CODES = 'serie serial bastidor model modelo informe report lote batch'.split(' ');
 const OTHER_CODE_INITIALS = 'sn|vin|cif|nif|vat|ref|lot|pn|cp';
 
-/** Captions of serial, tax, model and other numbers that are no certificate. */
 export const OTHER_CODE_CAPTION = new RegExp(
-  `(?:${OTHER_CODES}|^(?:${OTHER_CODE_INITIALS}))(?:n|no|num|numero|number)?$`,
+  `(?:${OTHER_CODES.join('|')}|^(?:${OTHER_CODE_INITIALS}))(?:n|no|num|numero|number)?$`,
 );
 
 export const SERIAL_CAPTION = /serie|serial|bastidor|^sn/;
