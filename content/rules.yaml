@@ -807,7 +807,8 @@
   title: "No certificate: allowance until 21 January 2027"
   body: >-
     A scooter without a certificate may reportedly still be ridden up to 21 January 2027, but only if it was
-    marketed before 22 January 2024 and is registered and labelled. One marketed later has no allowance.
+    marketed before 22 January 2024 and is registered and labelled. One marketed later, or built to exceed 25
+    km/h, has no allowance.
 
 
     Sources differ on 22 January. They agree that from the 23rd it may not be ridden on public roads.
@@ -820,7 +821,7 @@
       body: >-
         Según lo publicado, un patinete sin certificado aún puede circular hasta el 21 de enero de 2027, pero
         solo si se comercializó antes del 22 de enero de 2024, está inscrito y lleva su etiqueta. Si se
-        comercializó desde esa fecha, no tiene moratoria.
+        comercializó desde esa fecha, o está fabricado para superar los 25 km/h, no tiene moratoria.
 
 
         Las fuentes discrepan sobre el 22 de enero. Coinciden en que desde el 23 no puede circular por la vía
@@ -914,6 +915,7 @@
 
 - id: registration
   kind: restriction
+  appliesTo: { categories: [ A, B ] }
   effectiveFrom: 2026-01-30
   title: Register your scooter
   body: >-
@@ -939,6 +941,7 @@
 
 - id: label
   kind: restriction
+  appliesTo: { categories: [ A, B ] }
   effectiveFrom: 2026-01-30
   title: Show the label and the plate
   body: >-
@@ -959,6 +962,7 @@
 
 - id: insurance
   kind: restriction
+  appliesTo: { categories: [ A, B ] }
   effectiveFrom: 2026-01-02
   title: Have liability insurance
   body: >-
@@ -1177,6 +1181,7 @@
 
 - id: selling-and-scrapping
   kind: restriction
+  appliesTo: { categories: [ A, B ] }
   effectiveFrom: 2026-01-30
   title: Report a change of owner in 30 days
   body: >-
