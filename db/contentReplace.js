@@ -5,31 +5,8 @@ import { withTransaction } from './connection.js';
 // A statement takes its rows as one JSON array. The UI runs while SQLite works on it, with no timer needed.
 const ROWS_PER_STATEMENT = 1000;
 
-const AS_DOCUMENT = { columns: ['id', 'data'], valuesOf: (row) => [row.id, row] };
-const AS_MUNICIPALITY = {
-  columns: [
-    'ineCode',
-    'name',
-    'province',
-    'verified',
-    'verifiedAt',
-    'localRules',
-    'sourceRef',
-    'translations',
-    'searchKey',
-  ],
-  valuesOf: (row) => [
-    row.ineCode,
-    row.name,
-    row.province,
-    row.verified,
-    row.verifiedAt,
-    row.localRules,
-    row.sourceRef,
-    row.translations,
-    municipalitySearchKey(row.name),
-  ],
-};
+const NAME_COLUMNS = ['ineCode', 'name', 'province', 'searchKey'];
+const VERIFIED_COLUMNS = ['verified', 'verifiedAt', 'localRules', 'sourceRef', 'translations'];
 
 const FOLLOW_CATALOG = `
   UPDATE myVehicles SET formerVehicleId = vehicleId, vehicleId = NULL, unlinkNoticePending = 1
@@ -47,46 +24,62 @@ async function run(database, sql, ...values) {
   }
 }
 
-function upsertStatement(table, columns) {
-  const [key, ...others] = columns;
-  const stored = others.join(', ');
-  const incoming = others.map((column) => `excluded.${column}`).join(', ');
-  // Without a WHERE, SQLite would read ON as the start of a join.
-  return `
-    INSERT INTO ${table} (${key}, ${stored})
-    SELECT ${columns.map((_column, index) => `value->>${index}`).join(', ')} FROM json_each(?) WHERE true
-    ON CONFLICT (${key}) DO UPDATE SET (${stored}) = (${incoming}) WHERE (${stored}) IS NOT (${incoming})`;
+/** The table's columns, and its rows as groups of equally long tuples. Columns left out take their default. */
+function toTuples(table, rows) {
+  if (table !== 'municipalities')
+    return { columns: ['id', 'data'], groups: [rows.map((row) => [row.id, row])] };
+  // Nearly all are unverified, and SQLite's time goes on the values that it extracts.
+  const unverified = [];
+  const verified = [];
+  for (const row of rows) {
+    const names = [row.ineCode, row.name, row.province, municipalitySearchKey(row.name)];
+    if (row.verified) verified.push([...names, ...VERIFIED_COLUMNS.map((column) => row[column])]);
+    else unverified.push(names);
+  }
+  return { columns: [...NAME_COLUMNS, ...VERIFIED_COLUMNS], groups: [unverified, verified] };
 }
 
-/** Leaves exactly `rows` in the table. Only those that differ are written, which also counts them. */
-async function replaceTable(database, table, rows, onRowsDone) {
-  const layout = table === 'municipalities' ? AS_MUNICIPALITY : AS_DOCUMENT;
-  const key = idField(table);
-  const ids = JSON.stringify(rows.map((row) => row[key]));
-
-  const removed = await run(
+/** Writes the tuples that are new or differ from what is stored, and gives their number. */
+function upsert(database, table, columns, tuples) {
+  const given = columns.slice(0, tuples[0].length);
+  const [key, ...stored] = columns;
+  const incoming = stored.map((column) => `excluded.${column}`);
+  // Without a WHERE, SQLite would read ON as the start of a join.
+  return run(
     database,
-    `DELETE FROM ${table} WHERE ${key} NOT IN (SELECT value FROM json_each(?))`,
-    ids,
+    `INSERT INTO ${table} (${given})
+     SELECT ${given.map((_column, index) => `value->>${index}`)} FROM json_each(?) WHERE true
+     ON CONFLICT (${key}) DO UPDATE SET (${stored}) = (${incoming}) WHERE (${stored}) IS NOT (${incoming})`,
+    JSON.stringify(tuples),
   );
-  const { kept } = await database.getFirstAsync(`SELECT count(*) AS kept FROM ${table}`);
+}
 
-  const upsert = upsertStatement(table, layout.columns);
+/** Leaves exactly `rows` in the table, and counts how they differ from those it had. */
+async function replaceTable(database, table, rows, onRowsDone) {
+  const key = idField(table);
+  const countStored = async () => (await database.getFirstAsync(`SELECT count(*) AS n FROM ${table}`)).n;
+  const runOnIds = (sql) => run(database, sql, JSON.stringify(rows.map((row) => row[key])));
+
+  const countBefore = await countStored();
   let written = 0;
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
-    written += await run(database, upsert, JSON.stringify(batch.map(layout.valuesOf)));
+    const { columns, groups } = toTuples(table, batch);
+    for (const tuples of groups) {
+      if (tuples.length > 0) written += await upsert(database, table, columns, tuples);
+    }
     onRowsDone(batch.length);
   }
-  if (layout === AS_DOCUMENT) {
-    await run(
-      database,
-      `UPDATE ${table} SET position = listed.key FROM json_each(?) AS listed
-       WHERE ${table}.id = listed.value AND position IS NOT listed.key`,
-      ids,
-    );
+  const added = (await countStored()) - countBefore;
+  const removed = countBefore + added - rows.length;
+
+  if (removed > 0)
+    await runOnIds(`DELETE FROM ${table} WHERE ${key} NOT IN (SELECT value FROM json_each(?))`);
+  if (table !== 'municipalities') {
+    await runOnIds(`
+      UPDATE ${table} SET position = listed.key FROM json_each(?) AS listed
+      WHERE ${table}.id = listed.value AND position IS NOT listed.key`);
   }
-  const added = rows.length - kept;
   return { added, changed: written - added, removed };
 }
 

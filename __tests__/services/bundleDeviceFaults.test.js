@@ -66,7 +66,7 @@ describe('the database', () => {
       const readings = [];
       let saving;
       failStatements((sql) => {
-        if (sql.includes('DELETE FROM')) {
+        if (sql.includes('INSERT INTO')) {
           readings.push(loadContent());
           saving ??= saveLinkedVehicle('meanwhile', 'q9002');
         }
@@ -75,7 +75,7 @@ describe('the database', () => {
       await updateNow();
       await saving;
       expect(status().failure).toEqual({ code: 'storage' });
-      expect(await Promise.all(readings)).toEqual(Array(6).fill(before));
+      expect(await Promise.all(readings)).toEqual(Array(5).fill(before));
 
       await relaunch();
       expect(await listMyVehicles()).toContainEqual(

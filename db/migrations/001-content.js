@@ -5,8 +5,9 @@ export default `
   CREATE TABLE infractions (id TEXT PRIMARY KEY NOT NULL, position INTEGER, data TEXT NOT NULL);
   CREATE TABLE news (id TEXT PRIMARY KEY NOT NULL, position INTEGER, data TEXT NOT NULL);
   CREATE TABLE municipalities (
-    ineCode TEXT PRIMARY KEY NOT NULL, name TEXT NOT NULL, province TEXT NOT NULL, verified INTEGER NOT NULL,
-    verifiedAt TEXT, localRules TEXT, sourceRef TEXT, translations TEXT, searchKey TEXT NOT NULL
+    ineCode TEXT PRIMARY KEY NOT NULL, name TEXT NOT NULL, province TEXT NOT NULL,
+    verified INTEGER NOT NULL DEFAULT 0, verifiedAt TEXT, localRules TEXT, sourceRef TEXT, translations TEXT,
+    searchKey TEXT NOT NULL
   );
   CREATE TABLE contentBundle (
     version INTEGER NOT NULL, publishedAt TEXT NOT NULL, etag TEXT NOT NULL, downloadedAt TEXT NOT NULL,
