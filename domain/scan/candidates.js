@@ -91,7 +91,7 @@ function byName(name, best, fragments) {
   const near = stance === 'agrees' && number && fragments.find(isNear);
   const reason = near ? 'numberNear' : name.reason;
   // Measured against the best name, so that "K2 Pro" ranks below "K2 Pro XL" where the label says the latter.
-  const overlap = (best.model.share || 1) * (name.fit / best.fit);
+  const overlap = Math.min(name.model.share, (best.model.share || 1) * (name.fit / best.fit));
   const spans = near ? [near, ...name.hits] : name.hits;
   return { name, reason, score: scoreOf(reason, overlap), stance, claim: null, spans };
 }
@@ -121,7 +121,10 @@ export function rankCandidates(index, frames) {
 
   const candidates = byNumber(index, claims, names, bestName);
   const numbered = new Set(candidates.map(({ name }) => name));
-  const fragments = frames.flatMap((frame) => frame.numbers.fragments);
+  const settled = candidates.filter(({ stance }) => stance === 'agrees').map(({ name }) => name.entry.number);
+  const fragments = frames
+    .flatMap((frame) => frame.numbers.fragments)
+    .filter(({ number }) => !settled.includes(number));
   for (const name of named) if (!numbered.has(name)) candidates.push(byName(name, bestName, fragments));
   return { candidates: candidates.sort(bestFirst), named, bestName };
 }

@@ -41,23 +41,18 @@ export function addFrame(index, evidence, frameText) {
   if (frame.length === 0) return evidence;
   const alone = rankCandidates(index, [frame]);
   const identity = identityOf(frame, alone);
+  const reading = readingOf([frame], alone.candidates);
 
   if (continuesLabel(evidence.identities, identity)) {
     const frames = [...evidence.frames, frame].slice(-MAX_FRAMES);
     const identities = [...evidence.identities, identity].slice(-MAX_FRAMES);
     const together = readingOf(frames, rankCandidates(index, frames).candidates);
     // Earlier frames never overrule a disagreement that is in view.
-    const overrules = together.confident && alone.candidates[0]?.stance === 'disagrees';
-    return {
-      frames,
-      identities,
-      strayFrames: 0,
-      reading: overrules ? readingOf([frame], alone.candidates) : together,
-    };
+    const overrules = together.confident && reading.matches[0]?.warning === 'numberDisagrees';
+    return { frames, identities, strayFrames: 0, reading: overrules ? reading : together };
   }
 
-  const reading = readingOf([frame], alone.candidates);
-  const isStray = !saysSomething(reading) && evidence.frames.length > 0 && saysSomething(evidence.reading);
+  const isStray = !saysSomething(reading) && saysSomething(evidence.reading);
   if (isStray && evidence.strayFrames < MAX_STRAY_FRAMES) {
     return { ...evidence, strayFrames: evidence.strayFrames + 1 };
   }

@@ -1,6 +1,6 @@
 import { toLines } from './lines.js';
 import { findNumbers } from './numbers.js';
-import { likelyPhrases } from './scanIndex.js';
+import { countVotes } from './shortlist.js';
 import { SCOOTER_CUE } from './vocabulary.js';
 
 /** Everything about one text that does not depend on other frames. */
@@ -10,7 +10,7 @@ export function readFrame(index, text) {
     lines,
     length: lines.reduce((sum, line) => sum + line.chars.length, 0),
     hasScooterCue: lines.some((line) => SCOOTER_CUE.test(line.chars)),
-    phrases: likelyPhrases(index, lines),
+    ...countVotes(index.trigrams, lines),
     numbers: findNumbers(index, lines),
   };
 }

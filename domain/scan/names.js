@@ -1,4 +1,5 @@
 import { followsLeadIn, phraseSearch, RUN_ON_COST } from './phraseSearch.js';
+import { shortlistEntries } from './shortlist.js';
 
 /** Shorter names turn up by chance, inside other words and in dirt. */
 const SAFE_LENGTH = 5;
@@ -24,7 +25,9 @@ const isPossibleBrand = (hit) =>
   hit.phrase.ownLength > SAFE_LENGTH ||
   (hit.opens && (hit.edits === 0 || hit.closes || hit.phrase.length >= SAFE_LENGTH));
 
-const speaksOfScooters = (page, hit) => page.hasScooterCue || 2 * hit.phrase.length >= page.length;
+/** The text has a scooter's vocabulary, or is little more than this name. */
+const speaksOfScooters = (page, { phrase }) =>
+  page.hasScooterCue || phrase.length * (phrase.length < SAFE_LENGTH ? 2 : 3) >= page.length;
 
 /** Short brands are everyday words (Ice, Lime, Seat), so they need a scooter's label around them. */
 const brandStandsAlone = (page, hit) =>
@@ -39,6 +42,9 @@ function modelStandsAlone(page, hit) {
   return isCode || uncommonLength >= UNMISTAKABLE_LENGTH || speaksOfScooters(page, hit);
 }
 
+/** Where even a lone letter or a common word is a name: after a caption, or as the whole line. */
+const fillsAField = ({ phrase, line, from }) => followsLeadIn(line, from) || line.chars === phrase.chars;
+
 /** A short model must be a word of its own, though it may run into its brand or version. */
 function isPossibleModel(page, entry, brandHits, hit) {
   const { phrase, line, from, to } = hit;
@@ -47,8 +53,7 @@ function isPossibleModel(page, entry, brandHits, hit) {
     page.find(brand.phrase).some((other) => other.line === line && other.to === from),
   );
   const opens =
-    followsBrand ||
-    (phrase.length > 1 ? hit.opens : followsLeadIn(line, from) || line.chars === phrase.chars);
+    followsBrand || (phrase.length > 1 && phrase.uncommonLength > 0 ? hit.opens : fillsAField(hit));
   const meetsVersion = (start) => line.chars.startsWith(start, to);
   return opens && (hit.closes || phrase.length > SAFE_LENGTH || entry.versionStarts.some(meetsVersion));
 }
@@ -91,11 +96,8 @@ function readModel(page, entry, brandHits) {
 }
 
 function readVersion(page, entry, model) {
-  const isInPlace = ({ phrase, line, from }) =>
-    phrase.uncommonLength > 0 ||
-    line === model.hits[0]?.line ||
-    followsLeadIn(line, from) ||
-    line.chars === phrase.chars;
+  const isInPlace = (hit) =>
+    hit.phrase.uncommonLength > 0 || hit.line === model.hits[0]?.line || fillsAField(hit);
   let best = null;
   for (const version of entry.versions) {
     const hit = page
@@ -156,17 +158,21 @@ export function readNames(frames, numbered) {
     length: Math.max(...frames.map((frame) => frame.length)),
   };
 
-  const names = new Map();
-  const read = (entry) => names.has(entry) || names.set(entry, readName(page, entry));
-  numbered.forEach(read);
-  for (const phrase of new Set(frames.flatMap((frame) => frame.phrases))) {
+  const names = new Map(numbered.map((entry) => [entry, readName(page, entry)]));
+  // A brand too worn for the trigram count still has other models that may fit better.
+  const groups = new Set(
+    [...names.values()].flatMap((name) => name.brandHits).map((hit) => hit.phrase.brandOf),
+  );
+  for (const phrase of frames.flatMap((frame) => frame.likelyPhrases)) {
     const hits = page.find(phrase);
     if (hits.length === 0) continue;
-    if (hits.some(isPossibleBrand)) phrase.brandOf.forEach(read);
-    if (hits.some((hit) => modelStandsAlone(page, hit))) phrase.modelOf.forEach(read);
+    if (hits.some(isPossibleBrand)) groups.add(phrase.brandOf);
+    if (hits.some((hit) => modelStandsAlone(page, hit))) groups.add(phrase.modelOf);
   }
-  // A brand too worn for the trigram filter still has other models that may fit better.
-  for (const entry of numbered)
-    for (const hit of names.get(entry).brandHits) hit.phrase.brandOf.forEach(read);
+  for (const group of groups) {
+    for (const entry of shortlistEntries(group, frames)) {
+      if (!names.has(entry)) names.set(entry, readName(page, entry));
+    }
+  }
   return names;
 }

@@ -1,13 +1,14 @@
 import { DIGIT_LIKE, likeliestNumber, possibleNumbers } from './lookAlikes.js';
 import { FIRM, followsCertificateCaption, REFUSED, trustInContext } from './numberContext.js';
 import { findRegister, findUncertified } from './registerLabel.js';
+import { phrasesOf } from './scanIndex.js';
 
 const NUMBER_SHAPE = new RegExp(`[a-z0-9](?=.{0,3}\\d)u?${DIGIT_LIKE}{4}`, 'g');
 const WELL_FORMED = /^[a-z]u?\d{4}$/;
 const MOSTLY_DIGITS = /\d.*\d/;
 const DIGIT = /\d/;
 const LETTER = /[a-z]/;
-const FRAGMENT = /^(?=.*\d.*\d)[a-z0-9]{4,6}$/;
+const FRAGMENT = /^(?![a-z]u\d{4})(?=.*\d.*\d)[a-z0-9]{4,6}$/;
 const CAPTIONED_FIGURE = /[a-z]{4}\d{4}$/;
 const NUMBER_LENGTH = 5;
 
@@ -24,7 +25,8 @@ function certificateShapedRuns(index, line, register) {
     const exact = WELL_FORMED.test(chars);
     const spacing = line.gaps.slice(to - 3, to).join('');
     if (spacing && (!exact || spacing.trim()) && !followsCertificateCaption(line, from)) continue;
-    const trust = trustInContext(line, from, to);
+    const number = likeliestNumber(chars);
+    const trust = trustInContext(line, from, to, index.byNumber.get(number)?.flatMap(phrasesOf));
     if (trust === REFUSED) continue;
     const expected = Boolean(register) || followsCertificateCaption(line, from);
     if (index.phrases.has(chars) && !expected) continue;
@@ -32,7 +34,7 @@ function certificateShapedRuns(index, line, register) {
     const looksRight = exact || expected || (LETTER.test(chars[0]) && MOSTLY_DIGITS.test(chars));
     const firm = trust === FIRM && looksRight;
     const isSingleUnit = chars.length > NUMBER_LENGTH;
-    runs.push({ line, from, to, chars, number: likeliestNumber(chars), isSingleUnit, exact, expected, firm });
+    runs.push({ line, from, to, chars, number, isSingleUnit, exact, expected, firm });
   }
   return runs;
 }
@@ -56,7 +58,7 @@ function fragmentsIn(index, line) {
 function isUnlistedCertificate(index, { line, chars, exact, expected, isSingleUnit, number }) {
   const fromKnownLaboratory = index.laboratories.has(number[0]);
   if (!exact) return isSingleUnit && fromKnownLaboratory;
-  return fromKnownLaboratory || expected || line.chars === chars;
+  return fromKnownLaboratory || (line.words.includes(chars) && (expected || line.chars === chars));
 }
 
 /**

@@ -23,7 +23,10 @@ function countLookAlikes(phrase, line, from) {
 }
 
 function toHit(phrase, line, from, to, edits) {
-  const opens = Boolean(line.gaps[from]) || followsLeadIn(line, from);
+  // A numeric model is also printed as a shop reference, with a leading zero.
+  const start =
+    !line.gaps[from] && line.chars[from - 1] === '0' && isDigit(phrase.chars[0]) ? from - 1 : from;
+  const opens = Boolean(line.gaps[start]) || followsLeadIn(line, from);
   const closes = Boolean(line.gaps[to]);
   const lookAlikes = edits === 0 ? countLookAlikes(phrase, line, from) : 0;
   // Dirt is often read as a lone letter, which must not turn "GT" into "GTS".
@@ -34,7 +37,7 @@ function toHit(phrase, line, from, to, edits) {
     LOOK_ALIKE_COST * lookAlikes -
     RUN_ON_COST * (1 + edits) * (Number(!opens) + Number(!closes)) -
     STRAY_LETTER_COST * Number(endsOnStrayLetter && edits === 0);
-  const insideNumber = splitsDigits(line, from) || splitsDigits(line, to);
+  const insideNumber = splitsDigits(line, start) || splitsDigits(line, to);
   return { phrase, line, from, to, edits, lookAlikes, opens, closes, insideNumber, fit };
 }
 
@@ -66,7 +69,8 @@ export function phraseSearch(lines) {
 
   function search(phrase) {
     const hits = [];
-    for (const piece of phrase.pieces) {
+    for (let next = 0; next < phrase.pieces.length; next += 1) {
+      const piece = phrase.pieces[next];
       let row = 0;
       let rowStart = 0;
       for (let at = page.indexOf(piece.shape); at >= 0; at = page.indexOf(piece.shape, at + 1)) {

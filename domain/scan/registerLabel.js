@@ -5,7 +5,7 @@ import { followsCertificateCaption } from './numberContext.js';
 const LETTERS = /^[b-df-hj-npr-tv-z]{3}$/;
 const NUMBER = new RegExp(`(?:^| )(m ?)?(?=\\S?\\S?\\d)(${DIGIT_LIKE}{4}) ?([a-z]{3})?(?= |$)`, 'g');
 const MAY_HOLD_NUMBER = /m.?.?\d|^.{4,8}$/;
-const UNCERTIFIED_FIELD = /^z[0-9o]{3,4}$/;
+const UNCERTIFIED_FIELD = /^z[0-9oqd]{3,4}$/;
 /** Dirt adds a character or two to a line. */
 const DIRT = 2;
 

@@ -2,12 +2,15 @@ import { withinOneEdit } from './editDistance.js';
 
 const SERIAL = /\d{7,}/g;
 const YEAR_AND_SPEED = /(?:20\d\d)?\d\dk/g;
-/** Two readings of one serial number share a run this long; two serial numbers seldom do. */
-const SHARED_DIGITS = 4;
+/** Two readings of one serial number have this share of their runs of three digits in common. */
+const SHARED_RUNS = 0.4;
+const RUN = 3;
 
 /** What tells this frame's label from another with the same captions. */
 export function identityOf({ lines, numbers }, { named, bestName }) {
-  const models = named.filter(({ model }) => model.whole).map(({ model }) => model.hits[0]);
+  const models = named
+    .filter(({ model, reason }) => model.whole && reason === bestName.reason)
+    .map(({ model }) => model.hits[0]);
   return {
     brands: bestName?.brandHits.map((hit) => hit.phrase.shape) ?? [],
     models: models.filter((hit) => hit.edits === 0 && hit.phrase.length > 1).map((hit) => hit.phrase.shape),
@@ -21,10 +24,11 @@ export function identityOf({ lines, numbers }, { named, bestName }) {
 const sameName = (left, right) => left.includes(right) || right.includes(left) || withinOneEdit(left, right);
 
 function sameSerial(left, right) {
-  for (let at = 0; at + SHARED_DIGITS <= left.length; at += 1) {
-    if (right.includes(left.slice(at, at + SHARED_DIGITS))) return true;
-  }
-  return false;
+  // A maker's serial numbers start alike, so a shared start is not enough.
+  let shared = 0;
+  for (let at = 0; at + RUN <= left.length; at += 1)
+    if (right.includes(left.slice(at, at + RUN))) shared += 1;
+  return shared > SHARED_RUNS * (Math.min(left.length, right.length) - RUN + 1);
 }
 
 const COMPARISONS = Object.entries({

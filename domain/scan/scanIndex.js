@@ -1,23 +1,21 @@
 import { compact } from '../../utils/text.js';
 import { shapeOf, splitWords } from './lines.js';
+import { buildTrigramTable } from './shortlist.js';
 import { COMMON_WORDS, FILLER_WORDS } from './vocabulary.js';
 
 /** A phrase may be misread in one character for each of these lengths that it reaches. */
 const EDIT_LENGTHS = [4, 7, 11];
 const MIN_DISTINCTIVE_LENGTH = 4;
 const MIN_VERSION_LENGTH = 3;
-const TRIGRAM = 3;
-const FILLERS = new RegExp([...FILLER_WORDS].filter((word) => word.length > TRIGRAM).join('|'), 'g');
+const FILLERS = new RegExp(
+  [...FILLER_WORDS].filter((word) => word.length >= MIN_DISTINCTIVE_LENGTH).join('|'),
+  'g',
+);
 // A comma before a digit is a decimal one ("10,4AH").
 const ALTERNATIVES = /,(?!\d)|\/| y |[()]/;
 
-function addTo(map, key, value) {
-  const values = map.get(key);
-  if (values) values.push(value);
-  else map.set(key, [value]);
-}
-
-function newPhrase(id, chars, words) {
+/** A name or one of its words. `brandOf` and `modelOf` are the entries that it is enough to suggest. */
+function newPhrase(order, chars, words) {
   const shape = shapeOf(chars);
   // "iScooter" is one edit from any "scooter", so fillers earn no edits.
   const ownLength = chars.replace(FILLERS, '').length;
@@ -29,7 +27,7 @@ function newPhrase(id, chars, words) {
     at = end;
   }
   return {
-    id,
+    order,
     chars,
     shape,
     length: chars.length,
@@ -39,7 +37,6 @@ function newPhrase(id, chars, words) {
     endsOnLoneCharacter: words[words.length - 1].length === 1,
     maxEdits,
     pieces,
-    trigramsNeeded: 0,
     brandOf: [],
     modelOf: [],
   };
@@ -67,7 +64,7 @@ function brandsIn(cell, phrases) {
   });
 }
 
-function toEntry(vehicle, ownBrands, brandsByName, phrases) {
+function namesOf(vehicle, ownBrands, brandsByName, phrases) {
   const brands = [...ownBrands];
   const withoutBrand = (words) => {
     // An importer lists "Dualtron Victor" under its own name: the badge is a brand of that vehicle too.
@@ -101,27 +98,14 @@ function toEntry(vehicle, ownBrands, brandsByName, phrases) {
     if (models.some(({ whole }) => chars.includes(whole.chars))) models.push(version);
     else if (chars.length >= MIN_VERSION_LENGTH) versions.push(version.whole);
   }
-  const number = vehicle.certificateNo ? compact(vehicle.certificateNo) : null;
-  return {
-    id: vehicle.id,
-    number,
-    brands,
-    models,
-    versions,
-    versionStarts: versionNames.map(([word]) => word),
-  };
+  return { brands, models, versions, versionStarts: versionNames.map(([word]) => word) };
 }
 
-/** Files a phrase under its trigrams. An edit spoils up to three of them. */
-function fileAnchor(anchors, phrase) {
-  if (phrase.trigramsNeeded > 0) return;
-  const count = phrase.length - TRIGRAM + 1;
-  phrase.trigramsNeeded = Math.max(1, Math.round(count / TRIGRAM), count - TRIGRAM * phrase.maxEdits);
-  for (let at = 0; at < count; at += 1) addTo(anchors, trigramAt(phrase.shape, at), phrase);
-}
-
-const trigramAt = (shape, at) =>
-  (shape.charCodeAt(at) << 14) | (shape.charCodeAt(at + 1) << 7) | shape.charCodeAt(at + 2);
+export const phrasesOf = ({ brands, models, versions }) => [
+  ...brands.flat(),
+  ...models.map((model) => model.whole),
+  ...versions,
+];
 
 /** Prepares a catalog for matching. Build it once for each bundle version. */
 export function buildScanIndex(vehicles) {
@@ -131,40 +115,18 @@ export function buildScanIndex(vehicles) {
     if (!brandsByCell.has(brand)) brandsByCell.set(brand, brandsIn(brand, phrases));
   }
   const brandsByName = new Map([...brandsByCell.values()].flat().map((brand) => [brand[0].chars, brand]));
-  const tinyBrands = [...phrases.values()].filter((phrase) => phrase.length < TRIGRAM);
 
-  const anchors = new Map();
   const byNumber = new Map();
-  for (const vehicle of vehicles) {
-    const entry = toEntry(vehicle, brandsByCell.get(vehicle.brand), brandsByName, phrases);
-    if (entry.number) addTo(byNumber, entry.number, entry);
-    for (const spelling of entry.brands.flat()) {
-      spelling.brandOf.push(entry);
-      fileAnchor(anchors, spelling);
+  vehicles.forEach((vehicle, order) => {
+    const number = vehicle.certificateNo ? compact(vehicle.certificateNo) : null;
+    const names = namesOf(vehicle, brandsByCell.get(vehicle.brand), brandsByName, phrases);
+    const entry = { id: vehicle.id, order, number, ...names };
+    if (number) byNumber.set(number, [...(byNumber.get(number) ?? []), entry]);
+    for (const spelling of entry.brands.flat()) spelling.brandOf.push(entry);
+    for (const phrase of new Set(entry.models.flatMap((model) => [model.whole, ...model.words]))) {
+      if (phrase.uncommonLength >= MIN_DISTINCTIVE_LENGTH) phrase.modelOf.push(entry);
     }
-    for (const phrase of entry.models.flatMap((model) => [model.whole, ...model.words])) {
-      if (phrase.uncommonLength < MIN_DISTINCTIVE_LENGTH) continue;
-      phrase.modelOf.push(entry);
-      fileAnchor(anchors, phrase);
-    }
-  }
+  });
   const laboratories = new Set([...byNumber.keys()].map((number) => number[0]));
-  return { phrases, anchors, tinyBrands, byNumber, laboratories };
-}
-
-/** The brands and distinctive models that these lines may hold, so that the rest are never compared. */
-export function likelyPhrases({ phrases, anchors, tinyBrands }, lines) {
-  const votes = new Uint16Array(phrases.size);
-  const likely = [...tinyBrands];
-  for (const { shape } of lines) {
-    for (let at = 0; at + TRIGRAM <= shape.length; at += 1) {
-      const filed = anchors.get(trigramAt(shape, at));
-      if (!filed) continue;
-      for (let next = 0; next < filed.length; next += 1) {
-        const phrase = filed[next];
-        if (++votes[phrase.id] === phrase.trigramsNeeded) likely.push(phrase);
-      }
-    }
-  }
-  return likely;
+  return { phrases, trigrams: buildTrigramTable([...phrases.values()]), byNumber, laboratories };
 }

@@ -1,16 +1,17 @@
 // A borrowed number usually sits beside a name that the catalog lacks, so no other vehicle contradicts it.
 import { shapeOf, wordEnd } from './lines.js';
+import { phrasesOf } from './scanIndex.js';
 import { BRAND_CAPTION, CAPTION_WORD, MODEL_CAPTION, VARIANT_WORDS } from './vocabulary.js';
 
 const BRAND_WORD = /^[a-z]{4,}$/;
 const MODEL_WORD = /^(?:[a-z]{4,}|[a-z]{1,3}\d{1,3}[a-z]*|[a-z]{2,3}\d{4}|[3-9]\d{3})$/;
-const LINK_WORD = /^(?:y|and|del|vmp|modelo?)$/;
+const LINK_WORD = /^(?:y|and|del|vmp|y?m.?[cd].{2,4})$/;
 const DIGIT = /\d/;
 const SPEED = /^\d+k/;
 
 /** A worn word keeps about half of its pairs of letters. */
-function resembles({ brands, models, versions }, word) {
-  const known = [...brands.flat(), ...models.map((model) => model.whole), ...versions];
+function resembles(entry, word) {
+  const known = phrasesOf(entry);
   const shape = shapeOf(word);
   let kept = 0;
   for (let at = 0; at < shape.length - 1; at += 1) {

@@ -49,4 +49,4 @@ const CAPTION_STEMS =
 /** A word that is a caption or a unit, or that runs into one. */
 export const CAPTION_WORD = new RegExp(`${CAPTION_STEMS}|^(?:a.?o|vel|v?max|load|vmp|km.?h?)(?![a-z])`);
 
-export const UNIT_WORD = /^(?:w|wh|kw|v|mah|mm|cm|kg|g|ml|rpm|hz|lm|eur|euros)$/;
+export const UNIT_WORD = /^(?:w|wh|kw|mah|mm|cm|kg|g|ml|rpm|hz|lm|eur|euros)$/;

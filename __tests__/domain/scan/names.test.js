@@ -1,0 +1,101 @@
+import { buildScanIndex } from '../../../domain/scan/index.js';
+import { evidenceOf, highlighted, idsOf, scan, type, vehicles } from './scanning.js';
+
+describe('a name alone', () => {
+  test.each([
+    ['as listed', 'SMARTGYRO K2-PRO', 'a1061'],
+    ['with a longer sister', 'SMARTGYRO K2-PRO XL', 'a1090'],
+    ['without spaces', 'Marcaymodelo:ZWHEELZCOUGAR-01', 'a1039'],
+    ['with added spaces', 'ZWH EEL ZCOU GAR 01', 'a1039'],
+    ['with look-alikes', 'XlA0Ml\nDDH8C35LQ', 'b1157'],
+    ['with worn letters', 'HIKERB0V\nCURTS DUAL PRC', 'c1016'],
+    ['under garbled captions', 'Mcdeio:XL3\nNARCA:YOUIN', 'a1082'],
+    ['by its version', 'NIU KQi 200F', 'b1111'],
+    ['by its factory code', 'Ninebot 051501E', 'b1007'],
+    ['by a shop reference', 'Cecotec 07304', 'a1002'],
+    ['by an alias', 'Ninebot MAX G2 E', 'b1007'],
+    ["by the badge of an importer's model", 'Kaabo Wolf Warrior X', 'b1150'],
+    ['where the list spells 1 as l', 'Kamikaze K1', 'a1202'],
+    ['with a plus sign', 'Pure Electric Air 3 Pro+', 'a1075'],
+    ['before a caption that starts with Max', 'KuKirin G2 Max load 120 kg', 'c1011'],
+    ['of an uncertified model', 'Xiaomi Electric Scooter 4 Pro', 'xiaomi-electric-scooter-4-pro'],
+  ])('is found %s, and is never confident', (_, text, vehicleId) => {
+    const { confident, matches } = scan(text, text);
+    expect(confident).toBe(false);
+    expect(matches[0]).toMatchObject({ vehicleId, reason: 'brandAndModel', warning: 'nameOnly' });
+  });
+
+  test('scores by how much of it was read', () => {
+    const [whole, part, model, brand] = [
+      'Cecotec Bongo V70 Connected',
+      'Cecotec V70',
+      'Bongo V70 Connected',
+      'Cecotec',
+    ].map((text) => scan(text).matches[0]);
+    expect(whole.score).toBe(90);
+    expect(part).toMatchObject({ vehicleId: whole.vehicleId, reason: 'brandAndModel' });
+    expect(part.score).toBeLessThan(75);
+    expect(model).toMatchObject({ vehicleId: whole.vehicleId, reason: 'modelOnly', score: 59 });
+    expect(brand).toMatchObject({ reason: 'brandOnly', score: 40 });
+  });
+
+  test("lists ten at most, whatever the catalog's order", () => {
+    const reversed = buildScanIndex([...vehicles].reverse());
+    expect(idsOf(scan('ZWHEEL'))).toHaveLength(10);
+    expect(idsOf(evidenceOf(['ZWHEEL'], reversed).reading)).toEqual(idsOf(scan('ZWHEEL')));
+  });
+
+  test.each([
+    'Max',
+    'Pro',
+    'Electric scooter',
+    'Patinete eléctrico Pro Max\nMax load 100 kg',
+    'Vmax 25 km/h',
+    'CASCO URBAN PRO\nTalla M 54-58 cm',
+    'ICE TEA LIME\nZero sugar 330 ml',
+    'Leche fresh entera, conservar en frío',
+  ])('%j matches nothing', (text) => expect(scan(text).matches).toEqual([]));
+});
+
+test('a retail name beside the listed factory code is no disagreement', () => {
+  const sheet =
+    'Marca XIAOMI\nModelo DDHBC35LQ\nNombre comercial Electric Scooter 4 Lite (2nd Gen) ES\nB1157';
+  expect(scan(sheet).confident).toBe(true);
+});
+
+test.each([true, false])('an alias backs a number only when it is confirmed (%s)', (confirmed) => {
+  const aliases = [{ name: 'Tramontana', confirmed }];
+  const own = buildScanIndex([
+    { id: 'v', brand: 'Velotra', model: '9001', version: null, aliases, certificateNo: 'D2001' },
+  ]);
+  const { reading } = evidenceOf(['Tramontana\nD2001 25 km/h'], own);
+  expect(reading).toMatchObject({ confident: confirmed, matches: [{ vehicleId: 'v', score: 100 }] });
+});
+
+test('an empty catalog matches nothing', () => {
+  expect(evidenceOf(['Cecotec Y45\nA1055'], buildScanIndex([])).reading.matches).toEqual([]);
+});
+
+describe('highlights', () => {
+  test.each(['NFC', 'NFD'])('cover what was matched, with %s accents and line breaks', (form) => {
+    const text = '🛴 Año: 2025\r\n\r\nMarca: Cecóteć\r\nVersión única, módelo: Y-45\r\nNº: a 1055'.normalize(
+      form,
+    );
+    const expected = ['Cecóteć'.normalize(form), 'Y-45', 'a 1055'];
+    expect(highlighted(scan(text))).toEqual(expected);
+    expect(highlighted(type(text))).toEqual(expected);
+  });
+
+  test('leave out the caption and year that a number runs into', () => {
+    expect(highlighted(scan('CERTIFICADOA1O55202525km/h'))).toEqual(['A1O55']);
+  });
+});
+
+test.each([
+  ['Velocidad máxima: 25 km/h\nMarca y modelo: VELOTRA Urbi 300', 'VELOTRA Urbi 300'],
+  ['MARCA:TRAMUN\nMODELO:Tour Max\nNº SERIE: 4637787577009', 'TRAMUN Tour Max'],
+  ['70660/36004827\nORBITEC OB500\nB1222 2026 25 km/h', 'ORBITEC OB500'],
+  ['Titular: Ana Ejemplo\nCertificado: B1222', 'B1222'],
+])('%j is searched for as %j', (text, searchText) => {
+  expect(scan(text)).toMatchObject({ matches: [], searchText });
+});
