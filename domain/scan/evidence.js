@@ -32,7 +32,9 @@ function readingOf(frames, candidates) {
   return toReading(linesToShow(frames, candidates, notices), candidates, warning, notices);
 }
 
-const saysSomething = ({ matches, notices }) => matches.length > 0 || notices.length > 0;
+// A register number alone is half a label.
+const isAnswer = ({ matches, notices }) =>
+  matches.length > 0 || notices.some(({ code }) => code !== 'registerLabelOnly');
 
 /** Adds the text of one camera frame or photo. Returns new evidence, whose `reading` is the result so far. */
 export function addFrame(index, evidence, frameText) {
@@ -52,7 +54,9 @@ export function addFrame(index, evidence, frameText) {
     return { frames, identities, strayFrames: 0, reading: overrules ? reading : together };
   }
 
-  const isStray = !saysSomething(reading) && saysSomething(evidence.reading);
+  const isStray =
+    !isAnswer(reading) &&
+    (isAnswer(evidence.reading) || evidence.reading.notices.length > reading.notices.length);
   if (isStray && evidence.strayFrames < MAX_STRAY_FRAMES) {
     return { ...evidence, strayFrames: evidence.strayFrames + 1 };
   }

@@ -38,7 +38,7 @@ export function findUncertified(index, lines, register) {
     if (!line.chars.includes('z')) continue;
     const fields = line.words.map((word, at) => (word === 'z' ? word + line.words[at + 1] : word));
     const field = fields.find((word) => UNCERTIFIED_FIELD.test(word) && !index.phrases.has(word));
-    if (!field) continue;
+    if (!field || (line === register?.line && field.endsWith(register.digits))) continue;
     const isAllThereIs = lines.every(({ chars }) => chars === field || !chars);
     if (register || isAllThereIs || followsCertificateCaption(line, line.chars.indexOf(field))) {
       return { line, number: likeliestNumber(field) };

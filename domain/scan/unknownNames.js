@@ -7,7 +7,7 @@ const BRAND_WORD = /^[a-z]{4,}$/;
 const MODEL_WORD = /^(?:[a-z]{4,}|[a-z]{1,3}\d{1,3}[a-z]*|[a-z]{2,3}\d{4}|[3-9]\d{3})$/;
 const LINK_WORD = /^(?:y|and|del|vmp|y?m.?[cd].{2,4})$/;
 const DIGIT = /\d/;
-const SPEED = /^\d+k/;
+const SPEED_OR_LOAD = /^[a-z]{0,6}\d+k/;
 
 /** A worn word keeps about half of its pairs of letters. */
 function resembles(entry, word) {
@@ -44,7 +44,7 @@ export const captionsAnotherName = ({ entry, brandHits, model }, frames) =>
 function wordAfter({ line, to }) {
   if (to === line.chars.length || line.shape[to] === '#') return undefined;
   const end = wordEnd(line, to + 1);
-  return line.chars.startsWith('max', to) && SPEED.test(line.chars.slice(end))
+  return line.chars.startsWith('max', to) && SPEED_OR_LOAD.test(line.chars.slice(end))
     ? undefined
     : line.chars.slice(to, end);
 }

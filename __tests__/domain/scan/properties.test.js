@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readCases } from '../../../dev/bench/scanCases.js';
 import { buildScanIndex } from '../../../domain/scan/index.js';
