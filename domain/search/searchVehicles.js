@@ -1,0 +1,76 @@
+import { oncePer } from '../../utils/oncePer.js';
+import { compareKeys, fold } from '../../utils/text.js';
+
+// Letters and digits part ways, so `4Pro` and `4 Pro` give the same tokens. Other symbols stand for themselves.
+const TOKEN = /[a-z]+|\d+|[^\s\-–.,:;/()'"’“”]/g;
+const MIN_LENGTH_INSIDE_WORD = 3;
+
+const RANK = { certificate: 0, wholeName: 1, wholeWords: 2, wordStarts: 3, anywhere: 4 };
+
+const tokenise = (text) => fold(text).match(TOKEN) ?? [];
+
+const alphabetical = oncePer((vehicles) =>
+  vehicles
+    .map((vehicle) => ({ vehicle, key: fold(`${vehicle.brand} ${vehicle.model}`) }))
+    .sort((left, right) => compareKeys(left.key, right.key))
+    .map(({ vehicle }) => vehicle),
+);
+
+function toEntry(vehicle) {
+  const { brand, model, version, aliases, certificateNo } = vehicle;
+  const [brandTokens, modelTokens] = [tokenise(brand), tokenise(model)];
+  const otherTokens = tokenise([version, ...aliases.map((alias) => alias.name)].join(' '));
+  const tokens = brandTokens.concat(modelTokens, otherTokens);
+  const joinedModel = modelTokens.join('');
+  return {
+    vehicle,
+    certificate: tokenise(certificateNo ?? '').join(''),
+    joinedModel,
+    joinedName: brandTokens.join('') + joinedModel,
+    joined: tokens.join(''),
+    spaced: ` ${tokens.join(' ')} `,
+  };
+}
+
+export const searchIndex = oncePer((vehicles) => alphabetical(vehicles).map(toEntry));
+
+const toTerm = (tokens) => ({
+  joined: tokens.join(''),
+  start: ` ${tokens.join(' ')}`,
+  whole: ` ${tokens.join(' ')} `,
+  tokenStarts: tokens.length > 1 ? tokens.map((token) => ` ${token}`) : null,
+});
+
+function rankTerm({ spaced, joined, certificate }, term) {
+  if (spaced.includes(term.start)) return spaced.includes(term.whole) ? RANK.wholeWords : RANK.wordStarts;
+  if (certificate.startsWith(term.joined)) return RANK.anywhere;
+  if (term.joined.length < MIN_LENGTH_INSIDE_WORD) return null;
+  const isInside = joined.includes(term.joined) || certificate.includes(term.joined);
+  return isInside || term.tokenStarts?.every((start) => spaced.includes(start)) ? RANK.anywhere : null;
+}
+
+function rankEntry(entry, terms, joinedQuery) {
+  if (entry.certificate === joinedQuery) return RANK.certificate;
+  if (entry.joinedModel === joinedQuery || entry.joinedName === joinedQuery) return RANK.wholeName;
+  let worst = RANK.wholeWords;
+  for (const term of terms) {
+    const rank = rankTerm(entry, term);
+    // A name may also have been typed with spaces that it does not have.
+    if (rank === null) return terms.length > 1 && entry.joined.includes(joinedQuery) ? RANK.anywhere : null;
+    if (rank > worst) worst = rank;
+  }
+  return worst;
+}
+
+/** The vehicles that match every word of the query, closest first and then alphabetically. */
+export function searchVehicles(vehicles, query) {
+  const words = query.split(/\s+/).map(tokenise);
+  const terms = words.filter((tokens) => tokens.length > 0).map(toTerm);
+  if (terms.length === 0) return alphabetical(vehicles);
+
+  const joinedQuery = words.flat().join('');
+  const byRank = Object.values(RANK).map(() => []);
+  for (const entry of searchIndex(vehicles))
+    byRank[rankEntry(entry, terms, joinedQuery)]?.push(entry.vehicle);
+  return byRank.flat();
+}
