@@ -31,3 +31,11 @@ export const saveMyVehicle = (
 
 export const deleteMyVehicle = (id) =>
   withDatabase((database) => database.runAsync('DELETE FROM myVehicles WHERE id = ?', id));
+
+export const dismissUnlinkNotices = (ids) =>
+  withDatabase((database) =>
+    database.runAsync(
+      'UPDATE myVehicles SET unlinkNoticePending = 0 WHERE id IN (SELECT value FROM json_each(?))',
+      JSON.stringify(ids),
+    ),
+  );
