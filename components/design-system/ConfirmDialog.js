@@ -9,7 +9,7 @@ import { PillButton } from './PillButton';
 
 const DESTRUCTIVE_LOOK = { variant: 'outline', tone: 'error' };
 
-export function ConfirmDialog({ title, text, confirmLabel, cancelLabel, destructive, onConfirm, onCancel }) {
+export function ConfirmDialog({ title, text, confirmLabel, destructive, onConfirm, onCancel }) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -23,7 +23,7 @@ export function ConfirmDialog({ title, text, confirmLabel, cancelLabel, destruct
         </AppText>
         <AppText>{text}</AppText>
         <PillButton label={confirmLabel} onPress={onConfirm} {...(destructive && DESTRUCTIVE_LOOK)} />
-        <PillButton label={cancelLabel ?? t('common.cancel')} variant="plain" onPress={onCancel} />
+        <PillButton label={t('common.cancel')} variant="plain" onPress={onCancel} />
       </ScrollView>
     </Overlay>
   );

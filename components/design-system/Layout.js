@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -22,10 +23,16 @@ export function ScrollPage({ style, ...scrollProps }) {
   );
 }
 
-/** A page of rows, of which only about a screenful on either side of the view is mounted. */
-export function ListPage(listProps) {
+/**
+ * A page of rows, of which only about a screenful on either side of the view is mounted. It returns to its top,
+ * where the best match is, when `restartKey` changes.
+ */
+export function ListPage({ restartKey, ...listProps }) {
+  const list = useRef(null);
+  useEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [restartKey]);
   return (
     <FlatList
+      ref={list}
       initialNumToRender={7}
       maxToRenderPerBatch={4}
       windowSize={3}

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useContentText } from '../../hooks/useContentText';
+import { spacing } from '../../theme';
+import { Announcement, AppText, Icon, Panel, Stack, TONE_ICONS } from '../design-system';
+import { Disclaimer } from '../Disclaimer';
+import { MarkdownText } from '../MarkdownText';
+import { IdentityWarning } from '../vehicle/IdentityWarning';
+import { figureCaveat, statusSentence } from '../vehicle/vehicleWording';
+import { verdictLook } from './ResultTag';
+
+export function Verdict({ check, listDate }) {
+  const { t, textOf } = useContentText();
+  const { vehicle, warning, state, counts, requirements, certificateReasons } = check;
+  const { key, tone } = verdictLook(state, warning);
+  const headline = t(`check.verdicts.${key}`);
+  const tally = t('check.counts', counts);
+  const restsOnUnofficial = requirements.some(({ field }) => figureCaveat(vehicle, field) === 'unofficial');
+
+  return (
+    <Stack>
+      <IdentityWarning warning={warning} />
+      <Panel tone={tone}>
+        <Announcement message={t('check.announcement', { headline, tally })} />
+        <View style={styles.headline}>
+          <Icon name={TONE_ICONS[tone]} size={40} tone={tone} />
+          <View style={styles.words}>
+            <AppText variant="section" role="heading" aria-level={2}>
+              {headline}
+            </AppText>
+            <AppText variant="secondary">{tally}</AppText>
+          </View>
+        </View>
+        <AppText>{statusSentence(t, vehicle, listDate)}</AppText>
+        {state !== 'fail' && <AppText variant="secondary">{t(`check.meanings.${state}`)}</AppText>}
+        {restsOnUnofficial && <AppText variant="secondary">{t('check.unofficialFigures')}</AppText>}
+        {vehicle.certificateStatus === 'unknown' && certificateReasons.length > 0 && (
+          <AppText>{t('check.ifNoCertificate')}</AppText>
+        )}
+        {certificateReasons.map((rule) => (
+          <View key={rule.id}>
+            <AppText variant="strong">{textOf(rule, 'title')}</AppText>
+            <MarkdownText text={textOf(rule, 'body')} />
+          </View>
+        ))}
+      </Panel>
+      <Disclaimer />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,8 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { loadContent } from '../db/content';
+
+export const useContentQuery = () => useQuery({ queryKey: ['content'], queryFn: loadContent });
+
+/** One snapshot of the catalog, rules and news, swapped whole by an update. Null before the first download. */
+export const useContent = () => useContentQuery().data ?? null;
