@@ -27,6 +27,11 @@ export function startEmulator() {
   return readEmulatorSettings();
 }
 
+export function publishRealContent(settings) {
+  const env = { ...process.env, ...settings };
+  execFileSync(process.execPath, ['publisher/cli.js', 'publish', '--yes'], { env, stdio: 'inherit' });
+}
+
 export const editorClient = (settings) =>
   createClient(settings.EXPO_PUBLIC_SUPABASE_URL, settings.SUPABASE_SECRET_KEY, CLIENT_OPTIONS);
 

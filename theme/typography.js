@@ -23,6 +23,7 @@ export const typography = {
   tag: { ...semiBold, fontSize: 12, lineHeight: 17 },
   overline: { ...semiBold, fontSize: 12, lineHeight: 17, letterSpacing: 1, textTransform: 'uppercase' },
   tab: { ...semiBold, fontSize: 10, lineHeight: 14 },
+  smallCode: { ...mono, fontSize: 12, lineHeight: 17 },
   code: { ...mono, fontSize: 14, lineHeight: 20 },
   largeCode: { ...mono, fontSize: 22, lineHeight: 28 },
 };

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { CERTIFICATE_FIELD } from '../../domain/check/requirements';
 import { useContentText } from '../../hooks/useContentText';
 import { spacing } from '../../theme';
 import { Announcement, AppText, Icon, Panel, Stack, TONE_ICONS } from '../design-system';
@@ -15,12 +16,15 @@ export function Verdict({ check, listDate }) {
   const { key, tone } = verdictLook(state, warning);
   const headline = t(`check.verdicts.${key}`);
   const tally = t('check.counts', counts);
+  const failedFigures = requirements
+    .filter(({ field, result }) => result === 'fail' && field !== CERTIFICATE_FIELD)
+    .map(({ rule }) => textOf(rule, 'title'));
   const restsOnUnofficial = requirements.some(({ field }) => figureCaveat(vehicle, field) === 'unofficial');
 
   return (
     <Stack>
       <IdentityWarning warning={warning} />
-      <Panel tone={tone}>
+      <Panel tone={tone} role="group" aria-label={t('check.sections.result')}>
         <Announcement message={t('check.announcement', { headline, tally })} />
         <View style={styles.headline}>
           <Icon name={TONE_ICONS[tone]} size={40} tone={tone} />
@@ -32,6 +36,9 @@ export function Verdict({ check, listDate }) {
           </View>
         </View>
         <AppText>{statusSentence(t, vehicle, listDate)}</AppText>
+        {failedFigures.length > 0 && (
+          <AppText>{t('check.notMet', { titles: failedFigures.join('; ') })}</AppText>
+        )}
         {state !== 'fail' && <AppText variant="secondary">{t(`check.meanings.${state}`)}</AppText>}
         {restsOnUnofficial && <AppText variant="secondary">{t('check.unofficialFigures')}</AppText>}
         {vehicle.certificateStatus === 'unknown' && certificateReasons.length > 0 && (

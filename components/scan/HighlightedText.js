@@ -9,7 +9,7 @@ export function HighlightedText({ text, highlights }) {
   const colors = useColors();
   const marked = { backgroundColor: colors.highlight, color: colors.text };
   return highlightedLines(text, highlights).map((pieces) => (
-    <AppText key={pieces[0].start} variant="caption" tone="muted">
+    <AppText key={pieces[0].start} variant="smallCode" tone="muted">
       {pieces.map((piece) => (
         <Text key={piece.start} style={piece.isMarked && marked}>
           {piece.text}

@@ -54,6 +54,11 @@ export function ReadingResults({ reading }) {
   }));
   const best = matches[0] && vehicleName(findById(vehicles, matches[0].vehicleId));
   const outcome = t(confident ? 'review.announceSure' : 'review.announce', { count: matches.length, best });
+  const identified = matches.slice(0, confident ? 1 : 0);
+  const possible = matches.slice(identified.length);
+  const renderMatch = (match) => (
+    <MatchRow key={match.vehicleId} match={match} vehicle={findById(vehicles, match.vehicleId)} text={text} />
+  );
 
   return (
     <>
@@ -61,19 +66,11 @@ export function ReadingResults({ reading }) {
       {noticeWords.map((words) => (
         <Notice key={words.title} tone="warning" {...words} />
       ))}
-      {matches.length === 0 ? (
-        <NotFound searchText={searchText} />
-      ) : (
-        <SectionHeader title={t(confident ? 'review.identified' : 'review.possible')} />
-      )}
-      {matches.map((match) => (
-        <MatchRow
-          key={match.vehicleId}
-          match={match}
-          vehicle={findById(vehicles, match.vehicleId)}
-          text={text}
-        />
-      ))}
+      {matches.length === 0 && <NotFound searchText={searchText} />}
+      {confident && <SectionHeader title={t('review.identified')} />}
+      {identified.map(renderMatch)}
+      {possible.length > 0 && <SectionHeader title={t(confident ? 'review.similar' : 'review.possible')} />}
+      {possible.map(renderMatch)}
     </>
   );
 }

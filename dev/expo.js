@@ -1,0 +1,36 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+
+// No hosted services, and no tsconfig.json on account of the Edge Function's one-line entry.
+const EXPO_SWITCHES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
+
+/** Runs an Expo command and gives its exit code. */
+export async function runExpo(words, settings) {
+  const env = { ...process.env, ...settings, ...EXPO_SWITCHES };
+  const expo = spawn('npx', ['expo', ...words], {
+    env,
+    stdio: 'inherit',
+    shell: process.platform === 'win32',
+  });
+  const [code] = await once(expo, 'exit');
+  return code;
+}
+
+export const TEST_BUILD_FOLDER = '.cache/build';
+
+/** Exports release bundles that talk to the emulator. */
+export async function exportTestBuild(platforms, settings) {
+  // Metro caches code with the settings already inside, so these builds must not share a release's cache.
+  const cache = path.resolve('.cache/metro', new URL(settings.EXPO_PUBLIC_SUPABASE_URL).port);
+  mkdirSync(cache, { recursive: true });
+  const words = ['export', '--no-bytecode', '--source-maps', '--output-dir', TEST_BUILD_FOLDER];
+  const code = await runExpo([...words, ...platforms.flatMap((platform) => ['--platform', platform])], {
+    ...settings,
+    CI: '1',
+    TMPDIR: cache,
+    TEMP: cache,
+  });
+  if (code !== 0) throw new Error(`expo export ended with code ${code}`);
+}
