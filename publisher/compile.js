@@ -2,6 +2,7 @@ import { CONTENT_TABLES } from '../domain/bundle/format.js';
 import { validateBundle } from '../domain/bundle/validate.js';
 import { compareKeys } from '../utils/text.js';
 import { readContentFile } from './contentFile.js';
+import { editorialProblems } from './editorialChecks.js';
 import { allMunicipalities } from './municipalityRows.js';
 import { readPhotos } from './photos.js';
 import { refuseProblems } from './problems.js';
@@ -11,7 +12,7 @@ import { momentOf, publishedVehicle } from './vehicleRows.js';
 // The validator takes whole bundles. Each command sets the real version and date.
 const UNRELEASED = { version: 1, publishedAt: '1970-01-01T00:00:00Z' };
 
-/** The content folder as the app will see it, with its photos. Stops if anything in it is wrong. */
+/** The content folder as the app will see it, with its photos and files. Stops if anything in it is wrong. */
 export function compileContent(folder) {
   progress(`Reading ${folder}…`);
   const files = Object.fromEntries(CONTENT_TABLES.map((table) => [table, readContentFile(folder, table)]));
@@ -30,8 +31,8 @@ export function compileContent(folder) {
   const placeOf = (problem) => files[problem.table].placeOf(problem);
 
   const { bundle, problems } = validateBundle(draft);
-  refuseProblems(problems, draft, placeOf);
+  refuseProblems(bundle ? editorialProblems(files, bundle) : problems, draft, placeOf);
 
   bundle.municipalities.sort((left, right) => compareKeys(left.ineCode, right.ineCode));
-  return { content: bundle, photos: [...photos.values()] };
+  return { content: bundle, photos: [...photos.values()], files };
 }

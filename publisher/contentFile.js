@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { isMap, isSeq, LineCounter, parseDocument } from 'yaml';
+import { isMap, isSeq, LineCounter, parseDocument, visit } from 'yaml';
 
 import { EditorError } from './terminal.js';
 
@@ -19,6 +19,9 @@ export function readContentFile(folder, table) {
     refuse(text.indexOf('\uFFFD'), 'Unreadable character. Save the file as UTF-8.');
   const [error] = document.errors;
   if (error) refuse(error.pos[0], `Not valid YAML. ${error.message}`);
+  visit(document, {
+    Alias: (_key, { range }) => refuse(range[0], 'A text that starts with * needs quotes.'),
+  });
   document.contents ??= document.createNode([]);
   if (!isSeq(document.contents)) refuse(0, 'Expected a list of rows, each starting with "- ".');
   const { items } = document.contents;

@@ -1,10 +1,10 @@
-import { createRequire } from 'node:module';
+import topology from 'es-atlas/es/municipalities.json' with { type: 'json' };
 
 // Higher codes are shared lands and Gibraltar.
 const LAST_PROVINCE_CODE = '52';
 
 function atlasMunicipalities() {
-  const { objects } = createRequire(import.meta.url)('es-atlas/es/municipalities.json');
+  const { objects } = topology;
   const provinces = new Map(objects.provinces.geometries.map(({ id, properties }) => [id, properties.name]));
   return objects.municipalities.geometries
     .filter(({ id }) => id.slice(0, 2) <= LAST_PROVINCE_CODE)

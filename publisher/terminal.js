@@ -1,6 +1,6 @@
 import { createInterface } from 'node:readline';
 
-const MAX_LISTED = 40;
+const MAX_LISTED = 20;
 
 /** A failure that the editor can act on, shown without a stack trace. */
 export class EditorError extends Error {}

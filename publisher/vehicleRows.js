@@ -2,6 +2,8 @@ const VMP_MAX_SPEED_KMH = 25;
 const LEGAL_MASS_LIMIT_KG = 50;
 const GUARANTEED_BY_CERTIFICATE = { hasLights: true, hasBell: true, hasReflectors: true };
 
+export const isCertified = (vehicle) => vehicle.certificateStatus === 'valid';
+
 /** Editors write days. Noon shows as the same day wherever the phone is. */
 export const momentOf = (date) => (/^\d{4}-\d\d-\d\d$/.test(date) ? `${date}T12:00:00Z` : date);
 
@@ -13,9 +15,9 @@ function categoryOf({ maxSpeedKmh, use }) {
 /** A vehicle as published, from its row in vehicles.yaml. */
 export const publishedVehicle = (row) => ({
   ...row,
-  ...(row.certificateStatus === 'valid' && GUARANTEED_BY_CERTIFICATE),
+  ...(isCertified(row) && GUARANTEED_BY_CERTIFICATE),
   category: categoryOf(row),
   // A shop weight includes the battery and the legal mass does not, so it can never prove a failure.
   massKg: row.massKg >= LEGAL_MASS_LIMIT_KG ? null : row.massKg,
-  updatedAt: momentOf(row.updatedAt ?? row.verifiedAt),
+  updatedAt: momentOf([row.updatedAt, row.verifiedAt].filter(Boolean).sort().at(-1)),
 });

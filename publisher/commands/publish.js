@@ -5,6 +5,7 @@ import { compileContent } from '../compile.js';
 import { describeDifference } from '../difference.js';
 import { describeCounts, sha256, unpackBundle } from '../release.js';
 import { confirm, counted, EditorError, progress } from '../terminal.js';
+import { isCertified } from '../vehicleRows.js';
 import { readLiveManifest, releaseVersion, sameContent, usableBundle } from '../versions.js';
 
 const MANY_VEHICLES = 10;
@@ -20,6 +21,11 @@ async function readLive(bucket) {
   return { version: manifest.version, bundle: isDamaged ? null : usableBundle(body) };
 }
 
+function countUncertified(before, after) {
+  const certified = new Set(before.vehicles.filter(isCertified).map(({ id }) => id));
+  return after.vehicles.filter((vehicle) => certified.has(vehicle.id) && !isCertified(vehicle)).length;
+}
+
 /** What publishing would change, and the question to ask first if that is drastic. */
 function review(live, content) {
   if (live.version === 0) return { summary: `First version: ${describeCounts(content)}.` };
@@ -30,11 +36,12 @@ function review(live, content) {
     };
   }
   const difference = diffContent(live.bundle, content);
-  const removed = difference.vehicles.removed.length;
-  const isMany = removed >= MANY_VEHICLES || removed > live.bundle.vehicles.length * LARGE_SHARE;
+  const lost = difference.vehicles.removed.length + countUncertified(live.bundle, content);
+  const isMany = lost >= MANY_VEHICLES || lost > live.bundle.vehicles.length * LARGE_SHARE;
   return {
     summary: `Difference from live version ${live.version}:\n${describeDifference(difference, live.bundle, content)}`,
-    question: isMany && `Remove ${counted(removed, 'vehicle')} from every phone's catalog?`,
+    question:
+      isMany && `${counted(lost, 'vehicle')} will be removed or no longer show as certified. Publish?`,
   };
 }
 
