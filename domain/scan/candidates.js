@@ -2,7 +2,7 @@ import { compareKeys } from '../../utils/text.js';
 import { withinOneEdit } from './editDistance.js';
 import { readNames } from './names.js';
 
-const SCORES = {
+export const SCORES = {
   numberExact: { least: 100, most: 100 },
   numberRepaired: { least: 95, most: 99 },
   numberNear: { least: 91, most: 94 },

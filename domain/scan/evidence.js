@@ -1,11 +1,11 @@
-import { rankCandidates } from './candidates.js';
+import { rankCandidates, SCORES } from './candidates.js';
 import { numberWarning } from './confidence.js';
 import { readFrame } from './frame.js';
 import { EMPTY_READING, labelNotices, MAX_SCAN_TEXT_LENGTH, TOO_LONG_READING, toReading } from './reading.js';
 import { continuesLabel, identityOf } from './sameLabel.js';
 
 const MAX_FRAMES = 5;
-/** This many frames in a row may show other text, such as a blur, before the label counts as left. */
+/** This many frames in a row may show little or nothing, as in a blur, before the label counts as left. */
 const MAX_STRAY_FRAMES = 2;
 
 export const NO_EVIDENCE = { frames: [], identities: [], strayFrames: 0, reading: EMPTY_READING };
@@ -32,9 +32,12 @@ function readingOf(frames, candidates) {
   return toReading(linesToShow(frames, candidates, notices), candidates, warning, notices);
 }
 
-// A register number alone is half a label.
-const isAnswer = ({ matches, notices }) =>
-  matches.length > 0 || notices.some(({ code }) => code !== 'registerLabelOnly');
+/** How much a reading says, on the scale of scores. A register number alone is barely more than nothing. */
+function strengthOf({ matches, notices }) {
+  if (notices.some(({ code }) => code !== 'registerLabelOnly' && code !== 'tooLong'))
+    return SCORES.numberExact.least;
+  return matches[0]?.score ?? Number(notices[0]?.code === 'registerLabelOnly');
+}
 
 /** Adds the text of one camera frame or photo. Returns new evidence, whose `reading` is the result so far. */
 export function addFrame(index, evidence, frameText) {
@@ -54,9 +57,7 @@ export function addFrame(index, evidence, frameText) {
     return { frames, identities, strayFrames: 0, reading: overrules ? reading : together };
   }
 
-  const isStray =
-    !isAnswer(reading) &&
-    (isAnswer(evidence.reading) || evidence.reading.notices.length > reading.notices.length);
+  const isStray = strengthOf(reading) < Math.min(SCORES.brandAndModel.least, strengthOf(evidence.reading));
   if (isStray && evidence.strayFrames < MAX_STRAY_FRAMES) {
     return { ...evidence, strayFrames: evidence.strayFrames + 1 };
   }

@@ -12,6 +12,7 @@ export function identityOf({ lines, numbers }, { named, bestName }) {
     .filter(({ model, reason }) => model.whole && reason === bestName.reason)
     .map(({ model }) => model.hits[0]);
   return {
+    isNamed: Boolean(bestName),
     brands: bestName?.brandHits.map((hit) => hit.phrase.shape) ?? [],
     models: models.filter((hit) => hit.edits === 0 && hit.phrase.length > 1).map((hit) => hit.phrase.shape),
     numbers: [...numbers.listed, ...numbers.unlisted].filter(({ firm }) => firm).map(({ number }) => number),
@@ -41,12 +42,14 @@ const COMPARISONS = Object.entries({
 
 /** A frame continues a label when they have some field in common and differ in none. */
 export function continuesLabel(earlier, identity) {
+  // Every number is one character from another, so a near number is no reason to carry a name over.
+  const isNameless = [...earlier, identity].every(({ isNamed }) => !isNamed);
   let shared = false;
   for (const [field, same] of COMPARISONS) {
     const known = earlier.flatMap((other) => other[field]);
     if (known.length === 0 || identity[field].length === 0) continue;
     if (!identity[field].some((value) => known.some((other) => same(value, other)))) return false;
-    shared = true;
+    shared ||= field !== 'numbers' || identity.numbers.some((number) => known.includes(number)) || isNameless;
   }
   return shared;
 }

@@ -74,6 +74,7 @@ describe('when the camera moves to another label', () => {
       'Marca y modelo: VELOTRA\nAño 2025 A1070',
     ],
     ['another model of the brand', 'ZWHEEL ZRINO-03', 'ZWHEEL ZFOX-01\nA1070'],
+    ['a plate with a neighbouring number', 'ZWHEEL ZRINO-03\nA1078', 'VELOTRA Urbi 300\nA1070'],
     ['another brand', 'NIU KQi Air\nA1070', NAME_SIDE],
     ['another register label with that number', 'M 2205\nBBD\nA1070', REGISTER_LABEL],
   ])('%s starts afresh', (_, previous, next) => {
