@@ -44,6 +44,10 @@ export function toLines(text) {
   });
 }
 
+export const isDigit = (char) => char >= '0' && char <= '9';
+export const splitsDigits = ({ chars, gaps }, at) =>
+  !gaps[at] && isDigit(chars[at - 1]) && isDigit(chars[at]);
+
 export function wordStart(line, position) {
   let start = position;
   while (!line.gaps[start]) start -= 1;

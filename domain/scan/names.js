@@ -1,64 +1,22 @@
-import { followsLeadIn, phraseSearch, RUN_ON_COST } from './phraseSearch.js';
+import {
+  brandStandsAlone,
+  fillsAField,
+  isPossibleBrand,
+  isPossibleModel,
+  isTellingWord,
+  isWholeWord,
+  modelStandsAlone,
+} from './nameHits.js';
+import { phraseSearch, RUN_ON_COST } from './phraseSearch.js';
 import { shortlistEntries } from './shortlist.js';
 
-/** Shorter names turn up by chance, inside other words and in dirt. */
-const SAFE_LENGTH = 5;
-/** A name stands without other evidence when it has this many characters for each edit. */
-const CLEAR_LENGTH_PER_EDIT = 6;
-/** Longer models are no everyday words, so they need no sign that the text is about a scooter. */
-const UNMISTAKABLE_LENGTH = 10;
 /** A faint brand and a faint model are listed when they explain this many characters between them. */
 const MIN_PAIR_FIT = 3.5;
 const SCATTERED_WORDS_WEIGHT = 0.8;
 const MISSING_CHARACTER_COST = 0.05;
 const UNCONFIRMED_ALIAS_COST = 0.25;
-const FACTORY_CODE = /[a-z].*\d|\d.*[a-z]/;
 const NOT_READ = { hits: [], fit: 0, share: 0, whole: false, confirmed: false };
 
-const isClear = (hit) =>
-  hit.opens &&
-  (hit.closes || (hit.phrase.ownLength > SAFE_LENGTH && hit.edits === 0)) &&
-  !hit.insideNumber &&
-  (hit.edits + hit.lookAlikes / 2) * CLEAR_LENGTH_PER_EDIT <= hit.phrase.length;
-
-const isPossibleBrand = (hit) =>
-  hit.phrase.ownLength > SAFE_LENGTH ||
-  (hit.opens && (hit.edits === 0 || hit.closes || hit.phrase.length >= SAFE_LENGTH));
-
-/** The text has a scooter's vocabulary, or is little more than this name. */
-const speaksOfScooters = (page, { phrase }) =>
-  page.hasScooterCue || phrase.length * (phrase.length < SAFE_LENGTH ? 2 : 3) >= page.length;
-
-/** Short brands are everyday words (Ice, Lime, Seat), so they need a scooter's label around them. */
-const brandStandsAlone = (page, hit) =>
-  isClear(hit) &&
-  ((hit.phrase.length >= SAFE_LENGTH && hit.edits === 0) ||
-    (hit.lookAlikes === 0 && speaksOfScooters(page, hit)));
-
-function modelStandsAlone(page, hit) {
-  const { modelOf, uncommonLength, chars } = hit.phrase;
-  if (modelOf.length === 0 || !isClear(hit)) return false;
-  const isCode = uncommonLength >= SAFE_LENGTH && hit.edits === 0 && hit.closes && FACTORY_CODE.test(chars);
-  return isCode || uncommonLength >= UNMISTAKABLE_LENGTH || speaksOfScooters(page, hit);
-}
-
-/** Where even a lone letter or a common word is a name: after a caption, or as the whole line. */
-const fillsAField = ({ phrase, line, from }) => followsLeadIn(line, from) || line.chars === phrase.chars;
-
-/** A short model must be a word of its own, though it may run into its brand or version. */
-function isPossibleModel(page, entry, brandHits, hit) {
-  const { phrase, line, from, to } = hit;
-  if (phrase.length - hit.edits >= SAFE_LENGTH && !hit.insideNumber) return true;
-  const followsBrand = brandHits.some((brand) =>
-    page.find(brand.phrase).some((other) => other.line === line && other.to === from),
-  );
-  const opens =
-    followsBrand || (phrase.length > 1 && phrase.uncommonLength > 0 ? hit.opens : fillsAField(hit));
-  const meetsVersion = (start) => line.chars.startsWith(start, to);
-  return opens && (hit.closes || phrase.length > SAFE_LENGTH || entry.versionStarts.some(meetsVersion));
-}
-
-const isWholeWord = (hit) => hit.phrase.length >= SAFE_LENGTH || (hit.edits === 0 && hit.opens && hit.closes);
 const totalFit = (hits) => hits.reduce((sum, hit) => sum + hit.fit, 0);
 
 /** The words of a model that share a line with one of its uncommon words. */
@@ -67,8 +25,7 @@ function scatteredWords(page, model) {
   for (const word of model.words) {
     if (word.uncommonLength < 2) continue;
     for (const anchor of page.find(word)) {
-      if (!isWholeWord(anchor) || anchor.insideNumber || anchor.line === best[0]?.line) continue;
-      if (word.length === 2 && (anchor.lookAlikes > 0 || !FACTORY_CODE.test(word.chars))) continue;
+      if (!isTellingWord(anchor) || anchor.line === best[0]?.line) continue;
       const hits = model.words
         .map((other) => page.find(other).find((hit) => hit.line === anchor.line && isWholeWord(hit)))
         .filter(Boolean);

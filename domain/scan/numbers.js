@@ -1,3 +1,4 @@
+import { splitsDigits } from './lines.js';
 import { DIGIT_LIKE, likeliestNumber, possibleNumbers } from './lookAlikes.js';
 import { FIRM, followsCertificateCaption, REFUSED, trustInContext } from './numberContext.js';
 import { findRegister, findUncertified } from './registerLabel.js';
@@ -10,33 +11,48 @@ const DIGIT = /\d/;
 const LETTER = /[a-z]/;
 const FRAGMENT = /^(?![a-z]u\d{4})(?=.*\d.*\d)[a-z0-9]{4,6}$/;
 const CAPTIONED_FIGURE = /[a-z]{4}\d{4}$/;
-const NUMBER_LENGTH = 5;
+const DIGITS = 4;
 
-function certificateShapedRuns(index, line, register) {
-  const runs = [];
+/** A certificate-shaped run as a number, or null where its place or spacing rules that out. */
+function toSighting(index, line, from, chars, register) {
+  const to = from + chars.length;
+  const exact = WELL_FORMED.test(chars);
+  const captioned = followsCertificateCaption(line, from);
+  const expected = captioned || Boolean(register);
+  const isModelName = index.phrases.has(chars) && !expected;
+  const digitGaps = line.gaps.slice(to - DIGITS + 1, to).join('');
+  const isPiecedTogether = exact ? digitGaps.trim() : digitGaps;
+  if (isModelName || (isPiecedTogether && !captioned)) return null;
+
+  const number = likeliestNumber(chars);
+  const trust = trustInContext(line, from, to, index.byNumber.get(number)?.flatMap(phrasesOf));
+  if (trust === REFUSED) return null;
+  // Five digits may be a postcode, and mostly letters may be a word.
+  const looksRight = exact || expected || (LETTER.test(chars[0]) && MOSTLY_DIGITS.test(chars));
+  const isSingleUnit = chars.length > 1 + DIGITS;
+  return { line, from, to, chars, number, isSingleUnit, exact, expected, firm: trust === FIRM && looksRight };
+}
+
+function sightingsIn(index, line, register) {
+  const sightings = [];
   NUMBER_SHAPE.lastIndex = 0;
   for (let run = NUMBER_SHAPE.exec(line.chars); run; run = NUMBER_SHAPE.exec(line.chars)) {
     const { 0: chars, index: from } = run;
-    const to = from + chars.length;
+    // Runs overlap: "AñoA1055" holds "oA105" too.
     NUMBER_SHAPE.lastIndex = from + 1;
-    if (!line.gaps[from] && chars[0] <= '9' && line.chars[from - 1] <= '9') continue;
-    if (register?.line === line && register.from === from + 1) continue;
-
-    const exact = WELL_FORMED.test(chars);
-    const spacing = line.gaps.slice(to - 3, to).join('');
-    if (spacing && (!exact || spacing.trim()) && !followsCertificateCaption(line, from)) continue;
-    const number = likeliestNumber(chars);
-    const trust = trustInContext(line, from, to, index.byNumber.get(number)?.flatMap(phrasesOf));
-    if (trust === REFUSED) continue;
-    const expected = Boolean(register) || followsCertificateCaption(line, from);
-    if (index.phrases.has(chars) && !expected) continue;
-    // Five digits may be a postcode, and mostly letters may be a word.
-    const looksRight = exact || expected || (LETTER.test(chars[0]) && MOSTLY_DIGITS.test(chars));
-    const firm = trust === FIRM && looksRight;
-    const isSingleUnit = chars.length > NUMBER_LENGTH;
-    runs.push({ line, from, to, chars, number, isSingleUnit, exact, expected, firm });
+    const isRegisterNumber = register?.line === line && register.from === from + 1;
+    if (!isRegisterNumber && !splitsDigits(line, from))
+      sightings.push(toSighting(index, line, from, chars, register));
   }
-  return runs;
+  return sightings.filter(Boolean);
+}
+
+/** Only the likeliest repair can be firm; the others wait for the name. */
+function listedReadings(index, sighting) {
+  const { exact, isSingleUnit, chars, firm } = sighting;
+  return (exact || isSingleUnit ? [sighting.number] : possibleNumbers(chars))
+    .filter((number) => index.byNumber.has(number))
+    .map((number) => ({ ...sighting, number, firm: firm && number === sighting.number }));
 }
 
 /** Words that may be a number with one character changed, lost or added. */
@@ -72,14 +88,11 @@ export function findNumbers(index, lines) {
   for (const line of lines) {
     if (!DIGIT.test(line.chars)) continue;
     if (line !== register?.line) found.fragments.push(...fragmentsIn(index, line));
-    for (const run of certificateShapedRuns(index, line, register)) {
-      for (const number of run.exact || run.isSingleUnit ? [run.number] : possibleNumbers(run.chars)) {
-        if (index.byNumber.has(number))
-          found.listed.push({ ...run, number, firm: run.firm && number === run.number });
-      }
-      if (!run.isSingleUnit) found.fragments.push(run);
-      const isKnown = index.byNumber.has(run.number) || run.number === uncertified?.number;
-      if (!isKnown && run.firm && isUnlistedCertificate(index, run)) found.unlisted.push(run);
+    for (const sighting of sightingsIn(index, line, register)) {
+      found.listed.push(...listedReadings(index, sighting));
+      if (!sighting.isSingleUnit) found.fragments.push(sighting);
+      const isKnown = index.byNumber.has(sighting.number) || sighting.number === uncertified?.number;
+      if (!isKnown && sighting.firm && isUnlistedCertificate(index, sighting)) found.unlisted.push(sighting);
     }
   }
   return found;

@@ -1,5 +1,6 @@
 import { compareKeys } from '../../utils/text.js';
 import { align } from './editDistance.js';
+import { isDigit, splitsDigits } from './lines.js';
 import { NAME_LEAD_IN } from './vocabulary.js';
 
 // A hit's `fit` is the number of characters that it explains, less these costs.
@@ -8,9 +9,6 @@ const LOOK_ALIKE_COST = 0.125;
 export const RUN_ON_COST = 0.5;
 const STRAY_LETTER_COST = 1.25;
 const LONGEST_LEAD_IN = 7;
-
-const isDigit = (char) => char >= '0' && char <= '9';
-const splitsDigits = ({ chars, gaps }, at) => !gaps[at] && isDigit(chars[at - 1]) && isDigit(chars[at]);
 
 export const followsLeadIn = (line, from) =>
   NAME_LEAD_IN.test(line.chars.slice(Math.max(0, from - LONGEST_LEAD_IN), from));

@@ -27,8 +27,9 @@ const sameName = (left, right) => left.includes(right) || right.includes(left) |
 function sameSerial(left, right) {
   // A maker's serial numbers start alike, so a shared start is not enough.
   let shared = 0;
-  for (let at = 0; at + RUN <= left.length; at += 1)
+  for (let at = 0; at + RUN <= left.length; at += 1) {
     if (right.includes(left.slice(at, at + RUN))) shared += 1;
+  }
   return shared > SHARED_RUNS * (Math.min(left.length, right.length) - RUN + 1);
 }
 
