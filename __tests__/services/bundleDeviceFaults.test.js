@@ -8,6 +8,7 @@ import path from 'node:path';
 import { DATABASE_NAME, withDatabase } from '../../db/connection.js';
 import { loadContent } from '../../db/content.js';
 import { deleteMyVehicle, listMyVehicles } from '../../db/myVehicles.js';
+import { CONTENT_TABLES } from '../../domain/bundle/format.js';
 import { updateIfConnected, updateNow } from '../../stores/updateStore.js';
 import { madeUpVehicle } from '../support/madeUpContent.js';
 import { sqliteHooks } from '../support/nativeSqlite.js';
@@ -66,7 +67,7 @@ describe('the database', () => {
       const readings = [];
       let saving;
       failStatements((sql) => {
-        if (sql.includes('INSERT INTO')) {
+        if (CONTENT_TABLES.some((table) => sql.includes(`INSERT INTO ${table}`))) {
           readings.push(loadContent());
           saving ??= saveLinkedVehicle('meanwhile', 'q9002');
         }
@@ -75,7 +76,7 @@ describe('the database', () => {
       await updateNow();
       await saving;
       expect(status().failure).toEqual({ code: 'storage' });
-      expect(await Promise.all(readings)).toEqual(Array(5).fill(before));
+      expect(await Promise.all(readings)).toEqual(Array(4).fill(before));
 
       await relaunch();
       expect(await listMyVehicles()).toContainEqual(

@@ -19,6 +19,8 @@ const { getCurrentState } = NativeModules.RNCNetInfo;
 const systemSays = (isConnected) => getCurrentState.mockResolvedValue({ isConnected });
 const announce = (isConnected) => DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { isConnected });
 
+// A probe, once started, would repeat for ever on real timers.
+jest.useFakeTimers();
 globalThis.fetch = jest.fn(() => new Promise(() => {}));
 
 test('no address is probed, from the first use on', async () => {
