@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { QueryObserver } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { loadContent } from '../../db/content.js';
 import { useUpdateStatus } from '../../hooks/useUpdateStatus.js';
@@ -45,7 +46,8 @@ test('a large update goes through each phase in few steps', async () => {
 });
 
 test('an open screen has the new content by the time the update ends', async () => {
-  const screen = new QueryObserver(queryClient, { queryKey: ['open'], queryFn: loadContent, gcTime: 0 });
+  const slowRead = () => sleep(100).then(loadContent);
+  const screen = new QueryObserver(queryClient, { queryKey: ['open'], queryFn: slowRead, gcTime: 0 });
   const close = screen.subscribe(() => {});
   expect((await screen.refetch()).data.bundle.version).toBe(OLD.version);
   await pressUpdateNow();
