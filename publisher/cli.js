@@ -1,4 +1,4 @@
-import { Command, CommanderError, InvalidArgumentError, Option } from 'commander';
+import { Command, CommanderError, InvalidArgumentError } from 'commander';
 
 import { build } from './commands/build.js';
 import { check } from './commands/check.js';
@@ -8,7 +8,6 @@ import { EditorError } from './terminal.js';
 
 const DGT_LIST_PAGE =
   'https://www.dgt.es/nuestros-servicios/tu-vehiculo/vehiculos-de-movilidad-personal-vmp/';
-const ENCODINGS = ['utf-8', 'windows-1252', 'cp850', 'macintosh'];
 const EXIT_FAILED = 1;
 const EXIT_MISUSED = 2;
 
@@ -47,7 +46,6 @@ const publishingCommand = (...definition) =>
 command('import <file>', importList, "merge DGT's list of certified models, saved as CSV, into the catalog")
   .option('--date <yyyy-mm-dd>', "the list's date, unless it is in the file's name")
   .option('--source <address>', 'where the list came from', DGT_LIST_PAGE)
-  .addOption(new Option('--encoding <name>', "the file's encoding, if it is misread").choices(ENCODINGS))
   .option('--dry-run', 'report the changes and write nothing')
   .option('--json', 'print the vehicles read as a JSON array, and write nothing')
   .option('-y, --yes', 'mark vehicles no longer listed as "unknown" without asking');

@@ -1,7 +1,7 @@
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
+import chardet from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
-import { readFileSync, statSync } from 'node:fs';
-import { text as readText } from 'node:stream/consumers';
+import iconv from 'iconv-lite';
+import { readFile, stat } from 'node:fs/promises';
 
 import { compact } from '../utils/text.js';
 import { EditorError } from './terminal.js';
@@ -49,14 +49,12 @@ function recordsFromHeader(file, text) {
 }
 
 /** The rows of a CSV copy of DGT's list, as `{ line, brand, model, version, certificates, overflows }`. */
-export async function readListTable(file, encoding) {
-  if (statSync(file).size > MAX_LIST_BYTES) {
+export async function readListTable(file) {
+  if ((await stat(file)).size > MAX_LIST_BYTES) {
     throw new EditorError(`${file}: A list may take up to ${MAX_LIST_BYTES / 1e6} MB.`);
   }
-  const decoding = { consumeSize: 1, ...(encoding && { defaultEncoding: encoding, minConfidence: 1 }) };
-  const text = await readText(new AutoDetectDecoderStream(decoding).end(readFileSync(file))).catch(() => {
-    throw new EditorError(`${file}: This is not readable text. Save the list as CSV.`);
-  });
+  const bytes = await readFile(file);
+  const text = iconv.decode(bytes, chardet.detect(bytes));
   const [header, ...records] = recordsFromHeader(file, text);
   const columns = header.record.map(columnOf);
   const repeated = header.record.find(

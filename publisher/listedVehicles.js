@@ -9,7 +9,8 @@ const VERSION_IN_MODEL = /^(.+?)(?: ?[-–—] ?| )versi[oó]n(?:es)?(?: ?: ?| )
 // A laboratory's letter, U for a single unit, and four digits. Z marks a vehicle registered without one.
 const CERTIFICATE = /\b([A-Y]U?)[ -]?(\d{4})\b/gi;
 const ONLY_SEPARATORS = /^[ ,;/y–-]*$/i;
-const GARBLED = /[\u0080-\u009f\ufffd]|[ÂÃ][^ -~]|â€|[^\p{Script=Latin}\p{Script=Common}]/u;
+// What Spanish letters become in the wrong encoding, and any other script.
+const GARBLED = /[\u0080-\u009f\ufffd¡-¥ń]|[ÂÃ][^ -~]|â€|[^\p{Script=Latin}\p{Script=Common}]/u;
 const SWALLOWED_ROW = /[,;\t|]"?[A-Z]\d{4}.*[\r\n]/i;
 
 const tidy = (cell) =>
@@ -35,7 +36,7 @@ function faultIn(row, { brand, model, certificates }) {
   }
   const garbled = NAME_FIELDS.map((field) => tidy(row[field])).find((name) => GARBLED.test(name));
   return (
-    garbled && `"${garbled}" is garbled or not in Latin letters. Correct it, or name the file's --encoding.`
+    garbled && `"${garbled}" is garbled or not in Latin letters. Correct it, or save the file as CSV UTF-8.`
   );
 }
 
@@ -50,10 +51,10 @@ function vehiclesIn({ brand, model: modelCell, version: versionCell, certificate
 }
 
 /** One vehicle for each number in the list. A row that cannot be read stops it, or it would look withdrawn. */
-export async function readListedVehicles(file, encoding) {
+export async function readListedVehicles(file) {
   const listed = new Map();
   const faults = [];
-  for (const row of await readListTable(file, encoding)) {
+  for (const row of await readListTable(file)) {
     const cells = Object.fromEntries([...NAME_FIELDS, 'certificates'].map((name) => [name, tidy(row[name])]));
     const place = `${file}:${row.line}`;
     if (!cells.model && !`${cells.brand} ${cells.certificates}`.match(CERTIFICATE)) {

@@ -7,9 +7,9 @@ import { openDesk } from '../support/editorDesk.js';
 const HEADER = 'Marca,Modelo,Certificado VMP';
 const desk = openDesk();
 
-function read(body, encoding) {
+function read(body) {
   desk.write('list.csv', body);
-  return readListedVehicles(desk.pathTo('list.csv'), encoding);
+  return readListedVehicles(desk.pathTo('list.csv'));
 }
 
 const ENCODERS = {
@@ -96,9 +96,9 @@ it('takes a version column, and says that it skipped a footer', async () => {
   expect(console.error).toHaveBeenCalledWith(expect.stringContaining('list.csv:3: Skipped "Total"'));
 });
 
-it('takes a named encoding', async () => {
+it('refuses a name that a DOS encoding has garbled', async () => {
   const body = Buffer.from(`${HEADER}\nZorzal,Monta\xa4a,Q9001`, 'latin1');
-  expect(await read(body, 'cp850')).toMatchObject([{ model: 'Montaña' }]);
+  await expect(read(body)).rejects.toThrow('save the file as CSV UTF-8');
 });
 
 it.each([

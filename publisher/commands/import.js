@@ -101,7 +101,7 @@ function save({ file, document }, { edits, added }, stamp) {
 
 export async function importList(file, options) {
   progress(`Reading ${file}…`);
-  const listed = await readListedVehicles(file, options.encoding);
+  const listed = await readListedVehicles(file);
   if (options.json) return JSON.stringify(listed, null, 2);
 
   const catalog = compileContent(options.content).files.vehicles;
