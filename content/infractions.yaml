@@ -199,6 +199,25 @@
       fineRangeText: Normalmente hasta 100 €; 200 € en algunos municipios
       legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículo 9.1
 
+- id: under-age
+  severity: serious
+  effectiveFrom: 2026-10-01
+  relatedRuleIds: [ minimum-age ]
+  title: Riding under the minimum age
+  description: >-
+    Riding before the age of 15. The class and amount are the traffic authority's practice, as police guides
+    report it. Parents or guardians are jointly liable for the fine.
+  fineRangeText: €200, as reported
+  legalRef: General Traffic Regulations (Royal Decree 1428/2003), article 155.3
+  translations:
+    es:
+      title: Conducir sin tener la edad mínima
+      description: >-
+        Conducir antes de cumplir los 15 años. La calificación y el importe son el criterio de la DGT, según
+        las guías policiales. Los padres o tutores responden solidariamente de la multa.
+      fineRangeText: 200 €, según lo publicado
+      legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículo 155.3
+
 - id: phone-in-hand
   severity: serious
   effectiveFrom: 2022-03-21

@@ -1148,6 +1148,22 @@
         salvo para girar o por seguridad.
       legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículos 155.2 y 153.3
 
+- id: room-from-other-drivers
+  kind: restriction
+  effectiveFrom: 2026-10-01
+  title: Other drivers must leave you room
+  body: >-
+    Drivers who overtake you must leave at least 1.5 m. In town, motor vehicles must stay at least 5 m behind
+    you.
+  legalRef: General Traffic Regulations (Royal Decree 1428/2003), articles 85.4, 153.4 and 155.2
+  translations:
+    es:
+      title: Los demás conductores deben dejarte espacio
+      body: >-
+        Quien te adelante debe dejar al menos 1,5 m. En ciudad, los vehículos a motor deben ir al menos 5 m
+        por detrás de ti.
+      legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículos 85.4, 153.4 y 155.2
+
 - id: local-by-laws
   kind: restriction
   effectiveFrom: 2026-10-01
