@@ -47,6 +47,8 @@ export async function newPhone({ appUrl, project, camera = 'dev-73-plate', ...co
     async goOffline() {
       // An installed app has its own files with it, even with no connection.
       await context.route(`${appUrl}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+      // Chromium takes a page served that way for a public one, which must ask to reach the emulator.
+      await context.grantPermissions(['local-network-access']);
       await context.setOffline(true);
     },
     async close() {

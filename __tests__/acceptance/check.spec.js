@@ -1,0 +1,76 @@
+import { madeUpBundle } from '../support/madeUpContent.js';
+import { expect, openFromMore, openSheet, test } from './fixtures.js';
+
+const UNVERIFIED = 'No verified local information for this municipality; national rules apply as shown';
+
+const at = (latitude, longitude) => ({
+  permissions: ['geolocation'],
+  geolocation: { latitude, longitude, accuracy: 20 },
+});
+
+async function check(phone, vehicle) {
+  await openSheet(phone, vehicle);
+  await phone.tap('Check this vehicle');
+}
+
+test('acceptance 6: 30 km/h against a limit of 25 fails the rule and the check', async ({
+  open,
+  project,
+}) => {
+  await project.publish(madeUpBundle());
+  const phone = await open({ project });
+  await check(phone, 'Ráfaga 30');
+  await expect(phone.row('Top speed')).toContainText(/Fail30\skm\/h · at most 25\skm\/h/);
+  await expect(phone.heading('Fail: it does not pass this check')).toBeVisible();
+  await expect(phone.group('Related infractions')).toContainText(/too fast.*From a failed requirement/);
+});
+
+test('acceptance 7: a missing mass leaves the rule and the check unknown', async ({ open, project }) => {
+  await project.publish(madeUpBundle());
+  const phone = await open({ project });
+  await check(phone, 'Pluma');
+  await expect(phone.row('Mass')).toContainText(/Unknown.*no data/);
+  await expect(phone.heading('Unknown: some data is missing')).toBeVisible();
+});
+
+test('acceptance 8: a location in an unverified municipality shows the exact notice', async ({ open }) => {
+  const phone = await open(at(40.4168, -3.7038));
+  await check(phone, 'A1055');
+  await phone.tap('Use my location');
+  await expect(phone.row('Province: Madrid')).toBeVisible();
+  await expect(phone.text(UNVERIFIED)).toBeVisible();
+  await expect(phone.group('Municipal')).toHaveText(
+    new RegExp(`^Municipal.?No verified local information${UNVERIFIED}$`),
+  );
+
+  await openFromMore(phone, 'Check history');
+  await expect(phone.text(/ · Madrid$/)).toBeVisible();
+  await expect(phone.text('Cecotec Y45')).toHaveCount(1);
+});
+
+test('at sea the notice shows too, and a verified municipality can be picked by hand', async ({ open }) => {
+  const phone = await open(at(39, 6));
+  await check(phone, 'A1055');
+  await phone.tap('Use my location');
+  await expect(phone.text(UNVERIFIED)).toBeVisible();
+  await phone.tap('Choose from the list');
+  await phone.field('Municipality name').fill('barcelona');
+  await phone.text('Verified local rules').click();
+  await expect(phone.group('Municipal')).toContainText(/verified on .*helmet/is);
+  await expect(phone.text(UNVERIFIED)).toHaveCount(0);
+});
+
+// Each moment is half an hour into that day in Madrid, and still the day before on the phone.
+for (const [day, moment, reason] of [
+  [21, '2027-01-20T23:30:00Z', /still be ridden up to 21 January 2027/],
+  [22, '2027-01-21T23:30:00Z', /sources differ on whether today is the last day/i],
+  [23, '2027-01-22T23:30:00Z', /From 23 January 2027/],
+]) {
+  test(`an uncertified scooter fails with the reason for ${day} January 2027`, async ({ open }) => {
+    const phone = await open({ timezoneId: 'Atlantic/Canary' });
+    await phone.page.clock.setFixedTime(moment);
+    await check(phone, 'M365');
+    await expect(phone.group('Result')).toContainText('Fail: it does not pass this check');
+    await expect(phone.group('Result')).toContainText(reason);
+  });
+}

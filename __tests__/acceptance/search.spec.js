@@ -1,0 +1,65 @@
+import { readFile } from 'node:fs/promises';
+
+import { madeUpBundle } from '../support/madeUpContent.js';
+import { expect, firstVehicle, openSheet, SEARCH_FIELD, test } from './fixtures.js';
+
+test('acceptance 3: a certificate number in lowercase puts its vehicle first', async ({ open }) => {
+  const phone = await open();
+  await phone.field(SEARCH_FIELD).pressSequentially('b1030');
+  await expect(firstVehicle(phone)).toContainText('4 Pro (2nd Gen)');
+});
+
+test('a query that was used comes back as a recent one after a restart', async ({ open }) => {
+  const phone = await open();
+  await openSheet(phone, 'KQi Air');
+  await phone.tap('Back');
+  await phone.tap('Clear text');
+  await expect(phone.button('KQi Air')).toBeVisible();
+  await phone.launch();
+  await phone.tap('KQi Air');
+  await expect(firstVehicle(phone)).toContainText('NIU KQi Air');
+});
+
+test('Advanced takes a decimal comma, explains a reversed range, and can be cleared', async ({
+  open,
+  project,
+}) => {
+  await project.publish(madeUpBundle());
+  const phone = await open({ project });
+  await phone.tap('Advanced');
+  await phone.field('Max speed (km/h): From').fill('25,5');
+  await phone.field('Max speed (km/h): To').fill('20');
+  await phone.tap('Apply');
+  await expect(phone.text(/“From” is greater than “To”/)).toBeVisible();
+
+  await phone.field('Max speed (km/h): To').fill('');
+  await phone.tap('Apply');
+  await expect(phone.text('1 vehicle · 1 filter')).toBeVisible();
+  await expect(firstVehicle(phone)).toContainText('Ráfaga 30');
+
+  await phone.field(SEARCH_FIELD).fill('pluma');
+  await expect(phone.heading('No vehicles match')).toBeVisible();
+  await phone.tap('Clear filters');
+  await expect(firstVehicle(phone)).toContainText('Pluma');
+});
+
+test('dragging the Advanced sheet down closes it', async ({ open }) => {
+  const phone = await open();
+  await phone.tap('Advanced');
+  await phone.heading('Advanced').hover();
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(150, 500, { steps: 10 });
+  await phone.page.mouse.up();
+  await expect(phone.button('Apply')).toBeHidden();
+});
+
+test('a shared summary carries the source, its date and the disclaimer', async ({ open, project }) => {
+  await project.publish(madeUpBundle());
+  const phone = await open({ project });
+  await openSheet(phone, 'Pluma');
+  const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Share summary')]);
+  const summary = await readFile(await download.path(), 'utf8');
+  expect(summary).toContain('Mass: no data');
+  expect(summary).toContain('Source: Made up for tests (verified on 22 September 2026)');
+  expect(summary).toContain('informational support only');
+});
