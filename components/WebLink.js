@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { Icon, Row } from './design-system';
+import { AppText, Icon, Row } from './design-system';
 
 // No user name before the host, which could make a link look like another site's.
 const HTTPS_HOST = /^https:\/\/(?:www\.)?([\w.-]+)(?=[/?#]|$)/i;
@@ -21,7 +21,10 @@ export function SourceRow({ title, source, children }) {
     onPress: () => openWebLink(source),
   };
   return (
-    <Row title={title} subtitle={host ?? source} {...link}>
+    <Row title={title} {...link}>
+      <AppText variant="secondary" tone="muted" numberOfLines={host ? 1 : undefined}>
+        {source.replace(HTTPS_HOST, '$1')}
+      </AppText>
       {children}
     </Row>
   );

@@ -4,17 +4,18 @@ import { readTypedText } from '../domain/scan';
 import { useScanIndex } from './useScanIndex';
 
 /** The camera's reading stands, with the evidence of all its frames, until its text or the catalog changes. */
-export function useEditableReading(scanned) {
+export function useEditableReading(cameraReading) {
   const index = useScanIndex();
   const [indexWhenScanned] = useState(index);
-  const [text, setText] = useState(scanned?.text ?? '');
-  const settledText = useDeferredValue(text);
+  const [draft, setDraft] = useState({ text: cameraReading?.text ?? '', scanned: cameraReading });
+  const { text, scanned } = useDeferredValue(draft);
   const reading = useMemo(
     () =>
-      settledText === scanned?.text && index === indexWhenScanned
-        ? scanned
-        : readTypedText(index, settledText, scanned),
-    [index, indexWhenScanned, scanned, settledText],
+      text === scanned?.text && index === indexWhenScanned ? scanned : readTypedText(index, text, scanned),
+    [index, indexWhenScanned, scanned, text],
   );
-  return { text, setText, reading };
+  // Once the field has been emptied, all that follows was typed by hand.
+  const setText = (typed) =>
+    setDraft((before) => ({ text: typed, scanned: typed === '' ? null : before.scanned }));
+  return { text: draft.text, setText, reading };
 }

@@ -16,8 +16,13 @@ const FIX_DEADLINE_MS = 15_000;
 const ANSWER_DEADLINE_MS = 10_000;
 const APPROXIMATE_METRES = 1000;
 const STALE_FIX_MS = 120_000;
-// Android's dialog would refuse a GPS fix to someone who declines Google's network location.
-const FIX_OPTIONS = { accuracy: Accuracy.High, mayShowUserSettingsDialog: false };
+const FIX_OPTIONS = {
+  accuracy: Accuracy.High,
+  // Android's dialog would refuse a GPS fix to someone who declines Google's network location.
+  mayShowUserSettingsDialog: false,
+  // A browser would otherwise hand back its last position, however old.
+  maximumAge: 0,
+};
 
 const answerSchema = v.object({
   municipalities: v.array(v.object({ ineCode: v.string(), name: v.string(), province: v.string() })),
@@ -26,7 +31,6 @@ const answerSchema = v.object({
 
 const without = (outcome) => ({ outcome, municipalities: [] });
 
-// A browser may hand back its last position, however old.
 const isApproximate = (permission, { coords, timestamp }) =>
   permission.android?.accuracy === 'coarse' ||
   permission.ios?.accuracy === 'reduced' ||

@@ -66,13 +66,8 @@ export function ProgressBar({ fraction, label }) {
 }
 
 const styles = StyleSheet.create({
-  state: {
-    alignItems: 'center',
-    flexGrow: 1,
-    gap: spacing.md,
-    justifyContent: 'center',
-    paddingVertical: spacing.xl,
-  },
+  // Near the top, where an open keyboard does not cover it.
+  state: { alignItems: 'center', gap: spacing.md, paddingVertical: 32 },
   centred: { maxWidth: '100%', textAlign: 'center' },
   actions: { gap: 10, marginTop: spacing.xs, maxWidth: 350, width: '100%' },
   bar: { borderRadius: radii.pill, height: 8 },
