@@ -1,17 +1,13 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { createSerialQueue } from '../utils/serialQueue.js';
 import { migrate } from './migrate.js';
 
 export const DATABASE_NAME = 'rodavia.db';
 
-let database = null;
-let queueTail = Promise.resolve();
+const enqueue = createSerialQueue();
 
-function enqueue(job) {
-  const run = queueTail.then(job);
-  queueTail = run.catch(() => {});
-  return run;
-}
+let database = null;
 
 async function open() {
   const opened = await openDatabaseAsync(DATABASE_NAME);

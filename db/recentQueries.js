@@ -1,4 +1,4 @@
-import { withDatabase } from './connection.js';
+import { withDatabase, withTransaction } from './connection.js';
 
 const QUERIES_KEPT = 20;
 
@@ -11,14 +11,12 @@ export const listRecentQueries = async () => {
 };
 
 export const rememberQuery = (text, at) =>
-  withDatabase((database) =>
-    database.withTransactionAsync(async () => {
-      await database.runAsync('INSERT OR REPLACE INTO recentQueries (text, at) VALUES (?, ?)', [text, at]);
-      await database.runAsync(
-        'DELETE FROM recentQueries WHERE rowid NOT IN (SELECT rowid FROM recentQueries ORDER BY rowid DESC LIMIT ?)',
-        QUERIES_KEPT,
-      );
-    }),
-  );
+  withTransaction(async (database) => {
+    await database.runAsync('INSERT OR REPLACE INTO recentQueries (text, at) VALUES (?, ?)', [text, at]);
+    await database.runAsync(
+      'DELETE FROM recentQueries WHERE rowid NOT IN (SELECT rowid FROM recentQueries ORDER BY rowid DESC LIMIT ?)',
+      QUERIES_KEPT,
+    );
+  });
 
 export const forgetQueries = () => withDatabase((database) => database.runAsync('DELETE FROM recentQueries'));

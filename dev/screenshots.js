@@ -21,13 +21,17 @@ const folder = `.cache/screenshots/${values.language}-${colorScheme}-${width}-x$
 
 /** Runs in the page. Browsers have no text-size setting that reaches pixel sizes, so this stands in for a phone's. */
 function enlargeText(scale) {
-  for (const { style, dataset } of document.querySelectorAll(
-    '[style*="font-size"]:not(a[role="tab"] *, [aria-hidden], [aria-hidden="true"] *)',
-  )) {
-    if (dataset.enlarged === style.fontSize) continue;
-    for (const size of ['fontSize', 'lineHeight']) style[size] = `${parseFloat(style[size]) * scale}px`;
-    dataset.enlarged = style.fontSize;
-  }
+  const unscaled = '[aria-label][role="tab"] *, [aria-hidden="true"], [aria-hidden="true"] *';
+  const texts = [...document.querySelectorAll(`:is([dir="auto"], span):not([data-enlarged], ${unscaled})`)];
+  const enlarged = (text, size) => `${parseFloat(getComputedStyle(text)[size]) * scale}px`;
+  const sizes = texts.map((text) => ({
+    fontSize: enlarged(text, 'fontSize'),
+    lineHeight: enlarged(text, 'lineHeight'),
+  }));
+  texts.forEach((text, position) => {
+    Object.assign(text.style, sizes[position]);
+    text.dataset.enlarged = '';
+  });
 }
 
 const phone = await newPhone({

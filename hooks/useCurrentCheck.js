@@ -16,7 +16,7 @@ export function useCurrentCheck(content) {
   const { mutate: record, isError: recordFailed } = useDatabaseWrite(saveCheckRecord, ['checkRecords']);
 
   const check = useMemo(() => {
-    const subject = choice && resolveSubject(choice, content.vehicles, myVehicles ?? []);
+    const subject = choice && content && resolveSubject(choice, content.vehicles, myVehicles ?? []);
     return subject && { ...subject, ...checkVehicle(subject.vehicle, content, day), day };
   }, [choice, content, myVehicles, day]);
 

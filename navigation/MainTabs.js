@@ -17,6 +17,8 @@ import { TabStack } from './TabStack';
 const Tabs = createBottomTabNavigator();
 
 const TAB_BAR_HEIGHT = 56;
+// Reaches into the tab's padding, or "Comprobar" is cut on the narrowest phones.
+const TAB_LABEL = { ...typography.tab, marginHorizontal: -5, maxWidth: 80 };
 const DOCUMENT_TITLE = { enabled: false };
 const TABS = [
   { name: 'Search', icon: 'search', home: CatalogSearchScreen },
@@ -45,7 +47,7 @@ export const MainTabs = memo(function MainTabs() {
           tabBarAllowFontScaling: false,
           tabBarInactiveTintColor: colors.muted,
           tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: typography.tab,
+          tabBarLabelStyle: TAB_LABEL,
           tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
         }}
       >

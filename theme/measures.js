@@ -5,5 +5,7 @@ export const MIN_TARGET = 44;
 export const CONTROL_HEIGHT = 48;
 const MAX_CONTENT_WIDTH = 640;
 
+export const isNarrow = (width) => width < 375;
+
 /** The side margin, which also centres the content on a wide screen. */
-export const gutterFor = (width) => Math.max(width < 375 ? 14 : 20, (width - MAX_CONTENT_WIDTH) / 2);
+export const gutterFor = (width) => Math.max(isNarrow(width) ? 14 : 20, (width - MAX_CONTENT_WIDTH) / 2);

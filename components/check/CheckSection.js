@@ -5,10 +5,13 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText, RowGroup, SectionHeader, Stack, TextButton } from '../design-system';
 
+export const ROWS_PREVIEWED = 3;
+
 /** A titled group that shows its first `preview` rows until the user asks for all. */
-export function CheckSection({ title, note, rows, preview = 3, children }) {
+export function CheckSection({ name, note, rows, preview = ROWS_PREVIEWED, children }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const title = t(`check.sections.${name}`);
   const remark = note ?? (rows.length === 0 && !children ? t('check.nothingListed') : null);
   return (
     <Stack role="group" aria-label={title}>

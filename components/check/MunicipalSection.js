@@ -35,7 +35,7 @@ export function MunicipalSection() {
     ? [<SourceRow key="source" title={t('vehicle.source')} source={verified.sourceRef} />]
     : [];
   return (
-    <CheckSection title={t('check.sections.municipal')} rows={sources}>
+    <CheckSection name="municipal" rows={sources}>
       {verified ? <LocalRules municipality={verified} /> : <WithoutLocalRules place={place} query={query} />}
     </CheckSection>
   );

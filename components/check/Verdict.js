@@ -28,13 +28,11 @@ export function Verdict({ check, listDate }) {
         <Announcement message={t('check.announcement', { headline, tally })} />
         <View style={styles.headline}>
           <Icon name={TONE_ICONS[tone]} size={40} tone={tone} />
-          <View style={styles.words}>
-            <AppText variant="section" role="heading" aria-level={2}>
-              {headline}
-            </AppText>
-            <AppText variant="secondary">{tally}</AppText>
-          </View>
+          <AppText variant="section" role="heading" aria-level={2} style={styles.words}>
+            {headline}
+          </AppText>
         </View>
+        <AppText variant="tag">{tally}</AppText>
         <AppText>{statusSentence(t, vehicle, listDate)}</AppText>
         {failedFigures.length > 0 && (
           <AppText>{t('check.notMet', { titles: failedFigures.join('; ') })}</AppText>

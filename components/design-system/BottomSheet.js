@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { useColors } from '../../context/AppearanceContext';
-import { useGutter } from '../../hooks/useGutter';
+import { useGutter } from '../../hooks/useScreenWidth';
 import { radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../../context/AppearanceContext';
-import { useGutter } from '../../hooks/useGutter';
+import { useGutter, useIsNarrow } from '../../hooks/useScreenWidth';
 import { radii, spacing } from '../../theme';
 import { AppText } from './AppText';
 import { Gradient } from './Gradient';
@@ -16,6 +16,7 @@ export function GradientHeader({ title, subtitle, onBack }) {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   return (
     <Gradient
       colors={colors.headerGradient}
@@ -34,7 +35,7 @@ export function GradientHeader({ title, subtitle, onBack }) {
         <AppText variant={onBack ? 'section' : 'title'} role="heading" {...HEADER_TEXT}>
           {title}
         </AppText>
-        {subtitle && (
+        {subtitle && !isNarrow && (
           <AppText variant="label" {...HEADER_TEXT}>
             {subtitle}
           </AppText>

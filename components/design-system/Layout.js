@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { useGutter } from '../../hooks/useGutter';
+import { useGutter } from '../../hooks/useScreenWidth';
 import { spacing } from '../../theme';
 
 /** Items side by side, which move to a new line when text is large or the screen narrow. */
@@ -10,13 +10,19 @@ export const Wrap = ({ style, ...viewProps }) => <View style={[styles.wrap, styl
 
 export const Stack = ({ style, ...viewProps }) => <View style={[styles.stack, style]} {...viewProps} />;
 
-/** A page that scrolls, and keeps the focused field and its error above the keyboard. */
-export function ScrollPage({ style, ...scrollProps }) {
+/**
+ * A page that scrolls, and keeps the focused field and its error above the keyboard. It returns to its top when
+ * `restartKey` changes.
+ */
+export function ScrollPage({ restartKey, ...scrollProps }) {
+  const page = useRef(null);
+  useEffect(() => page.current.scrollTo({ y: 0, animated: false }), [restartKey]);
   return (
     <KeyboardAwareScrollView
+      ref={page}
       bottomOffset={48}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.page, styles.stack, useGutter(), style]}
+      contentContainerStyle={[styles.page, styles.stack, useGutter()]}
       tabIndex={0}
       {...scrollProps}
     />

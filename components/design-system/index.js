@@ -1,5 +1,6 @@
 export * from './Announcement';
 export * from './AppText';
+export * from './BelowTheFold';
 export * from './BottomSheet';
 export * from './Choices';
 export * from './ConfirmDialog';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { CHOICE_FIELDS, filtersSchema, NO_FILTERS, RANGE_FIELDS } from '../../domain/search/filters';
-import { useGutter } from '../../hooks/useGutter';
+import { useGutter } from '../../hooks/useScreenWidth';
 import { applyFilters, useSearchStore } from '../../stores/searchStore';
 import { spacing } from '../../theme';
 import { AppText, BottomSheet, PillButton, ScrollPage, Wrap } from '../design-system';

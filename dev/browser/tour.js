@@ -7,6 +7,17 @@ const PLACES = {
 
 const stringsOf = (language) => JSON.parse(readFileSync(`i18n/${language}.json`, 'utf8'));
 
+async function firstLaunch({ phone, words, stop }) {
+  const refuse = (route) => route.abort();
+  await phone.context.route('**/manifest.json*', refuse);
+  await phone.launch();
+  await stop('welcome', phone.heading(words.welcome.title));
+  await phone.tap(words.welcome.acknowledge);
+  await stop('no-catalog', phone.heading(words.updates.noCatalog));
+  await phone.context.unroute('**/manifest.json*', refuse);
+  await phone.launch();
+}
+
 async function searchAndSheet({ phone, words, stop, back }) {
   const query = phone.field(words.search.field);
   await stop('search', phone.row('B1090'));
@@ -37,7 +48,16 @@ async function scanning({ phone, words, stop, back }) {
   await phone.tap(words.scan.openSettings);
   await stop('scan-denied', phone.text(words.scan.settingsByHand));
   await phone.context.grantPermissions(['camera']);
+  // The viewfinder stays up for as long as the reader's language file is held back.
+  const languageFile = new Promise((resolve) => phone.context.route('**/ocr/eng.*', resolve));
   await phone.tap(words.scan.retryCamera);
+  await stop('scan-viewfinder', phone.text(words.scan.hints.aim));
+  await phone.text(words.scan.shapes.document).click();
+  await stop('scan-document', phone.text(words.scan.hints.aim));
+  await phone.tap(words.guide.title);
+  await stop('scan-guide', phone.text(words.guide.plateTitle));
+  await phone.tap(words.common.close);
+  await (await languageFile).continue();
   await stop('scan-review', phone.heading(words.review.identified));
   const text = phone.field(words.review.scannedText);
   await text.fill('Titular: Nuria Quesada');
@@ -160,9 +180,6 @@ export async function tour(phone, language, onStop) {
     await landmark.scrollIntoViewIfNeeded();
     await onStop(name);
   };
-  await phone.launch();
-  await stop('welcome', phone.heading(words.welcome.title));
-  await phone.tap(words.welcome.acknowledge);
-  for (const leg of [searchAndSheet, scanning, checking, rules, savedVehicles, more])
+  for (const leg of [firstLaunch, searchAndSheet, scanning, checking, rules, savedVehicles, more])
     await leg({ phone, words, stop, back });
 }

@@ -5,15 +5,23 @@ import { appliesToType, possibleTypes } from './vehicleTypes.js';
 const failsTopSpeed = ({ field, rule, result }) =>
   field === 'maxSpeedKmh' && result === 'fail' && ['lte', 'lt'].includes(rule.operator);
 
-/** The infractions that concern these rules, those of the failed ones first. */
+/**
+ * The infractions of failed requirements, then those of the conditions of use, then those of the requirements
+ * left open. One that concerns only what the vehicle passed is left out.
+ */
 function relatedInfractions(infractions, rules, requirements) {
-  const ruleIds = new Set(rules.map((rule) => rule.id));
-  const failedIds = new Set(
-    requirements.filter(({ result }) => result === 'fail').map(({ rule }) => rule?.id),
-  );
-  const concerns = (ids) => (infraction) => infraction.relatedRuleIds.some((id) => ids.has(id));
-  const ofFailedRules = infractions.filter(concerns(failedIds));
-  return [...new Set([...ofFailedRules, ...infractions.filter(concerns(ruleIds))])].map((infraction) => ({
+  const rulesThat = (outcome) =>
+    requirements.filter(({ result }) => result === outcome).map(({ rule }) => rule);
+  const concerning = (related) =>
+    infractions.filter(({ relatedRuleIds }) => related.some((rule) => relatedRuleIds.includes(rule?.id)));
+  const passed = rulesThat('pass');
+  const ofFailedRules = concerning(rulesThat('fail'));
+  const ordered = new Set([
+    ...ofFailedRules,
+    ...concerning(rules.filter((rule) => rule.kind !== 'requirement')),
+    ...concerning(rules.filter((rule) => !passed.includes(rule))),
+  ]);
+  return [...ordered].map((infraction) => ({
     infraction,
     followsFailure: ofFailedRules.includes(infraction),
   }));
