@@ -85,5 +85,10 @@ export default defineConfig([
     },
   },
   { files: ['*.config.{js,cjs}', ...filesIn(TOOLING)], languageOptions: { globals: globals.node } },
-  { files: filesIn(['__tests__']), languageOptions: { globals: globals.jest } },
+  {
+    files: filesIn(['__tests__']),
+    languageOptions: { globals: globals.jest },
+    // Playwright reads a fixture's needs from the pattern of its first parameter, even when there are none.
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
 ]);

@@ -1,18 +1,13 @@
 import { CONTENT_TABLES, countRows, idField } from '../domain/bundle/format.js';
 import { municipalitySearchKey } from '../domain/municipalityNames.js';
 import { withTransaction } from './connection.js';
+import { FOLLOW_CATALOG } from './myVehicles.js';
 
 // A statement takes its rows as one JSON array. The UI runs while SQLite works on it, with no timer needed.
 const ROWS_PER_STATEMENT = 1000;
 
 const NAME_COLUMNS = ['ineCode', 'name', 'province', 'searchKey'];
 const VERIFIED_COLUMNS = ['verified', 'verifiedAt', 'localRules', 'sourceRef', 'translations'];
-
-const FOLLOW_CATALOG = `
-  UPDATE myVehicles SET formerVehicleId = vehicleId, vehicleId = NULL, unlinkNoticePending = 1
-  WHERE vehicleId IS NOT NULL AND vehicleId NOT IN (SELECT id FROM vehicles);
-  UPDATE myVehicles SET vehicleId = formerVehicleId, formerVehicleId = NULL, unlinkNoticePending = 0
-  WHERE vehicleId IS NULL AND formerVehicleId IN (SELECT id FROM vehicles);`;
 
 /** `runAsync`, keeping the cause: in the browser it reports any failure as "Error finalizing statement". */
 async function run(database, sql, ...values) {

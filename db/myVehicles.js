@@ -1,4 +1,11 @@
-import { withDatabase } from './connection.js';
+import { withDatabase, withTransaction } from './connection.js';
+
+/** Unlinks the saved vehicles whose catalog entry is gone, and relinks those whose entry is back. */
+export const FOLLOW_CATALOG = `
+  UPDATE myVehicles SET formerVehicleId = vehicleId, vehicleId = NULL, unlinkNoticePending = 1
+  WHERE vehicleId IS NOT NULL AND vehicleId NOT IN (SELECT id FROM vehicles);
+  UPDATE myVehicles SET vehicleId = formerVehicleId, formerVehicleId = NULL, unlinkNoticePending = 0
+  WHERE vehicleId IS NULL AND formerVehicleId IN (SELECT id FROM vehicles);`;
 
 export const listMyVehicles = () =>
   withDatabase((database) => database.getAllAsync('SELECT * FROM myVehicles ORDER BY createdAt, rowid'));
@@ -8,26 +15,21 @@ export const saveMyVehicle = (
   { id, nickname, vehicleId, manualCertificateNo, purchaseDate, notes },
   savedAt,
 ) =>
-  withDatabase((database) =>
-    database.runAsync(
+  withTransaction(async (database) => {
+    await database.runAsync(
       `INSERT INTO myVehicles (id, nickname, vehicleId, manualCertificateNo, purchaseDate, notes, createdAt, updatedAt)
-       VALUES ($id, $nickname, $vehicleId, $manualCertificateNo, $purchaseDate, $notes, $savedAt, $savedAt)
+       VALUES (?, ?, ?, ?, ?, ?, ?, ?)
        ON CONFLICT (id) DO UPDATE SET
-         nickname = $nickname, vehicleId = $vehicleId, manualCertificateNo = $manualCertificateNo,
-         purchaseDate = $purchaseDate, notes = $notes, updatedAt = $savedAt,
-         formerVehicleId = iif($vehicleId IS NULL, formerVehicleId, NULL),
-         unlinkNoticePending = unlinkNoticePending AND $vehicleId IS NULL`,
-      {
-        $id: id,
-        $nickname: nickname,
-        $vehicleId: vehicleId,
-        $manualCertificateNo: manualCertificateNo,
-        $purchaseDate: purchaseDate,
-        $notes: notes,
-        $savedAt: savedAt,
-      },
-    ),
-  );
+         nickname = excluded.nickname, vehicleId = excluded.vehicleId,
+         manualCertificateNo = excluded.manualCertificateNo, purchaseDate = excluded.purchaseDate,
+         notes = excluded.notes, updatedAt = excluded.updatedAt,
+         formerVehicleId = iif(excluded.vehicleId IS NULL, formerVehicleId, NULL),
+         unlinkNoticePending = unlinkNoticePending AND excluded.vehicleId IS NULL`,
+      [id, nickname, vehicleId, manualCertificateNo, purchaseDate, notes, savedAt, savedAt],
+    );
+    // An update may have removed the entry while the form was open.
+    await database.execAsync(FOLLOW_CATALOG);
+  });
 
 export const deleteMyVehicle = (id) =>
   withDatabase((database) => database.runAsync('DELETE FROM myVehicles WHERE id = ?', id));

@@ -42,11 +42,11 @@ function readTurned(image, degrees, { recognize, longestSide }) {
  * Reads a photo, or its `crop`, turning it until the text `isUseful`; failing that, gives the upright text.
  * The photo and every copy of it are deleted, whatever happens, but never while the reader has them open.
  */
-export async function readAndDeletePhoto(uri, { crop, isUseful, signal, ...readOptions }) {
+export async function readAndDeletePhoto(uri, { crop, isUseful, isCancelled, ...readOptions }) {
   const readAnyWayUp = async (image) => {
     let uprightText;
     for (const degrees of ROTATIONS) {
-      if (signal.aborted) break;
+      if (isCancelled()) break;
       const text = await readTurned(image, degrees, readOptions);
       if (isUseful(text)) return text;
       uprightText ??= text;

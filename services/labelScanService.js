@@ -34,9 +34,10 @@ async function preparePhotoReader(index, signal) {
   const recognize = await withDeadline(READER_LOAD_DEADLINE_MS, loadReader);
   const isUseful = (text) => hasFindings(addFrame(index, NO_EVIDENCE, text).reading);
   return (uri, options) =>
-    withDeadline(READ_DEADLINE_MS, () =>
-      readAndDeletePhoto(uri, { recognize, isUseful, signal, ...options }),
-    );
+    withDeadline(READ_DEADLINE_MS, (deadline) => {
+      const isCancelled = () => signal.aborted || deadline.aborted;
+      return readAndDeletePhoto(uri, { recognize, isUseful, isCancelled, ...options });
+    });
 }
 
 /** Gives nothing when the camera refuses, as it does while starting. One that hangs is not asked again. */

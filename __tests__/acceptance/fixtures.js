@@ -10,7 +10,6 @@ export const SEARCH_FIELD = 'Brand, model or certificate';
 export const DISCLAIMER = /^All information is informational support only/;
 
 export const test = base.extend({
-  // Playwright reads a fixture's needs from its first parameter, so each must name that parameter as a pattern.
   appUrl: [async ({}, provide) => provide(await serveTestBuild()), { scope: 'worker' }],
 
   /** An empty bucket of the test's own, for made-up content and faults. */

@@ -14,6 +14,19 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+jest.mock(
+  '../../node_modules/expo-camera/build/ExpoCamera',
+  () => require('./nativeCamera').NativeCameraView,
+);
+jest.mock(
+  '../../node_modules/expo-camera/build/ExpoCameraManager',
+  () => require('./nativeCamera').nativeCameraModule,
+);
+jest.mock(
+  '../../node_modules/expo-image-manipulator/src/NativeImageManipulatorModule',
+  () => require('./nativeCamera').nativeManipulator,
+);
 jest.mock('../../node_modules/expo-sqlite/build/SQLiteDevToolsClient');
 jest.mock('expo-crypto', () => {
   const { randomUUID, subtle } = require('node:crypto');

@@ -5,6 +5,9 @@ import { compareKeys, fold } from '../../utils/text.js';
 const TOKEN = /[a-z]+|\d+|[^\s\-–.,:;/()'"’“”]/g;
 const MIN_LENGTH_INSIDE_WORD = 3;
 
+// The official list types a lower-case L for a one, as in `Kl` and `PRO-ll`.
+const TYPED_ONES = /(?<=\b[A-Z]|-)l[lI]*\b/g;
+
 const RANK = { certificate: 0, wholeName: 1, wholeWords: 2, wordStarts: 3, anywhere: 4 };
 
 const tokenise = (text) => fold(text).match(TOKEN) ?? [];
@@ -16,10 +19,20 @@ const alphabetical = oncePer((vehicles) =>
     .map(({ vehicle }) => vehicle),
 );
 
+function respellings(name) {
+  if (name.search(TYPED_ONES) < 0) return [];
+  return ['1', 'I'].map((one) => name.replace(TYPED_ONES, (run) => one.repeat(run.length)));
+}
+
 function toEntry(vehicle) {
   const { brand, model, version, aliases, certificateNo } = vehicle;
   const [brandTokens, modelTokens] = [tokenise(brand), tokenise(model)];
-  const otherTokens = tokenise([version, ...aliases.map((alias) => alias.name)].join(' '));
+  const otherNames = [
+    version,
+    ...aliases.map((alias) => alias.name),
+    ...respellings(`${model} ${version ?? ''}`),
+  ];
+  const otherTokens = tokenise(otherNames.join(' '));
   const tokens = brandTokens.concat(modelTokens, otherTokens);
   const joinedModel = modelTokens.join('');
   return {
@@ -59,7 +72,8 @@ function rankEntry(entry, terms, joinedQuery) {
     if (rank === null) return terms.length > 1 && entry.joined.includes(joinedQuery) ? RANK.anywhere : null;
     if (rank > worst) worst = rank;
   }
-  return worst;
+  const usesWholeName = worst === RANK.wholeWords && joinedQuery.length === entry.joinedName.length;
+  return usesWholeName ? RANK.wholeName : worst;
 }
 
 /** The vehicles that match every word of the query, closest first and then alphabetically. */

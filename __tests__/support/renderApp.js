@@ -1,0 +1,76 @@
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import App from '../../App';
+import { useCheckStore } from '../../stores/checkStore';
+import { usePreferencesStore } from '../../stores/preferencesStore';
+import { queryClient } from '../../stores/queryClient';
+import { useSearchStore } from '../../stores/searchStore';
+import { madeUpBundle } from './madeUpContent';
+import { resetCamera } from './nativeCamera';
+import { sqliteHooks } from './nativeSqlite';
+import { startTestProject } from './testProject';
+import { reinstall } from './updateScenario';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const appStateListeners = new Set();
+
+async function send(finding, ...event) {
+  const control = await finding;
+  await act(async () => void fireEvent(control, ...event));
+}
+
+export const tap = (name, role = 'button') => send(screen.findByRole(role, { name }), 'press');
+export const openTab = (name) => send(screen.findByLabelText(name), 'press');
+export const type = (label, text) => send(screen.findByLabelText(label), 'changeText', text);
+export const see = (text) => screen.findAllByText(text);
+
+export async function moveAppTo(state) {
+  AppState.currentState = state;
+  await act(async () => appStateListeners.forEach((listener) => listener(state)));
+}
+
+export async function openSheet(name) {
+  await openTab('Search');
+  await tap(new RegExp(name));
+}
+
+/** Gives each test of the file a fresh install of the whole app, on the phone's code path. */
+export function setUpPhone() {
+  const phone = {
+    project: null,
+    start: () => render(<App />),
+    /** Publishes the bundle, opens the app and waits until it has been downloaded. */
+    async open(bundle = madeUpBundle()) {
+      await phone.project.publish(bundle);
+      phone.start();
+      await tap('I understand');
+      await screen.findByLabelText('Brand, model or certificate');
+    },
+  };
+
+  beforeAll(async () => {
+    phone.project = await startTestProject();
+  });
+  beforeEach(async () => {
+    Object.assign(process.env, phone.project.settings);
+    phone.project.intercept = null;
+    sqliteHooks.beforeStatement = null;
+    for (const store of [useCheckStore, usePreferencesStore, useSearchStore])
+      store.setState(store.getInitialState());
+    await reinstall();
+    queryClient.clear();
+    resetCamera();
+    AppState.currentState = 'active';
+    AppState.addEventListener.mockImplementation((_event, listener) => {
+      appStateListeners.add(listener);
+      return { remove: () => appStateListeners.delete(listener) };
+    });
+  });
+  afterAll(async () => {
+    await phone.project.stop();
+    queryClient.clear();
+  });
+  return phone;
+}
