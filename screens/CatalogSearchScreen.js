@@ -1,8 +1,10 @@
-import { useCallback, useDeferredValue } from 'react';
+import { useCallback, useDeferredValue, useState } from 'react';
 
+import { FilterSheet } from '../components/search/FilterSheet';
 import { SearchBar } from '../components/search/SearchBar';
 import { SearchResults } from '../components/search/SearchResults';
 import { NoCatalog } from '../components/updates/NoCatalog';
+import { searchIndex } from '../domain/search/searchVehicles';
 import { useContent } from '../hooks/useContent';
 import { useRememberCurrentQuery } from '../hooks/useRecentQueries';
 import { useSearchStore } from '../stores/searchStore';
@@ -12,6 +14,8 @@ export default function CatalogSearchScreen({ navigation }) {
   const { query, filters } = useSearchStore();
   const settledQuery = useDeferredValue(query);
   const rememberQuery = useRememberCurrentQuery();
+  const [isFiltering, setIsFiltering] = useState(false);
+  const openFilters = useCallback(() => setIsFiltering(true), []);
   const openSheet = useCallback(
     ({ id }) => {
       rememberQuery();
@@ -23,8 +27,16 @@ export default function CatalogSearchScreen({ navigation }) {
   if (!content) return <NoCatalog />;
   return (
     <>
-      <SearchBar query={query} onSubmit={rememberQuery} />
-      <SearchResults content={content} query={settledQuery} filters={filters} onPick={openSheet} />
+      {/* The index is built while the keyboard opens, ahead of the first keystroke. */}
+      <SearchBar query={query} onFocus={() => searchIndex(content.vehicles)} onSubmit={rememberQuery} />
+      <SearchResults
+        content={content}
+        query={settledQuery}
+        filters={filters}
+        onPick={openSheet}
+        onAdvanced={openFilters}
+      />
+      {isFiltering && <FilterSheet vehicles={content.vehicles} onClose={() => setIsFiltering(false)} />}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
+  BelowTheFold,
   ConfirmDialog,
   Notice,
   Panel,
@@ -70,9 +71,11 @@ export default function VehicleSheetScreen({ route, navigation }) {
       </Wrap>
       {sharing.isError && <Notice tone="error" text={t('vehicle.shareFailed')} />}
       <Disclaimer />
-      <SectionHeader title={t('vehicle.technicalData')} />
-      <TechnicalTable vehicle={vehicle} />
-      <Sources vehicle={vehicle} />
+      <BelowTheFold>
+        <SectionHeader title={t('vehicle.technicalData')} />
+        <TechnicalTable vehicle={vehicle} />
+        <Sources vehicle={vehicle} />
+      </BelowTheFold>
       {isConfirming && (
         <ConfirmDialog
           title={t(`${question}.title`, { number: vehicle.certificateNo })}
@@ -91,7 +94,7 @@ function Identity({ vehicle, warning, listDate }) {
   return (
     <Panel>
       <View style={styles.identity}>
-        <VehiclePhoto vehicle={vehicle} size={88} />
+        <VehiclePhoto photoUrl={vehicle.photoUrl} size={88} />
         <View style={styles.names}>
           <AppText variant="overline" tone="primary">
             {vehicle.brand}

@@ -13,8 +13,7 @@ const READER_LOAD_DEADLINE_MS = 60_000;
 const CAPTURE_DEADLINE_MS = 5000;
 const READ_DEADLINE_MS = 30_000;
 const PAUSE_BETWEEN_FRAMES_MS = 150;
-const PAUSE_AFTER_MISS_MS = 500;
-const MAX_MISSES_IN_A_ROW = 6;
+const MAX_MISSES_IN_A_ROW = 30;
 // ML Kit's wrapper never closes its recognisers on Android, so a scan must end by itself.
 const MAX_FRAMES = 25;
 const MAX_FRAMES_WITH_FINDINGS = 6;
@@ -76,7 +75,7 @@ export async function scanWithCamera({ camera, preview, shape, index, signal, on
     if (signal.aborted) break;
     if (text === null) {
       if (++misses === MAX_MISSES_IN_A_ROW) throw new CameraError('The camera gave no picture');
-      await pause(PAUSE_AFTER_MISS_MS);
+      await pause(PAUSE_BETWEEN_FRAMES_MS);
       continue;
     }
     misses = 0;

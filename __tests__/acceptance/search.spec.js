@@ -9,6 +9,17 @@ test('acceptance 3: a certificate number in lowercase puts its vehicle first', a
   await expect(firstVehicle(phone)).toContainText('4 Pro (2nd Gen)');
 });
 
+test('the catalog mounts only the rows near the view while it is scrolled', async ({ open }) => {
+  const phone = await open();
+  await firstVehicle(phone).hover();
+  for (let step = 0; step < 40; step++) {
+    await phone.page.mouse.wheel(0, 103);
+    await phone.page.waitForTimeout(150);
+    expect(await phone.page.locator('img').count()).toBeLessThan(40);
+  }
+  await expect(phone.row('Cecotec').first()).toBeAttached();
+});
+
 test('a query that was used comes back as a recent one after a restart', async ({ open }) => {
   const phone = await open();
   await openSheet(phone, 'KQi Air');

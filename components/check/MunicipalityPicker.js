@@ -40,7 +40,6 @@ export function MunicipalityPicker({ onPick, onClose }) {
       <ListPage
         data={rows}
         restartKey={text}
-        keyExtractor={(municipality) => municipality.ineCode}
         renderItem={({ item }) => <MunicipalityRow municipality={item} onPick={onPick} />}
         onEndReached={loadMore}
         ListEmptyComponent={

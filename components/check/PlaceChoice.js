@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { municipalityDisplayName } from '../../domain/municipalityNames';
 import { useLocator } from '../../hooks/useLocator';
-import { useMunicipality } from '../../hooks/useMunicipalities';
+import { useMunicipality, useMunicipalitySearch } from '../../hooks/useMunicipalities';
 import { useCheckStore } from '../../stores/checkStore';
 import { spacing } from '../../theme';
 import { FeaturedIcon, Notice, Row, RowGroup, TextButton } from '../design-system';
@@ -16,6 +16,8 @@ export function PlaceChoice() {
   const municipality = useMunicipality(ineCode).data;
   const { answer, isLocating, locate, chooseByHand } = useLocator();
   const [isPicking, setIsPicking] = useState(false);
+  // Read ahead, so that the picker opens with its first page.
+  useMunicipalitySearch('');
 
   function pick(code) {
     chooseByHand(code);

@@ -40,7 +40,7 @@ export function VehicleChoice({ vehicles, check }) {
     <>
       <Row
         standalone
-        leading={<VehiclePhoto vehicle={vehicle} size={44} />}
+        leading={<VehiclePhoto photoUrl={vehicle.photoUrl} size={44} />}
         title={title ?? t('check.chooseVehicle')}
         subtitle={details.join(' · ') || null}
         onPress={() => setIsPicking(true)}

@@ -1,9 +1,10 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../context/AppearanceContext';
-import { radii, spacing } from '../../theme';
+import { radii } from '../../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { ListGap } from './Layout';
 import { Touchable } from './Touchable';
 
 /** A button, or a checkbox when `checked` is given. */
@@ -39,7 +40,7 @@ export const ChipStrip = ({ labels, icon, onPick }) => (
     windowSize={3}
     keyboardShouldPersistTaps="handled"
     showsHorizontalScrollIndicator={false}
-    contentContainerStyle={styles.strip}
+    ItemSeparatorComponent={ListGap}
   />
 );
 
@@ -79,7 +80,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
   },
   label: { flexShrink: 1 },
-  strip: { gap: spacing.sm },
   segments: {
     borderRadius: radii.card + 3,
     borderWidth: 1,

@@ -5,6 +5,23 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useGutter } from '../../hooks/useScreenWidth';
 import { spacing } from '../../theme';
 
+// Keyed by position, new results refill the rows that are mounted instead of building new ones.
+const byPosition = (_row, position) => String(position);
+
+// Not `gap`: a list whose window ends between two rows finds no last row, and goes on to mount them all.
+export const ListGap = () => <View style={styles.listGap} />;
+
+function useScrollToTop(restartKey) {
+  const scroller = useRef(null);
+  const shownKey = useRef(restartKey);
+  useEffect(() => {
+    if (shownKey.current !== restartKey)
+      scroller.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    shownKey.current = restartKey;
+  }, [restartKey]);
+  return scroller;
+}
+
 /** Items side by side, which move to a new line when text is large or the screen narrow. */
 export const Wrap = ({ style, ...viewProps }) => <View style={[styles.wrap, style]} {...viewProps} />;
 
@@ -15,8 +32,7 @@ export const Stack = ({ style, ...viewProps }) => <View style={[styles.stack, st
  * `restartKey` changes.
  */
 export function ScrollPage({ restartKey, ...scrollProps }) {
-  const page = useRef(null);
-  useEffect(() => page.current.scrollTo({ y: 0, animated: false }), [restartKey]);
+  const page = useScrollToTop(restartKey);
   return (
     <KeyboardAwareScrollView
       ref={page}
@@ -34,17 +50,20 @@ export function ScrollPage({ restartKey, ...scrollProps }) {
  * where the best match is, when `restartKey` changes.
  */
 export function ListPage({ restartKey, ...listProps }) {
-  const list = useRef(null);
-  useEffect(() => list.current.scrollToOffset({ offset: 0, animated: false }), [restartKey]);
+  const list = useScrollToTop(restartKey);
   return (
     <FlatList
       ref={list}
-      initialNumToRender={7}
+      keyExtractor={byPosition}
+      initialNumToRender={5}
       maxToRenderPerBatch={4}
+      updateCellsBatchingPeriod={16}
       windowSize={3}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.page, styles.list, useGutter()]}
+      ItemSeparatorComponent={ListGap}
+      ListHeaderComponentStyle={styles.listHeader}
+      contentContainerStyle={[styles.page, useGutter()]}
       {...listProps}
     />
   );
@@ -57,6 +76,7 @@ const styles = StyleSheet.create({
   wrap: { alignItems: 'center', columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', rowGap: 6 },
   stack: { gap: 14 },
   page: { flexGrow: 1, paddingBottom: spacing.xxl, paddingTop: 14 },
-  list: { gap: 10 },
+  listGap: { height: 10, width: spacing.sm },
+  listHeader: { paddingBottom: 10 },
   bar: { gap: 10, paddingBottom: spacing.xs, paddingTop: 14 },
 });

@@ -31,7 +31,7 @@ export function InputFrame({ tone, style, children }) {
   );
 }
 
-export function TextBox({ label, invalid, leading, trailing, style, onBlur, ...inputProps }) {
+export function TextBox({ label, invalid, leading, trailing, style, onFocus, ...inputProps }) {
   const colors = useColors();
   const [focusTone, setFocusTone] = useState(null);
   return (
@@ -41,11 +41,11 @@ export function TextBox({ label, invalid, leading, trailing, style, onBlur, ...i
         aria-label={label}
         aria-invalid={invalid}
         placeholderTextColor={colors.muted}
-        onFocus={() => setFocusTone('primary')}
-        onBlur={() => {
-          setFocusTone(null);
-          onBlur?.();
+        onFocus={() => {
+          setFocusTone('primary');
+          onFocus?.();
         }}
+        onBlur={() => setFocusTone(null)}
         style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
         {...inputProps}
       />

@@ -14,7 +14,7 @@ export function SavedVehicleRow({ saved, onPress }) {
   return (
     <Row
       standalone
-      leading={<VehiclePhoto vehicle={vehicle} />}
+      leading={<VehiclePhoto photoUrl={vehicle.photoUrl} />}
       title={saved.nickname}
       subtitle={vehicle.id ? vehicleName(vehicle) : (vehicle.certificateNo ?? t('saved.notLinked'))}
       onPress={onPress}

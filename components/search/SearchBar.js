@@ -8,7 +8,7 @@ import { setSearchQuery } from '../../stores/searchStore';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme';
 import { IconButton, PinnedBar, SearchField } from '../design-system';
 
-export function SearchBar({ query, onSubmit }) {
+export function SearchBar({ query, onFocus, onSubmit }) {
   const { t } = useTranslation();
   const colors = useColors();
   const openTab = useOpenTab();
@@ -20,6 +20,7 @@ export function SearchBar({ query, onSubmit }) {
           label={t('search.field')}
           value={query}
           onChangeText={setSearchQuery}
+          onFocus={onFocus}
           onSubmitEditing={onSubmit}
           style={styles.field}
         />

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,13 +9,11 @@ import { AppText, EmptyState, PillButton, TextButton, Wrap } from '../design-sys
 import { UnlinkedVehiclesNotice } from '../updates/UnlinkedVehiclesNotice';
 import { UpdateFailureNotice } from '../updates/UpdateFailureNotice';
 import { VehicleList } from '../vehicle/VehicleList';
-import { FilterSheet } from './FilterSheet';
 import { RecentQueries } from './RecentQueries';
 
-export const SearchResults = memo(function SearchResults({ content, query, filters, onPick }) {
+export const SearchResults = memo(function SearchResults({ content, query, filters, onPick, onAdvanced }) {
   const { t } = useTranslation();
   const { vehicles, bundle } = content;
-  const [isFiltering, setIsFiltering] = useState(false);
   const results = useMemo(
     () => searchVehicles(vehicles, query).filter(vehicleFilter(vehicles, filters)),
     [vehicles, query, filters],
@@ -32,7 +30,7 @@ export const SearchResults = memo(function SearchResults({ content, query, filte
           {t('search.results', { count: results.length })}
           {filterCount > 0 && ` · ${t('search.filters', { count: filterCount })}`}
         </AppText>
-        <TextButton label={t('filters.title')} icon="options-outline" onPress={() => setIsFiltering(true)} />
+        <TextButton label={t('filters.title')} icon="options-outline" onPress={onAdvanced} />
       </Wrap>
     </View>
   );
@@ -43,15 +41,12 @@ export const SearchResults = memo(function SearchResults({ content, query, filte
   );
 
   return (
-    <>
-      <VehicleList
-        vehicles={results}
-        onPick={onPick}
-        ListHeaderComponent={header}
-        ListEmptyComponent={noMatch}
-      />
-      {isFiltering && <FilterSheet vehicles={vehicles} onClose={() => setIsFiltering(false)} />}
-    </>
+    <VehicleList
+      vehicles={results}
+      onPick={onPick}
+      ListHeaderComponent={header}
+      ListEmptyComponent={noMatch}
+    />
   );
 });
 

@@ -1,5 +1,5 @@
 import { Image as CachedImage } from 'expo-image';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import placeholder from '../../assets/vehicle-placeholder.png';
@@ -8,9 +8,9 @@ import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { radii } from '../../theme';
 
 /** The drawing shows until the photo has loaded, so it stays when the photo is neither cached nor reachable. */
-export function VehiclePhoto({ vehicle, size = 52 }) {
+export const VehiclePhoto = memo(function VehiclePhoto({ photoUrl, size = 52 }) {
   const colors = useColors();
-  const uri = usePhotoUri(vehicle.photoUrl);
+  const uri = usePhotoUri(photoUrl);
   const [loadedUri, setLoadedUri] = useState(undefined);
   return (
     <View
@@ -30,7 +30,7 @@ export function VehiclePhoto({ vehicle, size = 52 }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', borderRadius: radii.field, justifyContent: 'center', overflow: 'hidden' },

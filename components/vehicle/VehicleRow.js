@@ -12,7 +12,7 @@ export const VehicleRow = memo(function VehicleRow({ vehicle, warning, onPick, c
   return (
     <Row
       standalone
-      leading={<VehiclePhoto vehicle={vehicle} />}
+      leading={<VehiclePhoto photoUrl={vehicle.photoUrl} />}
       title={vehicleName(vehicle)}
       subtitle={otherNames(t, vehicle).join(' · ') || null}
       onPress={() => onPick(vehicle)}

@@ -4,6 +4,7 @@ import { compareKeys, fold } from '../../utils/text.js';
 // Letters and digits part ways, so `4Pro` and `4 Pro` give the same tokens. Other symbols stand for themselves.
 const TOKEN = /[a-z]+|\d+|[^\s\-–.,:;/()'"’“”]/g;
 const MIN_LENGTH_INSIDE_WORD = 3;
+const LONGEST_FRAGMENT = 4;
 
 // The official list types a lower-case L for a one, as in `Kl` and `PRO-ll`.
 const TYPED_ONES = /(?<=\b[A-Z]|-)l[lI]*\b/g;
@@ -34,18 +35,37 @@ function toEntry(vehicle) {
   ];
   const otherTokens = tokenise(otherNames.join(' '));
   const tokens = brandTokens.concat(modelTokens, otherTokens);
+  const certificate = tokenise(certificateNo ?? '').join('');
   const joinedModel = modelTokens.join('');
   return {
     vehicle,
-    certificate: tokenise(certificateNo ?? '').join(''),
+    certificate,
     joinedModel,
     joinedName: brandTokens.join('') + joinedModel,
-    joined: tokens.join(''),
+    joined: `${tokens.join('')} ${certificate}`,
     spaced: ` ${tokens.join(' ')} `,
   };
 }
 
-export const searchIndex = oncePer((vehicles) => alphabetical(vehicles).map(toEntry));
+/** From a fragment of text to the entries that contain it. It starts with all, and grows as fragments are asked for. */
+export const searchIndex = oncePer((vehicles) => new Map([['', alphabetical(vehicles).map(toEntry)]]));
+
+function entriesContaining(index, fragment) {
+  if (!index.has(fragment)) {
+    const wider = entriesContaining(index, fragment.slice(0, -1));
+    index.set(
+      fragment,
+      wider.filter((entry) => entry.joined.includes(fragment)),
+    );
+  }
+  return index.get(fragment);
+}
+
+/** A match holds every token, so the rarest token gives all the entries worth ranking. */
+const candidatesFor = (index, tokens) =>
+  tokens
+    .map((token) => entriesContaining(index, token.slice(0, LONGEST_FRAGMENT)))
+    .reduce((fewest, entries) => (entries.length < fewest.length ? entries : fewest));
 
 const toTerm = (tokens) => ({
   joined: tokens.join(''),
@@ -58,8 +78,8 @@ function rankTerm({ spaced, joined, certificate }, term) {
   if (spaced.includes(term.start)) return spaced.includes(term.whole) ? RANK.wholeWords : RANK.wordStarts;
   if (certificate.startsWith(term.joined)) return RANK.anywhere;
   if (term.joined.length < MIN_LENGTH_INSIDE_WORD) return null;
-  const isInside = joined.includes(term.joined) || certificate.includes(term.joined);
-  return isInside || term.tokenStarts?.every((start) => spaced.includes(start)) ? RANK.anywhere : null;
+  const isInside = joined.includes(term.joined) || term.tokenStarts?.every((start) => spaced.includes(start));
+  return isInside ? RANK.anywhere : null;
 }
 
 function rankEntry(entry, terms, joinedQuery) {
@@ -84,7 +104,8 @@ export function searchVehicles(vehicles, query) {
 
   const joinedQuery = words.flat().join('');
   const byRank = Object.values(RANK).map(() => []);
-  for (const entry of searchIndex(vehicles))
+  for (const entry of candidatesFor(searchIndex(vehicles), words.flat())) {
     byRank[rankEntry(entry, terms, joinedQuery)]?.push(entry.vehicle);
-  return byRank.flat();
+  }
+  return [].concat(...byRank);
 }
