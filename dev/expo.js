@@ -25,7 +25,9 @@ export async function exportTestBuild(platforms, settings) {
   // Metro caches code with the settings already inside, so these builds must not share a release's cache.
   const cache = path.resolve('.cache/metro', new URL(settings.EXPO_PUBLIC_SUPABASE_URL).port);
   mkdirSync(cache, { recursive: true });
-  const words = ['export', '--no-bytecode', '--source-maps', '--output-dir', TEST_BUILD_FOLDER];
+  const words = ['export', '--source-maps', '--output-dir', TEST_BUILD_FOLDER];
+  // Hermes's compiler is not built for Linux on Arm.
+  if (process.platform === 'linux' && process.arch === 'arm64') words.push('--no-bytecode');
   const code = await runExpo([...words, ...platforms.flatMap((platform) => ['--platform', platform])], {
     ...settings,
     CI: '1',

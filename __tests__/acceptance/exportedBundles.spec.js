@@ -6,18 +6,18 @@ import { expect, test } from './fixtures.js';
 
 function readExport(platform, extension) {
   const folder = path.join(TEST_BUILD_FOLDER, '_expo/static/js', platform);
-  const files = readdirSync(folder).filter((file) => file.endsWith(extension));
+  const files = readdirSync(folder).filter((file) => extension.test(file));
   return files.map((file) => readFileSync(path.join(folder, file), 'utf8'));
 }
 
 for (const platform of ['android', 'ios', 'web']) {
   test(`the ${platform} bundle holds no secret and no tooling, and only its own text reader`, () => {
-    const code = readExport(platform, '.js').join();
+    const code = readExport(platform, /\.(js|hbc)$/).join();
     const holds = (text) => code.includes(text);
     expect(holds(process.env.EXPO_PUBLIC_SUPABASE_KEY)).toBe(true);
     expect([process.env.SUPABASE_SECRET_KEY, 'SUPABASE_SECRET_KEY'].filter(holds)).toEqual([]);
 
-    const sources = readExport(platform, '.map').flatMap((map) => JSON.parse(map).sources);
+    const sources = readExport(platform, /\.map$/).flatMap((map) => JSON.parse(map).sources);
     const sourcesLike = (pattern) => sources.filter((source) => pattern.test(source));
     expect(sourcesLike(/^\/screens\//)).not.toEqual([]);
     expect(sourcesLike(/^\/(dev|__tests__|publisher|content|supabase|scripts|plugins)\//)).toEqual([]);
