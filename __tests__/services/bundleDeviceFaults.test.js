@@ -65,16 +65,19 @@ describe('the database', () => {
     async (_fault, doomed) => {
       const before = await loadContent();
       const readings = [];
+      // Each fails once, in the update. The save commits after it.
+      const faultsLeft = new Set(doomed);
       let saving;
       failStatements((sql) => {
         if (CONTENT_TABLES.some((table) => sql.includes(`INSERT INTO ${table}`))) {
           readings.push(loadContent());
           saving ??= saveLinkedVehicle('meanwhile', 'q9002');
         }
-        return doomed.includes(sql);
+        return faultsLeft.delete(sql);
       });
       await updateNow();
       await saving;
+      expect(faultsLeft.size).toBe(0);
       expect(status().failure).toEqual({ code: 'storage' });
       expect(await Promise.all(readings)).toEqual(Array(4).fill(before));
 

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
@@ -13,6 +14,7 @@ import { startTestProject } from './testProject';
 import { reinstall } from './updateScenario';
 
 configure({ asyncUtilTimeout: 20_000 });
+notifyManager.setNotifyFunction(act);
 
 const appStateListeners = new Set();
 
