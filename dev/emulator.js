@@ -33,7 +33,11 @@ export function publishRealContent(settings) {
 }
 
 export const editorClient = (settings) =>
-  createClient(settings.EXPO_PUBLIC_SUPABASE_URL, settings.SUPABASE_SECRET_KEY, CLIENT_OPTIONS);
+  createClient(settings.EXPO_PUBLIC_SUPABASE_URL, settings.SUPABASE_SECRET_KEY, {
+    ...CLIENT_OPTIONS,
+    // A test worker that is busy compiling would not notice the emulator closing an idle connection.
+    global: { headers: { Connection: 'close' } },
+  });
 
 /** The settings of the running emulator, which is started first if it does not answer. */
 export async function ensureEmulator() {

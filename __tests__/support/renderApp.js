@@ -1,5 +1,5 @@
 import { notifyManager } from '@tanstack/react-query';
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import App from '../../App';
@@ -18,14 +18,15 @@ notifyManager.setNotifyFunction(act);
 
 const appStateListeners = new Set();
 
-async function send(finding, ...event) {
-  const control = await finding;
-  await act(async () => void fireEvent(control, ...event));
+async function send(getControl, ...event) {
+  await waitFor(getControl);
+  // Looked up again, as a list may have moved it to another row since.
+  await act(async () => void fireEvent(getControl(), ...event));
 }
 
-export const tap = (name, role = 'button') => send(screen.findByRole(role, { name }), 'press');
-export const openTab = (name) => send(screen.findByLabelText(name), 'press');
-export const type = (label, text) => send(screen.findByLabelText(label), 'changeText', text);
+export const tap = (name, role = 'button') => send(() => screen.getByRole(role, { name }), 'press');
+export const openTab = (name) => send(() => screen.getByLabelText(name), 'press');
+export const type = (label, text) => send(() => screen.getByLabelText(label), 'changeText', text);
 export const see = (text) => screen.findAllByText(text);
 
 export async function moveAppTo(state) {

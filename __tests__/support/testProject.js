@@ -26,10 +26,11 @@ export async function startTestProject() {
   const emulatorUrl = (path) =>
     emulator.EXPO_PUBLIC_SUPABASE_URL + path.replace(BUCKET_SEGMENT, `$1/${bucketName}`);
 
-  const server = http.createServer((request, response) => {
+  // No idle connection is closed or reused here, since a busy worker would miss the closing.
+  const server = http.createServer({ keepAliveTimeout: 0 }, (request, response) => {
     const { method, headers } = request;
     const forward = () => {
-      const upstream = http.request(emulatorUrl(request.url), { method, headers }, (answer) => {
+      const upstream = http.request(emulatorUrl(request.url), { method, headers, agent: false }, (answer) => {
         answer.pipe(response.writeHead(answer.statusCode, answer.headers));
       });
       request.pipe(upstream.on('error', () => response.destroy()));
