@@ -107,4 +107,8 @@ test('a photo comes from Storage, and the drawing stays where there is none to l
   await expect(phone.row('Brisa').locator('img[src*="/storage/"][src$="photos/brisa.png"]')).toBeVisible();
   await expect(phone.row('Brisa').locator('img[src*="placeholder"]')).toHaveCount(0);
   await expect(phone.row('Pluma').locator('img[src*="placeholder"]')).toHaveCount(1);
+
+  await phone.field(SEARCH_FIELD).fill('pluma');
+  await expect(phone.row('Brisa')).toHaveCount(0);
+  await expect(phone.row('Pluma').locator('img[src$="photos/brisa.png"]')).toHaveCount(0);
 });

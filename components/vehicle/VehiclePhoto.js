@@ -21,6 +21,8 @@ export const VehiclePhoto = memo(function VehiclePhoto({ photoUrl, size = 52 }) 
       {uri && (
         <CachedImage
           source={uri}
+          // Rows are refilled with other vehicles, which must not inherit this photo.
+          recyclingKey={uri}
           alt=""
           cachePolicy="disk"
           contentFit="contain"
