@@ -43,6 +43,7 @@ const config = {
       'ACCESS_WIFI_STATE',
     ),
   },
+  experiments: { reactCompiler: true },
   web: { favicon: './assets/favicon.png' },
   plugins: [
     [

@@ -1,7 +1,5 @@
-const nodeOnly = {
-  testEnvironment: 'node',
-  transform: { '\\.js$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
-};
+const babelFor = (caller) => ({ '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'], caller }] });
+const nodeOnly = { testEnvironment: 'node', transform: babelFor() };
 const needsEmulator = { globalSetup: '<rootDir>/__tests__/support/emulatorSetup.js' };
 const testsIn = (...folders) => folders.map((folder) => `<rootDir>/__tests__/${folder}/**/*.test.js`);
 
@@ -18,6 +16,8 @@ export default {
     {
       displayName: 'app',
       preset: 'jest-expo',
+      // The preset leaves out the React Compiler, which the app is built with.
+      transform: babelFor({ name: 'metro', bundler: 'metro', platform: 'ios', supportsReactCompiler: true }),
       ...needsEmulator,
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/__tests__/support/nativeEdge.js'],

@@ -61,6 +61,11 @@ test('the language follows the device until another is chosen, which then surviv
   await phone.tab('Más');
   await phone.row('Idioma').click();
   await phone.page.getByRole('radio', { name: 'English' }).click();
+  await phone.tab('Rules');
+  await expect(phone.row('Circulation certificate')).toBeVisible();
+  await phone.tab('Search');
+  await expect(phone.row('B1090')).toContainText('Certified');
+
   await phone.launch();
   await phone.tab('Rules');
   await expect(phone.row('Circulation certificate')).toBeVisible();
