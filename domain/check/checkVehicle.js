@@ -2,6 +2,8 @@ import { hasEnded, isUpcoming } from './legalDay.js';
 import { CERTIFICATE_FIELD, countResults, overallState, testRequirements } from './requirements.js';
 import { appliesToType, possibleTypes } from './vehicleTypes.js';
 
+const isForUncertified = ({ kind, field }) => kind === 'restriction' && field === CERTIFICATE_FIELD;
+
 const failsTopSpeed = ({ field, rule, result }) =>
   field === 'maxSpeedKmh' && result === 'fail' && ['lte', 'lt'].includes(rule.operator);
 
@@ -38,12 +40,11 @@ export function checkVehicle(vehicle, { rules, infractions }, day) {
   // Whatever its category says, a machine over the speed limit gets no VMP allowance or permission.
   const isVmp = vehicle.category !== 'other' && !requirements.some(failsTopSpeed);
   const type = isVmp ? types[0] : { ...types[0], category: 'other' };
-  const applicable = standing.filter((rule) => appliesToType(rule, type));
-  const ofKind = (kind) => applicable.filter((rule) => rule.kind === kind);
-  const isForUncertified = (rule) => rule.field === CERTIFICATE_FIELD;
-  const restrictions = ofKind('restriction').filter(
-    (rule) => vehicle.certificateStatus !== 'valid' || !isForUncertified(rule),
+  const isCertified = vehicle.certificateStatus === 'valid';
+  const applicable = standing.filter(
+    (rule) => appliesToType(rule, type) && !(isCertified && isForUncertified(rule)),
   );
+  const ofKind = (kind) => applicable.filter((rule) => rule.kind === kind);
 
   return {
     state: overallState(counts),
@@ -51,10 +52,10 @@ export function checkVehicle(vehicle, { rules, infractions }, day) {
     isVmp,
     requirements,
     untested: ofKind('requirement').filter((rule) => !isTestable(rule)),
-    certificateReasons: restrictions.filter((rule) => isForUncertified(rule) && !isUpcoming(rule, day)),
+    certificateReasons: applicable.filter((rule) => isForUncertified(rule) && !isUpcoming(rule, day)),
     permitted: isVmp ? ofKind('permitted') : [],
     prohibited: ofKind('prohibited'),
-    restrictions,
+    restrictions: ofKind('restriction'),
     infractions: relatedInfractions(infractions, applicable, requirements),
   };
 }

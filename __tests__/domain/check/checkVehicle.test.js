@@ -32,7 +32,12 @@ const LAW = {
     reason('ban', ['A', 'B'], { effectiveFrom: '2027-01-23' }),
     reason('never', ['other']),
   ],
-  infractions: [fine('no-stand', 'stand'), fine('on-pavement', 'pavement'), fine('too-fast', 'speed')],
+  infractions: [
+    fine('no-stand', 'stand'),
+    fine('on-pavement', 'pavement'),
+    fine('too-fast', 'speed'),
+    fine('uncertified', 'allowance', 'ban'),
+  ],
 };
 
 const check = (changes, day = '2027-01-07') => checkVehicle(madeUpVehicle(changes), LAW, day);
@@ -99,6 +104,7 @@ test('infractions of failed rules come first, and those of passed ones are left 
   const order = (changes) => check(changes).infractions.map(({ infraction }) => infraction.id);
   expect(order({ maxSpeedKmh: 30 })).toEqual(['too-fast', 'on-pavement', 'no-stand']);
   expect(order({})).toEqual(['on-pavement', 'no-stand']);
+  expect(order({ certificateStatus: 'none' })).toContain('uncertified');
 });
 
 test('a check passes exactly when the certificate is valid and every figure is known and within its limit', () => {
