@@ -12,7 +12,7 @@ import {
 // How far the text around a certificate-shaped run lets it be a certificate number.
 export const REFUSED = 0;
 /** It counts only when the name on the label agrees. */
-export const DOUBTFUL = 1;
+const DOUBTFUL = 1;
 export const FIRM = 2;
 
 const CAPTION_REACH = 18;
