@@ -17,6 +17,7 @@ export const typography = {
   strong: { ...semiBold, fontSize: 16, lineHeight: 22 },
   button: { ...bold, fontSize: 16, lineHeight: 21 },
   input: { ...regular, fontSize: 16 },
+  codeInput: { ...mono, fontSize: 14 },
   secondary: { ...regular, fontSize: 14, lineHeight: 20 },
   label: { ...semiBold, fontSize: 14, lineHeight: 20 },
   caption: { ...regular, fontSize: 12, lineHeight: 17 },

@@ -31,7 +31,16 @@ export function InputFrame({ tone, style, children }) {
   );
 }
 
-export function TextBox({ label, invalid, leading, trailing, style, onFocus, ...inputProps }) {
+export function TextBox({
+  label,
+  invalid,
+  leading,
+  trailing,
+  variant = 'input',
+  style,
+  onFocus,
+  ...inputProps
+}) {
   const colors = useColors();
   const [focusTone, setFocusTone] = useState(null);
   return (
@@ -46,7 +55,12 @@ export function TextBox({ label, invalid, leading, trailing, style, onFocus, ...
           onFocus?.();
         }}
         onBlur={() => setFocusTone(null)}
-        style={[styles.input, inputProps.multiline && styles.multiline, { color: colors.text }]}
+        style={[
+          typography[variant],
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          { color: colors.text },
+        ]}
         {...inputProps}
       />
       {trailing}
@@ -73,7 +87,6 @@ const styles = StyleSheet.create({
   },
   // The frame shows the focus, so the browser's own ring is turned off.
   input: {
-    ...typography.input,
     flex: 1,
     minHeight: CONTROL_HEIGHT - 2,
     minWidth: 0,
@@ -83,5 +96,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: 10,
   },
-  multiline: { minHeight: 112, textAlignVertical: 'top' },
+  // On a phone the field grows with its text, and a whole document would push its matches out of sight.
+  multiline: { maxHeight: 180, minHeight: 112, textAlignVertical: 'top' },
 });

@@ -106,8 +106,8 @@ const styles = StyleSheet.create({
   shape: {
     borderBottomWidth: 3,
     borderColor: cameraColors.ground,
-    flexShrink: 1,
     justifyContent: 'center',
+    maxWidth: '68%',
     paddingHorizontal: spacing.md,
   },
   chosenShape: { borderColor: cameraColors.found },

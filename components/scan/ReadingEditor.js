@@ -13,6 +13,7 @@ export function ReadingEditor({ scanned = null, autoFocus }) {
       <TextField
         label={t(scanned ? 'review.scannedText' : 'review.typedText')}
         hint={t(scanned ? 'review.scannedHint' : 'review.typedHint')}
+        variant="codeInput"
         value={text}
         onChangeText={setText}
         multiline={Boolean(scanned)}
