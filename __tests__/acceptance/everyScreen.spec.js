@@ -30,9 +30,10 @@ test('no screen contacts another host, or sends what was scanned, searched or sa
   expect(bodies.join()).not.toMatch(/\.\d{4}/);
 });
 
+// A list may unmount a row between its being found and measured.
 const tooSmall = (controls) =>
   controls
-    .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
+    .filter((control) => control.isConnected && Math.min(control.offsetWidth, control.offsetHeight) < 44)
     .map((control) => control.outerHTML);
 
 for (const [language, colorScheme, width] of [
