@@ -5,6 +5,8 @@ const indexById = oncePer((rows) => new Map(rows.map((row) => [row.id, row])));
 
 export const findById = (rows, id) => indexById(rows).get(id) ?? null;
 
+export const isCertified = (vehicle) => vehicle.certificateStatus === 'valid';
+
 export const isSameNumber = (left, right) => compact(left) === compact(right);
 
 export const findByCertificate = (vehicles, number) =>
@@ -12,11 +14,12 @@ export const findByCertificate = (vehicles, number) =>
 
 /** The date of our copy of the list of certified models. */
 export const certifiedListDate = oncePer((vehicles) =>
-  vehicles.reduce(
-    (newest, { certificateStatus, verifiedAt }) =>
-      certificateStatus === 'valid' && verifiedAt && verifiedAt > (newest ?? '') ? verifiedAt : newest,
-    null,
-  ),
+  vehicles
+    .filter(isCertified)
+    .reduce(
+      (newest, { verifiedAt }) => (verifiedAt && verifiedAt > (newest ?? '') ? verifiedAt : newest),
+      null,
+    ),
 );
 
 /** Some makers repeat the brand in the model, which would give "XIAOMI Xiaomi 5". */

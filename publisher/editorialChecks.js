@@ -1,9 +1,9 @@
 import { CONTENT_TABLES } from '../domain/bundle/format.js';
 import { vehicleSchema } from '../domain/bundle/schema.js';
+import { isCertified } from '../domain/catalog.js';
 import { hasEnded } from '../domain/check/legalDay.js';
 import { CERTIFICATE_FIELD, testRequirements } from '../domain/check/requirements.js';
 import { possibleTypes } from '../domain/check/vehicleTypes.js';
-import { isCertified } from './vehicleRows.js';
 
 const FIGURES = ['maxSpeedKmh', 'powerW', 'massKg', 'wheelInch', 'brakes', 'battery'];
 const EQUIPMENT = ['hasLights', 'hasBell', 'hasReflectors'];

@@ -1,8 +1,8 @@
+import { isCertified } from '../domain/catalog.js';
+
 const VMP_MAX_SPEED_KMH = 25;
 const LEGAL_MASS_LIMIT_KG = 50;
 const GUARANTEED_BY_CERTIFICATE = { hasLights: true, hasBell: true, hasReflectors: true };
-
-export const isCertified = (vehicle) => vehicle.certificateStatus === 'valid';
 
 /** Editors write days. Noon shows as the same day wherever the phone is. */
 export const momentOf = (date) => (/^\d{4}-\d\d-\d\d$/.test(date) ? `${date}T12:00:00Z` : date);

@@ -1,3 +1,5 @@
+import { isCertified } from '../../domain/catalog';
+
 const UNITS = { maxSpeedKmh: '\u00a0km/h', powerW: '\u00a0W', massKg: '\u00a0kg', wheelInch: '″' };
 const GUARANTEED_BY_CERTIFICATE = ['hasLights', 'hasBell', 'hasReflectors'];
 
@@ -12,7 +14,7 @@ export function figureText(t, field, value) {
 /** Why a figure needs a word beside it: 'requiredForCertification', 'unofficial' or null. */
 export function figureCaveat(vehicle, field) {
   if ((vehicle[field] ?? null) === null || !TECHNICAL_FIELDS.includes(field)) return null;
-  const isGuaranteed = vehicle.certificateStatus === 'valid' && GUARANTEED_BY_CERTIFICATE.includes(field);
+  const isGuaranteed = isCertified(vehicle) && GUARANTEED_BY_CERTIFICATE.includes(field);
   if (isGuaranteed && vehicle[field]) return 'requiredForCertification';
   return vehicle.figuresTrust === 'comparator' ? 'unofficial' : null;
 }

@@ -1,3 +1,4 @@
+import { isCertified } from '../catalog.js';
 import { hasEnded, isUpcoming } from './legalDay.js';
 import { CERTIFICATE_FIELD, countResults, overallState, testRequirements } from './requirements.js';
 import { appliesToType, possibleTypes } from './vehicleTypes.js';
@@ -40,9 +41,8 @@ export function checkVehicle(vehicle, { rules, infractions }, day) {
   // Whatever its category says, a machine over the speed limit gets no VMP allowance or permission.
   const isVmp = vehicle.category !== 'other' && !requirements.some(failsTopSpeed);
   const type = isVmp ? types[0] : { ...types[0], category: 'other' };
-  const isCertified = vehicle.certificateStatus === 'valid';
   const applicable = standing.filter(
-    (rule) => appliesToType(rule, type) && !(isCertified && isForUncertified(rule)),
+    (rule) => appliesToType(rule, type) && !(isCertified(vehicle) && isForUncertified(rule)),
   );
   const ofKind = (kind) => applicable.filter((rule) => rule.kind === kind);
 

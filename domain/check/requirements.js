@@ -1,3 +1,4 @@
+import { isCertified } from '../catalog.js';
 import { appliesToType } from './vehicleTypes.js';
 
 export const CERTIFICATE_FIELD = 'certificateStatus';
@@ -39,7 +40,7 @@ export function testRequirements(vehicle, rules, [assumedType, ...otherTypes]) {
   const certificate = {
     rule: rules.find((rule) => rule.field === CERTIFICATE_FIELD) ?? null,
     field: CERTIFICATE_FIELD,
-    result: vehicle.certificateStatus === 'valid' ? 'pass' : 'fail',
+    result: isCertified(vehicle) ? 'pass' : 'fail',
   };
   return [certificate, ...figures];
 }

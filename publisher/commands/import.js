@@ -3,14 +3,13 @@ import path from 'node:path';
 import * as v from 'valibot';
 
 import { vehicleSchema } from '../../domain/bundle/schema.js';
-import { vehicleName } from '../../domain/catalog.js';
+import { isCertified, vehicleName } from '../../domain/catalog.js';
 import { legalDay } from '../../domain/check/legalDay.js';
 import { compact } from '../../utils/text.js';
 import { compileContent } from '../compile.js';
 import { nameWithVersion } from '../difference.js';
 import { NAME_FIELDS, readListedVehicles, sameName } from '../listedVehicles.js';
 import { confirm, counted, EditorError, indented, progress } from '../terminal.js';
-import { isCertified } from '../vehicleRows.js';
 
 const numberOf = (row) => compact(row.certificateNo ?? '');
 const nameKey = (row) => compact(vehicleName(row));

@@ -1,11 +1,11 @@
 import { diffContent } from '../../domain/bundle/diff.js';
 import { bundleObjectName } from '../../domain/bundle/format.js';
+import { isCertified } from '../../domain/catalog.js';
 import { openBucket } from '../bucket.js';
 import { compileContent } from '../compile.js';
 import { describeDifference } from '../difference.js';
 import { describeCounts, sha256, unpackBundle } from '../release.js';
 import { confirm, counted, EditorError, progress } from '../terminal.js';
-import { isCertified } from '../vehicleRows.js';
 import { readLiveManifest, releaseVersion, sameContent, usableBundle } from '../versions.js';
 
 const MANY_VEHICLES = 10;
