@@ -4,8 +4,8 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 
 import { fromLocalDay } from '../utils/calendar';
-import en from './en.json';
-import es from './es.json';
+import en from './en';
+import es from './es';
 
 export const LANGUAGE_NAMES = { es: 'Español', en: 'English' };
 

@@ -1,5 +1,5 @@
-import en from '../../i18n/en.json';
-import es from '../../i18n/es.json';
+import en from '../../i18n/en';
+import es from '../../i18n/es';
 import { languageForDevice, translator } from '../../i18n/index.js';
 
 const placeholdersOf = (strings) =>
