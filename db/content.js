@@ -1,10 +1,13 @@
+import { CONTENT_TABLES } from '../domain/bundle/format.js';
 import { withDatabase } from './connection.js';
+
+const TABLES = CONTENT_TABLES.filter((table) => table !== 'municipalities');
 
 const rowsAsJson = (table) =>
   `(SELECT '[' || ifnull(group_concat(data, ',' ORDER BY position), '') || ']' FROM ${table}) AS ${table}`;
 
 const SNAPSHOT = `
-  SELECT *, ${['vehicles', 'rules', 'infractions', 'news'].map(rowsAsJson).join(', ')},
+  SELECT *, ${TABLES.map(rowsAsJson).join(', ')},
     (SELECT count(*) FROM municipalities) AS municipalityCount
   FROM contentBundle`;
 
@@ -12,13 +15,10 @@ const SNAPSHOT = `
 export async function loadContent() {
   const snapshot = await withDatabase((database) => database.getFirstAsync(SNAPSHOT));
   if (!snapshot) return null;
-  const { vehicles, rules, infractions, news, municipalityCount, changes, ...bundle } = snapshot;
+  const { version, publishedAt, etag, downloadedAt, changes, municipalityCount } = snapshot;
   return {
-    bundle: { ...bundle, changes: JSON.parse(changes) },
-    vehicles: JSON.parse(vehicles),
-    rules: JSON.parse(rules),
-    infractions: JSON.parse(infractions),
-    news: JSON.parse(news),
+    bundle: { version, publishedAt, etag, downloadedAt, changes: JSON.parse(changes) },
+    ...Object.fromEntries(TABLES.map((table) => [table, JSON.parse(snapshot[table])])),
     municipalityCount,
   };
 }

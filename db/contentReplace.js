@@ -1,13 +1,10 @@
 import { CONTENT_TABLES, countRows, idField } from '../domain/bundle/format.js';
-import { municipalitySearchKey } from '../domain/municipalityNames.js';
 import { withTransaction } from './connection.js';
+import { municipalityTuples } from './municipalityTuples.js';
 import { FOLLOW_CATALOG } from './myVehicles.js';
 
 // A statement takes its rows as one JSON array. The UI runs while SQLite works on it, with no timer needed.
 const ROWS_PER_STATEMENT = 1000;
-
-const NAME_COLUMNS = ['ineCode', 'name', 'province', 'searchKey'];
-const VERIFIED_COLUMNS = ['verified', 'verifiedAt', 'localRules', 'sourceRef', 'translations'];
 
 /** `runAsync`, keeping the cause: in the browser it reports any failure as "Error finalizing statement". */
 async function run(database, sql, ...values) {
@@ -23,15 +20,7 @@ async function run(database, sql, ...values) {
 function toTuples(table, rows) {
   if (table !== 'municipalities')
     return { columns: ['id', 'data'], groups: [rows.map((row) => [row.id, row])] };
-  // Nearly all are unverified, and SQLite's time goes on the values that it extracts.
-  const unverified = [];
-  const verified = [];
-  for (const row of rows) {
-    const names = [row.ineCode, row.name, row.province, municipalitySearchKey(row.name)];
-    if (row.verified) verified.push([...names, ...VERIFIED_COLUMNS.map((column) => row[column])]);
-    else unverified.push(names);
-  }
-  return { columns: [...NAME_COLUMNS, ...VERIFIED_COLUMNS], groups: [unverified, verified] };
+  return municipalityTuples(rows);
 }
 
 /** Writes the tuples that are new or differ from what is stored, and gives their number. */

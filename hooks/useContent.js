@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { loadContent } from '../db/content';
+import { QUERY_KEYS } from '../stores/queryKeys';
 
-export const useContentQuery = () => useQuery({ queryKey: ['content'], queryFn: loadContent });
+export const useContentQuery = () => useQuery({ queryKey: QUERY_KEYS.content, queryFn: loadContent });
 
 /** One snapshot of the catalog, rules and news, swapped whole by an update. Null before the first download. */
 export const useContent = () => useContentQuery().data ?? null;

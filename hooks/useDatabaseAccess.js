@@ -9,8 +9,7 @@ export function useDatabaseWrite(write, affects) {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (value) => write(value, new Date().toISOString()),
-    onSuccess: () =>
-      queryClient.invalidateQueries({ predicate: ({ queryKey }) => affects.includes(queryKey[0]) }),
+    onSuccess: () => Promise.all(affects.map((queryKey) => queryClient.invalidateQueries({ queryKey }))),
   });
 }
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { locateMunicipality } from '../services/locationService';
-import { chooseMunicipality } from '../stores/checkStore';
+import { chooseMunicipality } from '../stores/placeStore';
 
 function adoptSureAnswer({ outcome, municipalities }) {
   if (outcome === 'found') chooseMunicipality(municipalities[0].ineCode);

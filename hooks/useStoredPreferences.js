@@ -2,6 +2,7 @@ import { useLocales } from 'expo-localization';
 import { useEffect, useLayoutEffect, useState } from 'react';
 
 import { languageForDevice, translator } from '../i18n';
+import { loadPlace } from '../stores/placeStore';
 import { loadPreferences, usePreferencesStore } from '../stores/preferencesStore';
 
 /** Loads the preferences and keeps the app in the chosen language. True once they are loaded. */
@@ -11,7 +12,7 @@ export function useStoredPreferences() {
   const language = usePreferencesStore((preferences) => preferences.language) ?? languageForDevice(locales);
 
   useEffect(() => {
-    Promise.resolve(loadPreferences()).then(() => setIsLoaded(true));
+    Promise.all([loadPreferences(), loadPlace()]).then(() => setIsLoaded(true));
   }, []);
 
   useLayoutEffect(() => {

@@ -19,12 +19,11 @@ export function compileContent(folder) {
   const photos = readPhotos(folder, files.vehicles.rows);
   const draft = {
     ...UNRELEASED,
+    ...Object.fromEntries(CONTENT_TABLES.map((table) => [table, files[table].rows])),
     vehicles: files.vehicles.rows.map((row) => ({
       ...publishedVehicle(row),
       photoUrl: photos.get(row.id)?.name,
     })),
-    rules: files.rules.rows,
-    infractions: files.infractions.rows,
     municipalities: allMunicipalities(files.municipalities.rows),
     news: files.news.rows.map((row) => ({ ...row, publishedAt: momentOf(row.publishedAt) })),
   };

@@ -1,13 +1,14 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { isMap, isSeq, LineCounter, parseDocument, visit } from 'yaml';
 
+import { OPTIONAL_TABLES } from '../domain/bundle/format.js';
 import { EditorError } from './terminal.js';
 
 /** One table's YAML file: its rows, its document (comments included), and where each field is written. */
 export function readContentFile(folder, table) {
   const file = path.join(folder, `${table}.yaml`);
-  const text = readFileSync(file, 'utf8');
+  const text = OPTIONAL_TABLES.includes(table) && !existsSync(file) ? '' : readFileSync(file, 'utf8');
   const lineCounter = new LineCounter();
   const document = parseDocument(text, { lineCounter, prettyErrors: false });
   const placeAt = (offset) => `${file}:${lineCounter.linePos(offset).line}`;

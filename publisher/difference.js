@@ -11,7 +11,7 @@ function describeTable(table, { added, changed, removed }, live, content) {
   );
   const named = (id) => {
     const row = after.get(id) ?? before.get(id);
-    return `${id}  ${row.title ?? row.name ?? nameWithVersion(row)}`;
+    return `${id}  ${row.title ?? row.name ?? (table === 'vehicles' ? nameWithVersion(row) : '')}`;
   };
 
   // Grouped by field, so that a changed status is not lost among hundreds of new dates.

@@ -1,5 +1,5 @@
 import { CONTENT_TABLES } from '../domain/bundle/format.js';
-import { vehicleSchema } from '../domain/bundle/schema.js';
+import { vehicleSchema } from '../domain/bundle/tables/vehicles.js';
 import { isCertified } from '../domain/catalog.js';
 import { hasEnded } from '../domain/check/legalDay.js';
 import { CERTIFICATE_FIELD, testRequirements } from '../domain/check/requirements.js';
@@ -72,7 +72,6 @@ const TABLE_FAULTS = {
       yield ['field', `Vehicles have no "${rule.field}"`];
     yield* needed(rule, ['operator'], 'A rule that tests a field needs it');
   },
-  infractions: anyRowFaults,
   *municipalities(written, municipality) {
     yield* anyRowFaults(written, municipality);
     if (!municipality.verified) return;
@@ -82,18 +81,19 @@ const TABLE_FAULTS = {
       'A verified municipality needs it',
     );
   },
-  news: anyRowFaults,
 };
 
 /** What the app would accept but we must not publish, from the rows as written and their validated bundle. */
 export const editorialProblems = (files, bundle) =>
   CONTENT_TABLES.flatMap((table) =>
     files[table].rows.flatMap((written, row) =>
-      [...TABLE_FAULTS[table](written, bundle[table][row], bundle)].map(([field, detail]) => ({
-        table,
-        row,
-        field,
-        detail,
-      })),
+      [...(TABLE_FAULTS[table] ?? anyRowFaults)(written, bundle[table][row], bundle)].map(
+        ([field, detail]) => ({
+          table,
+          row,
+          field,
+          detail,
+        }),
+      ),
     ),
   );

@@ -6,7 +6,7 @@ import {
   MANIFEST_OBJECT,
   SCHEMA_VERSION,
 } from '../domain/bundle/format.js';
-import { manifestSchema } from '../domain/bundle/schema.js';
+import { manifestSchema } from '../domain/bundle/manifest.js';
 import { packRelease, parseJson, unpackBundle } from './release.js';
 import { EditorError, progress } from './terminal.js';
 

@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { MunicipalSection } from '../components/check/MunicipalSection';
+import { MunicipalSection } from '../components/place/MunicipalSection';
 import { NationalSections } from '../components/check/NationalSections';
-import { PlaceChoice } from '../components/check/PlaceChoice';
+import { PlaceChoice } from '../components/place/PlaceChoice';
 import { VehicleChoice } from '../components/check/VehicleChoice';
 import { Verdict } from '../components/check/Verdict';
-import { BelowTheFold, EmptyState, Notice, ScrollPage } from '../components/design-system';
+import { EmptyState, Notice, ScrollPage } from '../components/design-system';
 import { NoCatalog } from '../components/updates/NoCatalog';
 import { certifiedListDate } from '../domain/catalog';
 import { useContent } from '../hooks/useContent';
 import { useCurrentCheck } from '../hooks/useCurrentCheck';
 import { useCheckStore } from '../stores/checkStore';
+import { usePlaceStore } from '../stores/placeStore';
 
 export default function CheckScreen() {
   const { t } = useTranslation();
   const content = useContent();
-  const { choice, place } = useCheckStore();
+  const { choice } = useCheckStore();
+  const { place } = usePlaceStore();
   const { check, recordFailed } = useCurrentCheck(content);
 
   if (!content) return <NoCatalog />;
@@ -33,10 +35,8 @@ export default function CheckScreen() {
           hint={t('check.emptyHint')}
         />
       )}
-      <BelowTheFold key={check?.vehicle.id}>
-        {check && <NationalSections check={check} />}
-        {(check || place) && <MunicipalSection />}
-      </BelowTheFold>
+      {check && <NationalSections check={check} />}
+      {(check || place) && <MunicipalSection />}
     </ScrollPage>
   );
 }

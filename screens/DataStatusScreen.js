@@ -5,7 +5,7 @@ import { NoCatalog } from '../components/updates/NoCatalog';
 import { UnlinkedVehiclesNotice } from '../components/updates/UnlinkedVehiclesNotice';
 import { UpdateButton } from '../components/updates/UpdateButton';
 import { UpdateFailureNotice } from '../components/updates/UpdateFailureNotice';
-import { CONTENT_TABLES } from '../domain/bundle/format';
+import { REQUIRED_TABLES } from '../domain/bundle/format';
 import { useContent } from '../hooks/useContent';
 import { useUpdateStatus } from '../hooks/useUpdateStatus';
 
@@ -42,7 +42,7 @@ export default function DataStatusScreen() {
       <UnlinkedVehiclesNotice />
       <SectionHeader title={t('updates.onDevice')} />
       <RowGroup>
-        {CONTENT_TABLES.map((table) => (
+        {REQUIRED_TABLES.map((table) => (
           <DetailRow
             key={table}
             label={t(`updates.tables.${table}`)}
@@ -52,7 +52,7 @@ export default function DataStatusScreen() {
       </RowGroup>
       <SectionHeader title={t('updates.lastChanges')} />
       <RowGroup>
-        {CONTENT_TABLES.map((table) => (
+        {REQUIRED_TABLES.map((table) => (
           <DetailRow
             key={table}
             label={t(`updates.tables.${table}`)}

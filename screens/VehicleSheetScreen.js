@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
-  BelowTheFold,
   ConfirmDialog,
   Notice,
   Panel,
@@ -71,11 +70,9 @@ export default function VehicleSheetScreen({ route, navigation }) {
       </Wrap>
       {sharing.isError && <Notice tone="error" text={t('vehicle.shareFailed')} />}
       <Disclaimer />
-      <BelowTheFold>
-        <SectionHeader title={t('vehicle.technicalData')} />
-        <TechnicalTable vehicle={vehicle} />
-        <Sources vehicle={vehicle} />
-      </BelowTheFold>
+      <SectionHeader title={t('vehicle.technicalData')} />
+      <TechnicalTable vehicle={vehicle} />
+      <Sources vehicle={vehicle} />
       {isConfirming && (
         <ConfirmDialog
           title={t(`${question}.title`, { number: vehicle.certificateNo })}

@@ -2,7 +2,7 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import * as v from 'valibot';
 
 import { SCHEMA_VERSION } from '../domain/bundle/format.js';
-import { manifestSchema } from '../domain/bundle/schema.js';
+import { manifestSchema } from '../domain/bundle/manifest.js';
 import { validationSteps } from '../domain/bundle/validate.js';
 import { UpdateError } from './bundleFailure.js';
 

@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 
 import App from '../../App';
 import { useCheckStore } from '../../stores/checkStore';
+import { usePlaceStore } from '../../stores/placeStore';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { queryClient } from '../../stores/queryClient';
 import { useSearchStore } from '../../stores/searchStore';
@@ -60,7 +61,7 @@ export function setUpPhone() {
     Object.assign(process.env, phone.project.settings);
     phone.project.intercept = null;
     sqliteHooks.beforeStatement = null;
-    for (const store of [useCheckStore, usePreferencesStore, useSearchStore])
+    for (const store of [useCheckStore, usePlaceStore, usePreferencesStore, useSearchStore])
       store.setState(store.getInitialState());
     await reinstall();
     queryClient.clear();

@@ -1,6 +1,5 @@
 export * from './Announcement';
 export * from './AppText';
-export * from './BelowTheFold';
 export * from './BottomSheet';
 export * from './Choices';
 export * from './ConfirmDialog';

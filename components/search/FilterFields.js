@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { matchBrands } from '../../domain/search/filters';
 import { spacing } from '../../theme';
-import { BelowTheFold, Chip, ChipStrip, Field, TextBox, Wrap } from '../design-system';
+import { Chip, ChipStrip, Field, TextBox, Wrap } from '../design-system';
 
 export function BrandFilter({ control, vehicles }) {
   const { t } = useTranslation();
@@ -20,9 +20,7 @@ export function BrandFilter({ control, vehicles }) {
         autoCorrect={false}
         maxLength={60}
       />
-      <BelowTheFold>
-        {!brands.includes(value) && <ChipStrip labels={brands} onPick={onChange} />}
-      </BelowTheFold>
+      {!brands.includes(value) && <ChipStrip labels={brands} onPick={onChange} />}
     </Field>
   );
 }

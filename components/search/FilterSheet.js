@@ -7,7 +7,7 @@ import { CHOICE_FIELDS, filtersSchema, NO_FILTERS, RANGE_FIELDS } from '../../do
 import { useGutter } from '../../hooks/useScreenWidth';
 import { applyFilters, useSearchStore } from '../../stores/searchStore';
 import { spacing } from '../../theme';
-import { AppText, BelowTheFold, BottomSheet, PillButton, ScrollPage, Wrap } from '../design-system';
+import { AppText, BottomSheet, PillButton, ScrollPage, Wrap } from '../design-system';
 import { BrandFilter, ChoiceFilter, RangeFilter } from './FilterFields';
 
 const resolver = valibotResolver(filtersSchema, undefined, { raw: true });
@@ -27,29 +27,25 @@ export function FilterSheet({ vehicles, onClose }) {
     <BottomSheet title={t('filters.title')} onClose={onClose}>
       <ScrollPage>
         <BrandFilter control={control} vehicles={vehicles} />
-        <BelowTheFold>
-          {RANGE_FIELDS.map((name) => (
-            <RangeFilter key={name} control={control} name={name} />
-          ))}
-          <AppText variant="caption" tone="muted">
-            {t('filters.rangeHint')}
-          </AppText>
-          {Object.entries(CHOICE_FIELDS).map(([name, options]) => (
-            <ChoiceFilter key={name} control={control} name={name} options={options} />
-          ))}
-        </BelowTheFold>
+        {RANGE_FIELDS.map((name) => (
+          <RangeFilter key={name} control={control} name={name} />
+        ))}
+        <AppText variant="caption" tone="muted">
+          {t('filters.rangeHint')}
+        </AppText>
+        {Object.entries(CHOICE_FIELDS).map(([name, options]) => (
+          <ChoiceFilter key={name} control={control} name={name} options={options} />
+        ))}
       </ScrollPage>
-      <BelowTheFold>
-        <Wrap style={[styles.footer, gutter]}>
-          <PillButton
-            label={t('filters.reset')}
-            variant="outline"
-            onPress={() => reset(NO_FILTERS)}
-            style={styles.action}
-          />
-          <PillButton label={t('filters.apply')} onPress={apply} style={styles.action} />
-        </Wrap>
-      </BelowTheFold>
+      <Wrap style={[styles.footer, gutter]}>
+        <PillButton
+          label={t('filters.reset')}
+          variant="outline"
+          onPress={() => reset(NO_FILTERS)}
+          style={styles.action}
+        />
+        <PillButton label={t('filters.apply')} onPress={apply} style={styles.action} />
+      </Wrap>
     </BottomSheet>
   );
 }

@@ -1,7 +1,9 @@
 export const CONTENT_BUCKET = 'content';
 export const MANIFEST_OBJECT = 'manifest.json';
 export const SCHEMA_VERSION = 1;
-export const CONTENT_TABLES = ['vehicles', 'rules', 'infractions', 'municipalities', 'news'];
+export const REQUIRED_TABLES = ['vehicles', 'rules', 'infractions', 'municipalities', 'news'];
+export const OPTIONAL_TABLES = ['brands', 'answers', 'steps', 'milestones', 'limits', 'guides', 'sources'];
+export const CONTENT_TABLES = [...REQUIRED_TABLES, ...OPTIONAL_TABLES];
 export const MAX_MANIFEST_BYTES = 16_000;
 export const MAX_BUNDLE_BYTES = 16_000_000;
 

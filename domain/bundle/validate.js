@@ -1,32 +1,23 @@
 import * as v from 'valibot';
 
 import { compact } from '../../utils/text.js';
-import { CONTENT_TABLES, countRows, idField } from './format.js';
-import {
-  infractionSchema,
-  manifestSchema,
-  municipalitySchema,
-  newsItemSchema,
-  ruleSchema,
-  vehicleSchema,
-} from './schema.js';
+import { CONTENT_TABLES, countRows, idField, OPTIONAL_TABLES, REQUIRED_TABLES } from './format.js';
+import { manifestSchema } from './manifest.js';
+import { ROW_SCHEMAS } from './tables/index.js';
 
 const ROWS_PER_STEP = 200;
 const NEVER_EMPTY = ['vehicles', 'rules'];
 const ONE_ISSUE_A_FIELD = { abortPipeEarly: true };
 
+const rowList = v.custom(Array.isArray, 'Expected a list of rows');
 const outlineSchema = v.object({
   ...v.pick(manifestSchema, ['version', 'publishedAt']).entries,
-  ...v.entriesFromList(CONTENT_TABLES, v.custom(Array.isArray, 'Expected a list of rows')),
+  ...v.entriesFromList(REQUIRED_TABLES, rowList),
+  ...v.entriesFromList(
+    OPTIONAL_TABLES,
+    v.nullish(rowList, () => []),
+  ),
 });
-
-const ROW_SCHEMAS = {
-  vehicles: vehicleSchema,
-  rules: ruleSchema,
-  infractions: infractionSchema,
-  municipalities: municipalitySchema,
-  news: newsItemSchema,
-};
 
 function checkCoherence({ field, operator, value, effectiveFrom, effectiveUntil }, report) {
   if (operator && !field) report('incoherent', 'field', `The operator "${operator}" needs a field`);
@@ -84,11 +75,11 @@ export function* validationSteps(data) {
   const bundle = outline.output;
   const problems = [];
   const reviews = rowReviews(data);
-  const total = countRows(data);
+  const total = countRows(bundle);
   let checked = 0;
 
   for (const table of CONTENT_TABLES) {
-    const rows = data[table];
+    const rows = bundle[table];
     const key = idField(table);
     const ids = new Set();
     let row = null;

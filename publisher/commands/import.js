@@ -2,7 +2,7 @@ import { renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 
-import { vehicleSchema } from '../../domain/bundle/schema.js';
+import { vehicleSchema } from '../../domain/bundle/tables/vehicles.js';
 import { isCertified, vehicleName } from '../../domain/catalog.js';
 import { legalDay } from '../../domain/check/legalDay.js';
 import { compact } from '../../utils/text.js';

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { CONTENT_TABLES } from '../../../domain/bundle/format.js';
+import { REQUIRED_TABLES } from '../../../domain/bundle/format.js';
 import { validateBundle, validationSteps } from '../../../domain/bundle/validate.js';
 import { madeUpBundle, madeUpMunicipality, madeUpVehicle } from '../../support/madeUpContent.js';
 
@@ -73,7 +73,7 @@ test('a nested field is named by its path', () => {
   expectOneProblem(data, 'invalid', 'vehicles', 0, 'aliases.0.confirmed');
 });
 
-test.each(CONTENT_TABLES)('a repeated id in %s is reported on the later row', (table) => {
+test.each(REQUIRED_TABLES)('a repeated id in %s is reported on the later row', (table) => {
   const data = madeUpBundle();
   data[table].splice(1, 0, { ...data[table][0], certificateNo: null });
   expectOneProblem(data, 'duplicate', table, 1, table === 'municipalities' ? 'ineCode' : 'id');
@@ -129,7 +129,7 @@ test('a large bundle is checked in many steps', () => {
 
 test('any value in any field gives problems, or a bundle that validates to itself; the input is untouched', () => {
   const complete = validateBundle(madeUpBundle()).bundle;
-  const places = CONTENT_TABLES.flatMap((table) =>
+  const places = REQUIRED_TABLES.flatMap((table) =>
     Object.keys(complete[table][0]).map((field) => [table, field]),
   );
   const property = fc.property(fc.constantFrom(...places), fc.jsonValue(), ([table, field], value) => {

@@ -1,12 +1,12 @@
 import { municipalityDisplayName } from '../../domain/municipalityNames';
 import { useContentText } from '../../hooks/useContentText';
 import { useMunicipality } from '../../hooks/useMunicipalities';
-import { useCheckStore } from '../../stores/checkStore';
+import { usePlaceStore } from '../../stores/placeStore';
 import { AppText, Notice, Panel, PendingQuery, StatusTag } from '../design-system';
 import { MarkdownText } from '../MarkdownText';
 import { verifiedText } from '../vehicle/vehicleWording';
 import { SourceRow } from '../WebLink';
-import { CheckSection } from './CheckSection';
+import { CheckSection } from '../check/CheckSection';
 
 function LocalRules({ municipality }) {
   const { t, textOf } = useContentText();
@@ -28,7 +28,7 @@ function WithoutLocalRules({ place, query }) {
 
 export function MunicipalSection() {
   const { t } = useContentText();
-  const place = useCheckStore((current) => current.place);
+  const place = usePlaceStore((current) => current.place);
   const query = useMunicipality(place?.ineCode);
   const verified = query.data?.verified && query.data.localRules ? query.data : null;
   const sources = verified?.sourceRef

@@ -4,20 +4,18 @@ import { StyleSheet } from 'react-native';
 
 import { municipalityDisplayName } from '../../domain/municipalityNames';
 import { useLocator } from '../../hooks/useLocator';
-import { useMunicipality, useMunicipalitySearch } from '../../hooks/useMunicipalities';
-import { useCheckStore } from '../../stores/checkStore';
+import { useMunicipality } from '../../hooks/useMunicipalities';
+import { usePlaceStore } from '../../stores/placeStore';
 import { spacing } from '../../theme';
 import { FeaturedIcon, Notice, Row, RowGroup, TextButton } from '../design-system';
 import { MunicipalityPicker, MunicipalityRow } from './MunicipalityPicker';
 
 export function PlaceChoice() {
   const { t } = useTranslation();
-  const ineCode = useCheckStore((current) => current.place?.ineCode);
+  const ineCode = usePlaceStore((current) => current.place?.ineCode);
   const municipality = useMunicipality(ineCode).data;
   const { answer, isLocating, locate, chooseByHand } = useLocator();
   const [isPicking, setIsPicking] = useState(false);
-  // Read ahead, so that the picker opens with its first page.
-  useMunicipalitySearch('');
 
   function pick(code) {
     chooseByHand(code);

@@ -1,0 +1,3 @@
+export default `
+  ALTER TABLE myVehicles ADD COLUMN doneSteps TEXT NOT NULL DEFAULT '[]';
+`;

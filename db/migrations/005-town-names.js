@@ -1,0 +1,3 @@
+export default `
+  ALTER TABLE municipalities ADD COLUMN population INTEGER;
+`;
