@@ -1,9 +1,11 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { EmptyState, ListPage, PinnedBar, SearchField, Segments } from '../components/design-system';
 import { InfractionRow, RuleRow } from '../components/law/LawRows';
 import { NoCatalog } from '../components/updates/NoCatalog';
-import { LAW_SEGMENTS, searchLaw } from '../domain/search/searchLaw';
+import { hasEnded } from '../domain/check/legalDay';
+import { LAW_SEGMENTS, lawEntries, segmentOf } from '../domain/law/entries';
+import { searchLaw } from '../domain/search/searchLaw';
 import { useContent } from '../hooks/useContent';
 import { useContentText } from '../hooks/useContentText';
 import { useLegalDay } from '../hooks/useLegalDay';
@@ -14,12 +16,11 @@ export default function RulesScreen() {
   const day = useLegalDay();
   const [segment, setSegment] = useState(LAW_SEGMENTS[0]);
   const [query, setQuery] = useState('');
-  const rows = useMemo(
-    () => content && searchLaw(content, { segment, query, language, day }),
-    [content, segment, query, language, day],
-  );
-
   if (!content) return <NoCatalog />;
+
+  const entries = query.trim()
+    ? searchLaw(content, query, language)
+    : lawEntries(content).filter((entry) => segmentOf(entry) === segment);
   return (
     <>
       <PinnedBar>
@@ -31,13 +32,13 @@ export default function RulesScreen() {
         <SearchField label={t('law.field')} value={query} onChangeText={setQuery} />
       </PinnedBar>
       <ListPage
-        data={rows}
-        restartKey={rows}
+        data={entries.filter(({ row }) => !hasEnded(row, day))}
+        restartKey={segment + query}
         renderItem={({ item }) =>
-          segment === 'infractions' ? (
-            <InfractionRow infraction={item} standalone />
+          item.table === 'infractions' ? (
+            <InfractionRow infraction={item.row} standalone />
           ) : (
-            <RuleRow rule={item} day={day} standalone />
+            <RuleRow rule={item.row} day={day} standalone />
           )
         }
         ListEmptyComponent={

@@ -32,6 +32,6 @@ test('Rules leads from each list to a detail, and from there to what is related'
 
   await tap('Conditions', 'tab');
   await see('Starts on 1 January 2999');
-  await type('Search this list', 'speed');
+  await type('Search this list', 'zzzz');
   await see('Nothing matches in this list');
 });

@@ -1,31 +1,29 @@
+import MiniSearch from 'minisearch';
+
 import { oncePer } from '../../utils/oncePer.js';
-import { fold } from '../../utils/text.js';
-import { hasEnded } from '../check/legalDay.js';
+import { foldedWords } from '../../utils/text.js';
+import { lawEntries } from '../law/entries.js';
 import { translatedText } from '../translations.js';
 
-const TEXT_FIELDS = ['title', 'body', 'description', 'fineRangeText', 'legalRef'];
+const FIELDS = ['title', 'keywords', 'gist', 'body', 'description', 'legalRef'];
 
-const ofKinds = (rules, kinds) => kinds.flatMap((kind) => rules.filter((rule) => rule.kind === kind));
+function buildIndex(entries, language) {
+  const index = new MiniSearch({
+    fields: FIELDS,
+    tokenize: foldedWords,
+    extractField: (position, field) =>
+      field === 'id' ? position : translatedText(entries[position].row, field, language),
+    searchOptions: { prefix: true, fuzzy: 0.2, boost: { title: 4, keywords: 3 } },
+  });
+  index.addAll([...entries.keys()]);
+  return index;
+}
 
-const ROWS_OF_SEGMENT = {
-  regulations: ({ rules }) => ofKinds(rules, ['requirement']),
-  conditions: ({ rules }) => ofKinds(rules, ['permitted', 'prohibited', 'restriction']),
-  infractions: ({ infractions }) => infractions,
-};
+const indexesOf = oncePer(() => ({}));
 
-export const LAW_SEGMENTS = Object.keys(ROWS_OF_SEGMENT);
-
-const foldedTextsOf = oncePer(() => ({}));
-
-const foldedText = (row, language) =>
-  (foldedTextsOf(row)[language] ??= fold(
-    TEXT_FIELDS.map((field) => translatedText(row, field, language)).join(' '),
-  ));
-
-/** The rules or infractions of a segment that hold every word of the query. Ended rules are left out. */
-export function searchLaw(content, { segment, query, language, day }) {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  return ROWS_OF_SEGMENT[segment](content).filter(
-    (row) => !hasEnded(row, day) && words.every((word) => foldedText(row, language).includes(word)),
-  );
+/** @returns {import('../law/entries.js').LawEntry[]} The rules, infractions and guides that match, best first. */
+export function searchLaw(content, text, language) {
+  const entries = lawEntries(content);
+  const index = (indexesOf(content)[language] ??= buildIndex(entries, language));
+  return index.search(text).map(({ id }) => entries[id]);
 }
