@@ -25,3 +25,21 @@ export const certifiedListDate = oncePer((vehicles) =>
 /** Some makers repeat the brand in the model, which would give "XIAOMI Xiaomi 5". */
 export const vehicleName = ({ brand, model }) =>
   fold(model).startsWith(`${fold(brand)} `) ? model : `${brand} ${model}`;
+
+/** Most trusted first. A comparison site's figures are shown as unofficial. */
+export const FIGURE_TRUSTS = ['manufacturer', 'press', 'comparator'];
+
+/**
+ * Where one of a vehicle's figures comes from: its own entry in `figureSources`, or else the row's source.
+ * @returns {{ sourceRef: string | null, trust: 'manufacturer' | 'press' | 'comparator' | null }}
+ */
+export function figureSource(vehicle, field) {
+  const own = vehicle.figureSources?.find(({ fields }) => fields.includes(field));
+  return own
+    ? { sourceRef: own.sourceRef, trust: own.trust }
+    : { sourceRef: vehicle.figuresSourceRef, trust: vehicle.figuresTrust };
+}
+
+/** Release 1.0.0 applies `figuresTrust` to every figure, so it must be the least trusted of the row's sources. */
+export const overstatesTrust = ({ figuresTrust, figureSources }) =>
+  figureSources.some(({ trust }) => FIGURE_TRUSTS.indexOf(trust) > FIGURE_TRUSTS.indexOf(figuresTrust));

@@ -1,27 +1,29 @@
-import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { vehicleName } from '../../domain/catalog';
+import { useVehicleNames } from '../../hooks/useVehicleNames';
 import { AppText, Row, Wrap } from '../design-system';
 import { CertificateTag } from './CertificateTag';
 import { VehiclePhoto } from './VehiclePhoto';
-import { otherNames } from './vehicleWording';
 
-export const VehicleRow = memo(function VehicleRow({ vehicle, warning, onPick, children }) {
-  const { t } = useTranslation();
+/** `label` is what a scan said of the unit, if anything. */
+export function VehicleRow({ vehicle, label, warning, onPick, children }) {
+  const { title, subtitle } = useVehicleNames()(vehicle);
   return (
     <Row
       standalone
       leading={<VehiclePhoto photoUrl={vehicle.photoUrl} />}
-      title={vehicleName(vehicle)}
-      subtitle={otherNames(t, vehicle).join(' · ') || null}
+      title={title}
+      subtitle={subtitle}
       onPress={() => onPick(vehicle)}
     >
       <Wrap>
         {vehicle.certificateNo && <AppText variant="code">{vehicle.certificateNo}</AppText>}
-        <CertificateTag status={vehicle.certificateStatus} warning={warning} />
+        <CertificateTag
+          vehicle={vehicle}
+          label={label}
+          status={vehicle.certificateStatus}
+          warning={warning}
+        />
       </Wrap>
       {children}
     </Row>
   );
-});
+}

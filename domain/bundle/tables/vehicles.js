@@ -1,9 +1,12 @@
 import * as v from 'valibot';
 
+import { FIGURE_TRUSTS } from '../../catalog.js';
 import { VEHICLE_FIELDS } from '../../vehicleFields.js';
 import { amount, category, count, day, listOf, moment, orNull, text } from '../fields.js';
 
 const FIELD_TYPES = { amount, count, flag: v.boolean(), text };
+
+const trust = v.picklist(FIGURE_TRUSTS);
 
 export const vehicleSchema = v.object({
   id: text,
@@ -11,6 +14,7 @@ export const vehicleSchema = v.object({
   model: text,
   version: orNull(text),
   aliases: listOf(v.object({ name: text, confirmed: v.boolean() })),
+  factoryCodes: listOf(text),
   certificateNo: orNull(text),
   certificateStatus: v.picklist(['valid', 'expired', 'none', 'unknown']),
   category: orNull(category),
@@ -20,6 +24,7 @@ export const vehicleSchema = v.object({
   sourceRef: text,
   verifiedAt: orNull(day),
   figuresSourceRef: orNull(text),
-  figuresTrust: orNull(v.picklist(['manufacturer', 'press', 'comparator'])),
+  figuresTrust: orNull(trust),
+  figureSources: listOf(v.object({ fields: v.array(text), sourceRef: text, trust })),
   updatedAt: moment,
 });
