@@ -1,13 +1,16 @@
 import { CONTENT_TABLES } from '../domain/bundle/format.js';
+import { ROW_SCHEMAS } from '../domain/bundle/tables/index.js';
 import { vehicleSchema } from '../domain/bundle/tables/vehicles.js';
 import { isCertified } from '../domain/catalog.js';
 import { hasEnded } from '../domain/check/legalDay.js';
 import { CERTIFICATE_FIELD, testRequirements } from '../domain/check/requirements.js';
 import { possibleTypes } from '../domain/check/vehicleTypes.js';
+import { translatableFields, walk } from './rowSchemas.js';
 
 const FIGURES = ['maxSpeedKmh', 'powerW', 'massKg', 'wheelInch', 'brakes', 'battery'];
 const EQUIPMENT = ['hasLights', 'hasBell', 'hasReflectors'];
-const TRANSLATED = ['title', 'body', 'description', 'fineRangeText', 'legalRef', 'localRules'];
+const EDITOR_ONLY_FIELDS = { vehicles: ['use'] };
+const ID = /^[a-z0-9-]+$/;
 // YAML reads a Spanish 1.500 as one and a half.
 const LEAST_POWER_W = 20;
 
@@ -23,13 +26,27 @@ function* needed(row, fields, reason) {
   for (const field of fields) if (row[field] === null) yield [field, reason];
 }
 
-function* anyRowFaults(written, row) {
-  for (const field of droppedFields(written, row)) yield [field, 'There is no such field'];
-  if (row.id && !/^[a-z0-9-]+$/.test(row.id)) yield ['id', 'Use lower-case letters, digits and hyphens'];
-  for (const field of TRANSLATED) {
-    if (row[field] && !row.translations?.es?.[field])
-      yield [`translations.es.${field}`, 'The Spanish text is missing'];
+const isFilled = (value) => (value ?? '').length !== 0;
+
+function* missingTranslations(table, row) {
+  for (const { path, value, schema } of walk(ROW_SCHEMAS[table], row)) {
+    for (const field of value ? translatableFields(schema) : []) {
+      const [hasEnglish, hasSpanish] = [value[field], value.translations?.es?.[field]].map(isFilled);
+      if (hasSpanish && !hasEnglish) yield [[...path, field].join('.'), 'The English text is missing'];
+      if (hasEnglish && !hasSpanish) {
+        yield [[...path, 'translations.es', field].join('.'), 'The Spanish text is missing'];
+      }
+    }
   }
+}
+
+function* rowFaults(table, written, row, bundle) {
+  for (const field of droppedFields(written, row)) {
+    if (!EDITOR_ONLY_FIELDS[table]?.includes(field)) yield [field, 'There is no such field'];
+  }
+  if (row.id && !ID.test(row.id)) yield ['id', 'Use lower-case letters, digits and hyphens'];
+  yield* missingTranslations(table, row);
+  yield* TABLE_FAULTS[table]?.(written, row, bundle) ?? [];
 }
 
 /** A certified model met the requirements, so a comparison site that says otherwise describes another version. */
@@ -51,7 +68,6 @@ function* contradictedFigures(vehicle, rules) {
 
 const TABLE_FAULTS = {
   *vehicles({ use = 'personal', ...written }, vehicle, { rules }) {
-    yield* anyRowFaults(written, vehicle);
     if (!['personal', 'cargo'].includes(use)) yield ['use', 'Expected personal or cargo'];
     if ('category' in written) yield ['category', 'It follows from maxSpeedKmh and use. Leave it out'];
     if ('photoUrl' in written) yield ['photoUrl', `Leave it out, and add photos/${vehicle.id}.jpg`];
@@ -66,14 +82,12 @@ const TABLE_FAULTS = {
     yield* contradictedFigures(vehicle, rules);
   },
   *rules(written, rule) {
-    yield* anyRowFaults(written, rule);
     if (!rule.field || rule.field === CERTIFICATE_FIELD) return;
     if (!Object.hasOwn(vehicleSchema.entries, rule.field))
       yield ['field', `Vehicles have no "${rule.field}"`];
     yield* needed(rule, ['operator'], 'A rule that tests a field needs it');
   },
   *municipalities(written, municipality) {
-    yield* anyRowFaults(written, municipality);
     if (!municipality.verified) return;
     yield* needed(
       municipality,
@@ -87,13 +101,11 @@ const TABLE_FAULTS = {
 export const editorialProblems = (files, bundle) =>
   CONTENT_TABLES.flatMap((table) =>
     files[table].rows.flatMap((written, row) =>
-      [...(TABLE_FAULTS[table] ?? anyRowFaults)(written, bundle[table][row], bundle)].map(
-        ([field, detail]) => ({
-          table,
-          row,
-          field,
-          detail,
-        }),
-      ),
+      [...rowFaults(table, written, bundle[table][row], bundle)].map(([field, detail]) => ({
+        table,
+        row,
+        field,
+        detail,
+      })),
     ),
   );

@@ -4,10 +4,13 @@ import {
   bundleObjectName,
   CONTENT_TABLES,
   MAX_BUNDLE_BYTES,
+  REQUIRED_TABLES,
   SCHEMA_VERSION,
 } from '../domain/bundle/format.js';
+import { ROW_SCHEMAS } from '../domain/bundle/tables/index.js';
 import { validateBundle } from '../domain/bundle/validate.js';
 import { refuseProblems } from './problems.js';
+import { withoutDefaults } from './rowSchemas.js';
 import { EditorError } from './terminal.js';
 
 export const sha256 = (body) => createHash('sha256').update(body).digest('hex');
@@ -18,17 +21,19 @@ export function refuseOversize(name, bytes) {
   }
 }
 
-// The app's validator puts these back.
-const withoutDefaults = (key, value) =>
-  value === null || (key === 'verified' && !value) || (key === 'aliases' && value.length === 0)
-    ? undefined
-    : value;
+function leanBundle({ version, publishedAt, ...content }) {
+  const tables = CONTENT_TABLES.filter(
+    (table) => REQUIRED_TABLES.includes(table) || content[table].length > 0,
+  );
+  const leanRows = (table) => content[table].map((row) => withoutDefaults(ROW_SCHEMAS[table], row));
+  return { version, publishedAt, ...Object.fromEntries(tables.map((table) => [table, leanRows(table)])) };
+}
 
 /** The bytes and the manifest that publish a validated bundle. */
 export function packRelease(bundle) {
   const { version, publishedAt } = bundle;
   const url = bundleObjectName(version);
-  const body = Buffer.from(JSON.stringify(bundle, withoutDefaults));
+  const body = Buffer.from(JSON.stringify(leanBundle(bundle)));
   refuseOversize('The bundle', body.length);
   const hash = sha256(body);
   return {
