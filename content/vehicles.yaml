@@ -10,6 +10,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
 
 - id: a1173
   brand: ACER
@@ -19,6 +26,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
 
 - id: b1067
   brand: Adasmart
@@ -299,6 +314,7 @@
   aliases:
     - { name: Bongo Serie M30 Connected, confirmed: false }
 
+# Alias "Bongo Serie M20" from https://www.almacenesalvarez.com/patinete-cecotec-bongo-serie-m20-07105
 - id: a1017
   brand: Cecotec
   model: "7105"
@@ -306,8 +322,16 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   aliases:
-    - { name: Bongo Serie M20, confirmed: false }
+    - { name: Bongo Serie M20, confirmed: true }
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16.9
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
 
 - id: a1018
   brand: Cecotec
@@ -337,7 +361,15 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 10.5
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
 
+# Alias "Bongo M40 XL" from https://icecat.nl/p/cecotec/07318/electric+kick+scooters-8435484073189-bongo+m40+xl-123023123.html
 - id: a1048
   brand: Cecotec
   model: "7318"
@@ -345,8 +377,17 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   aliases:
+    - { name: Bongo M40 XL, confirmed: true }
     - { name: Bongo Serie M40 XL Connected, confirmed: false }
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 14.5
+  wheelInch: 9
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
 
 - id: a1049
   brand: Cecotec
@@ -365,6 +406,17 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 800
+  wheelInch: 10.5
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+  figureSources:
+    - fields: [ brakes ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+      trust: comparator
 
 - id: a1054
   brand: Cecotec
@@ -423,6 +475,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 1000
+  wheelInch: 10.5
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
 
 - id: a1053
   brand: Cecotec
@@ -431,6 +490,11 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  wheelInch: 10.5
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
 
 - id: a1099
   brand: Cecotec
@@ -439,6 +503,10 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  figuresTrust: comparator
 
 - id: a1100
   brand: Cecotec
@@ -447,6 +515,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 19.9
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
 
 - id: a1101
   brand: Cecotec
@@ -455,6 +531,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  figuresTrust: comparator
 
 # Alias from https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/scraper/specs_cecotec.json
 - id: a1102
@@ -464,15 +547,21 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   aliases:
     - { name: Bongo D40 XL Suspension Connected, confirmed: true }
+  maxSpeedKmh: 25
   powerW: 350
   massKg: 22
   wheelInch: 10
   brakes: 2
   battery: 36 V, 10 Ah, 360 Wh
-  figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/scraper/specs_cecotec.json
-  figuresTrust: manufacturer
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW, massKg, wheelInch, brakes, battery ]
+      sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/scraper/specs_cecotec.json
+      trust: manufacturer
 
 - id: a1127
   brand: Cecotec
@@ -481,6 +570,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 800
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
 
 - id: a1128
   brand: Cecotec
@@ -489,6 +585,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 1000
+  massKg: 31.4
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
 
 - id: a1129
   brand: Cecotec
@@ -497,6 +601,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
 
 - id: a1130
   brand: Cecotec
@@ -505,6 +616,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
 
 - id: a1131
   brand: Cecotec
@@ -513,6 +631,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 1000
+  massKg: 35
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
 
 - id: a1137
   brand: Cecotec
@@ -521,6 +647,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
 
 - id: a1138
   brand: Cecotec
@@ -529,6 +662,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 27
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  figuresTrust: comparator
 
 # 12.5 kg is the mass in running order; the same page also advertises 12.2 kg.
 # Alias from https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/scraper/specs_cecotec.json
@@ -557,6 +698,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 750
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
 
 - id: a1232
   brand: CITY WHEEL
@@ -639,7 +787,7 @@
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
 
-# Figures withheld: the comparison site gives 2000 W nominal, above the VMP limit, so they cannot be those of the certified version.
+# Another comparison site's figures are withheld: it gives 2000 W nominal, above the VMP limit, so they cannot be those of the certified version.
 - id: b1058
   brand: DUALTRON
   model: VICTOR
@@ -648,6 +796,11 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
 
 # Figures withheld: the comparison site gives 2600 W nominal, above the VMP limit, so they cannot be those of the certified version.
 - id: b1059
@@ -719,13 +872,19 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
   powerW: 1000
   massKg: 25.5
   wheelInch: 9
+  brakes: 3
   battery: 52 V, 21 Ah
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ brakes ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+      trust: comparator
 
 # Figures withheld: the comparison site gives 1800 W nominal, above the VMP limit, so they cannot be those of the certified version.
 - id: b1095
@@ -1000,6 +1159,17 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  massKg: 15
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/crherrera2011-star/patinetes/blob/dd3acc223961ad715fe982fc73d2b5d60d337902/datos/productos.json
+  figuresTrust: comparator
+  figureSources:
+    - fields: [ massKg, wheelInch, brakes ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+      trust: comparator
 
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1114
@@ -1017,6 +1187,17 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  massKg: 15
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/crherrera2011-star/patinetes/blob/dd3acc223961ad715fe982fc73d2b5d60d337902/datos/productos.json
+  figuresTrust: comparator
+  figureSources:
+    - fields: [ massKg, wheelInch, brakes ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+      trust: comparator
 
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: c1012
@@ -1058,6 +1239,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 19
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/4d7a9dbc0fb5c76a6a198e0e10103b43b94065f8/config/imports/hikerboy-full6-ajout.json
+  figuresTrust: comparator
 
 - id: b1142
   brand: HILEY
@@ -1210,6 +1399,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 900
+  massKg: 20.8
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
 
 - id: b1086
   brand: iScooter
@@ -1290,13 +1487,19 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
   powerW: 350
   massKg: 18
   wheelInch: 10
+  brakes: 2
   battery: 36 V, 13 Ah
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ brakes ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+      trust: comparator
 
 - id: a1113
   brand: JOYOR
@@ -1337,13 +1540,19 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
   powerW: 500
   massKg: 19
   wheelInch: 10
+  brakes: 2
   battery: 48 V, 10.4 Ah
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ brakes ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+      trust: comparator
 
 - id: a1219
   brand: JOYOR
@@ -1376,7 +1585,7 @@
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
 
-# Figures withheld: the comparison site gives 2200 W nominal, above the VMP limit, so they cannot be those of the certified version.
+# Another comparison site's figures are withheld: it gives 2200 W nominal, above the VMP limit, so they cannot be those of the certified version.
 - id: a1098
   brand: KAABO
   model: Mantis King
@@ -1385,6 +1594,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 1000
+  massKg: 33
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
 
 # powerW withheld: the source gives the same number for nominal and peak.
 - id: a1202
@@ -1481,6 +1698,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 23
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/4d7a9dbc0fb5c76a6a198e0e10103b43b94065f8/config/imports/kuickwheel-full6-ajout.json
+  figuresTrust: comparator
 
 - id: a1156
   brand: KUKIRIN
@@ -1814,7 +2039,7 @@
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# battery withheld: the source repeats one set of figures across different models or versions.
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1021
   brand: NAVEE
@@ -1824,13 +2049,20 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 300
+  massKg: 17.1
   wheelInch: 10
   brakes: 2
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW, massKg ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p7.ts
+      trust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# battery withheld: the source repeats one set of figures across different models or versions.
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1044
   brand: NAVEE
@@ -1840,13 +2072,20 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 300
+  massKg: 17.1
   wheelInch: 10
   brakes: 2
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW, massKg ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p7.ts
+      trust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# massKg, battery withheld: the source repeats one set of figures across different models or versions.
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1019
   brand: NAVEE
@@ -1856,13 +2095,19 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 350
   wheelInch: 10
   brakes: 2
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+      trust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# massKg, battery withheld: the source repeats one set of figures across different models or versions.
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1047
   brand: NAVEE
@@ -1872,11 +2117,17 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 350
   wheelInch: 10
   brakes: 2
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+      trust: comparator
 
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1020
@@ -1954,7 +2205,7 @@
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# battery withheld: the source repeats one set of figures across different models or versions.
 - id: b1070
   brand: NAVEE
   model: V40i-E
@@ -1963,11 +2214,18 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 350
+  massKg: 17.7
   wheelInch: 10
   brakes: 2
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW, massKg ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+      trust: comparator
 
 # powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
 - id: b1071
@@ -2216,6 +2474,7 @@
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
 
+# massKg withheld: sources give 25.3 and 25 kg, and the insurance changes at 25 kg.
 - id: c1005
   brand: NAVEE
   model: ST3 Pro-E
@@ -2223,9 +2482,9 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
   powerW: 600
-  massKg: 25.3
   wheelInch: 10
   brakes: 3
   battery: 46.8 V, 12.75 Ah
@@ -2441,7 +2700,7 @@
   figuresSourceRef: https://github.com/snoiclub/scooters.json/blob/7e3af8a1d6aee0cfaccd6e4e4ec031800f0efb99/data/e2-series/e2_pro_e.json
   figuresTrust: comparator
 
-# Figures rest on an unconfirmed link between this code and the retail name.
+# Alias "Ninebot MAX G2 E" from https://github.com/rikobn10-cyber/voltride/blob/926c83df12051215957eb3228e8e32cf17c85f4f/model_data_v2.json
 - id: b1007
   brand: Ninebot
   model: 051501E
@@ -2449,8 +2708,9 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   aliases:
-    - { name: Ninebot MAX G2 E, confirmed: false }
+    - { name: Ninebot MAX G2 E, confirmed: true }
   maxSpeedKmh: 25
   powerW: 450
   massKg: 24.25
@@ -2480,6 +2740,7 @@
   aliases:
     - { name: Ninebot E2, confirmed: false }
 
+# Alias "Ninebot F2 II" from https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
 - id: b1103
   brand: Ninebot
   model: 051201EE
@@ -2487,9 +2748,12 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   aliases:
+    - { name: Ninebot F2 II, confirmed: false }
     - { name: Ninebot F2, confirmed: false }
 
+# Alias "Ninebot F2 Pro II" from https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
 - id: b1104
   brand: Ninebot
   model: 051203EE
@@ -2497,7 +2761,9 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   aliases:
+    - { name: Ninebot F2 Pro II, confirmed: false }
     - { name: Ninebot F2 Pro, confirmed: false }
 
 - id: b1034
@@ -2596,7 +2862,7 @@
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# battery withheld: the source repeats one set of figures across different models or versions.
 - id: b1082
   brand: NIU
   model: KQi 100
@@ -2605,11 +2871,18 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 300
+  massKg: 17.3
   wheelInch: 9.5
   brakes: 2
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW, massKg ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p1.ts
+      trust: comparator
 
 # powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
 - id: b1083
@@ -2759,6 +3032,11 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  massKg: 12
+  wheelInch: 8.5
+  figuresSourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/9da3a69f5ff31c777a67f2b4ad9f4fa646b743f7/olsson.sources.md
+  figuresTrust: comparator
 
 - id: a1069
   brand: OLSSON
@@ -2785,6 +3063,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 250
+  massKg: 12
+  wheelInch: 8.5
+  figuresSourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/9da3a69f5ff31c777a67f2b4ad9f4fa646b743f7/olsson.sources.md
+  figuresTrust: comparator
 
 - id: a1180
   brand: OLSSON
@@ -2812,6 +3097,10 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  brakes: 2
+  figuresSourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/2f165efdada763d2e59519b6acdc4659a2358b25/oxelo.sources.md
+  figuresTrust: comparator
 
 - id: a1155
   brand: OXELO
@@ -2821,6 +3110,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 17
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/2f165efdada763d2e59519b6acdc4659a2358b25/oxelo.sources.md
+  figuresTrust: comparator
 
 - id: a1185
   brand: OXELO
@@ -2848,6 +3145,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16.7
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
 
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1027
@@ -2878,6 +3183,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 18.4
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
 
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1051
@@ -2888,6 +3200,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 18.4
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
 
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1074
@@ -2898,6 +3217,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 18.4
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
 
 - id: b1040
   brand: PLATUM
@@ -2917,6 +3243,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16.7
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
 
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1091
@@ -2927,6 +3261,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16.7
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
 
 - id: b1075
   brand: PLATUM
@@ -2936,6 +3278,12 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
 
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1076
@@ -3030,6 +3378,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
 
 - id: a1077
   brand: Pure Electric
@@ -3039,6 +3394,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
 
 - id: a1078
   brand: Pure Electric
@@ -3048,6 +3410,13 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
 
 - id: b1119
   brand: RCB
@@ -3266,6 +3635,7 @@
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
 
+# Alias "Segway ZT3 Pro E" from https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
 - id: b1078
   brand: SEGWAY
   model: 051801E
@@ -3273,6 +3643,9 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  aliases:
+    - { name: Segway ZT3 Pro E, confirmed: false }
 
 - id: b1085
   brand: SEGWAY
@@ -3364,6 +3737,7 @@
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
 
+# Alias "Segway ZT3 Pro E" from https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
 - id: b1169
   brand: SEGWAY
   model: 051801E
@@ -3371,6 +3745,9 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  aliases:
+    - { name: Segway ZT3 Pro E, confirmed: false }
 
 - id: a1081
   brand: SkateFlash
@@ -3488,13 +3865,19 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
   powerW: 350
   massKg: 12.6
   wheelInch: 10
+  brakes: 2
   battery: 36 V, 8 Ah
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ brakes ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+      trust: comparator
 
 - id: a1046
   brand: SMARTGYRO
@@ -3691,7 +4074,7 @@
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# massKg, battery withheld: the source repeats one set of figures across different models or versions.
 - id: a1164
   brand: SMARTGYRO
   model: RAPTOR EVO LR
@@ -3699,12 +4082,19 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 1000
   wheelInch: 10
   brakes: 3
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+      trust: comparator
 
+# massKg withheld: sources give 27.5 and 22 kg, and the insurance changes at 25 kg.
 - id: a1165
   brand: SMARTGYRO
   model: RAPTOR EVO
@@ -3712,9 +4102,9 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
   powerW: 1000
-  massKg: 27.5
   wheelInch: 10
   brakes: 3
   battery: 48 V, 16 Ah
@@ -3789,7 +4179,7 @@
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# massKg, battery withheld: the source repeats one set of figures across different models or versions.
 # See also https://github.com/danielsanchezverdasco-art/recurretumulta/blob/010f748341b0f7b19e116e00ffdc5b0bf22c12bc/src/lib/comparador-patinetes-exp-p2.ts
 - id: a1189
   brand: SMARTGYRO
@@ -3798,11 +4188,17 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 1000
   wheelInch: 10
   brakes: 3
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+      trust: comparator
 
 - id: a1190
   brand: SMARTGYRO
@@ -4079,13 +4475,19 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
   powerW: 250
   massKg: 15
   wheelInch: 8.5
+  brakes: 2
   battery: 21.6 V, 7.8 Ah
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ brakes ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+      trust: comparator
 
 - id: a1223
   brand: URBAN GLIDE
@@ -4198,6 +4600,7 @@
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
 
+# Alias "Dualtron Achilleus Limited" from https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
 - id: a1174
   brand: VANKUS
   model: DUALTRON ACHILLEUS
@@ -4205,6 +4608,9 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  aliases:
+    - { name: Dualtron Achilleus Limited, confirmed: false }
   maxSpeedKmh: 25
   powerW: 1000
   massKg: 40.2
@@ -4322,6 +4728,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 20
+  powerW: 250
+  massKg: 13.7
+  wheelInch: 8.1
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
 
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: b1009
@@ -4423,6 +4837,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 20
+  powerW: 250
+  massKg: 13.7
+  wheelInch: 8.1
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
 
 - id: b1022
   brand: XIAOMI
@@ -4431,11 +4853,19 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 350
+  massKg: 19.5
   wheelInch: 10
+  brakes: 2
   hasLights: true
-  figuresSourceRef: https://www.20minutos.es/motor/actualidad/xiaomi-presenta-nuevo-patinete-certificado-dgt-5240539/
-  figuresTrust: press
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+  figureSources:
+    - fields: [ maxSpeedKmh, wheelInch, hasLights ]
+      sourceRef: https://www.20minutos.es/motor/actualidad/xiaomi-presenta-nuevo-patinete-certificado-dgt-5240539/
+      trust: press
 
 - id: b1025
   brand: XIAOMI
@@ -4444,6 +4874,14 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 25
+  powerW: 400
+  massKg: 21.3
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
 
 # See also https://www.xataka.com/analisis/xiaomi-electric-scooter-4-pro-2nd-gen-analisis-caracteristicas-precio-especificaciones
 - id: b1030
@@ -4660,13 +5098,19 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
   powerW: 450
   massKg: 29.7
   wheelInch: 12
+  brakes: 2
   battery: 10 Ah, 468 Wh
-  figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/5697b9acc5b846e4fa1ed066b63399c507759dd9/scraper/specs_xiaomi.json
-  figuresTrust: manufacturer
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p1.ts
+  figuresTrust: comparator
+  figureSources:
+    - fields: [ maxSpeedKmh, powerW, massKg, wheelInch, battery ]
+      sourceRef: https://github.com/koko004/patinetesdgt/blob/5697b9acc5b846e4fa1ed066b63399c507759dd9/scraper/specs_xiaomi.json
+      trust: manufacturer
 
 # Found in only one of the two copies of the list compared for 2026-09-22.
 - id: c1026
@@ -4764,7 +5208,7 @@
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# massKg, battery withheld: the source repeats one set of figures across different models or versions.
 - id: a1021
   brand: ZWHEEL
   model: ZRINO DUO-00
@@ -4772,11 +5216,17 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 1000
   wheelInch: 10
   brakes: 3
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW ]
+      sourceRef: https://github.com/crherrera2011-star/patinetes/blob/dd3acc223961ad715fe982fc73d2b5d60d337902/datos/productos.json
+      trust: manufacturer
 
 # powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
 - id: a1026
@@ -4820,7 +5270,7 @@
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# massKg, battery withheld: the source repeats one set of figures across different models or versions.
 - id: a1029
   brand: ZWHEEL
   model: ZRINO DUO-01
@@ -4828,11 +5278,17 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 1000
   wheelInch: 10
   brakes: 3
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW ]
+      sourceRef: https://github.com/crherrera2011-star/patinetes/blob/dd3acc223961ad715fe982fc73d2b5d60d337902/datos/productos.json
+      trust: manufacturer
 
 # powerW, battery withheld: the source repeats one set of figures across different models or versions.
 - id: a1030
@@ -4862,7 +5318,7 @@
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# massKg, battery withheld: the source repeats one set of figures across different models or versions.
 - id: a1038
   brand: ZWHEEL
   model: ZCOUGAR-00
@@ -4870,13 +5326,19 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 800
   wheelInch: 10
   brakes: 2
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+      trust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# massKg, battery withheld: the source repeats one set of figures across different models or versions.
 - id: a1039
   brand: ZWHEEL
   model: ZCOUGAR-01
@@ -4884,11 +5346,17 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 800
   wheelInch: 10
   brakes: 2
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+      trust: comparator
 
 - id: a1040
   brand: ZWHEEL
@@ -4913,14 +5381,20 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
   powerW: 800
+  massKg: 16.5
   wheelInch: 10
   brakes: 2
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ massKg ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+      trust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# battery withheld: the source repeats one set of figures across different models or versions.
 - id: a1068
   brand: ZWHEEL
   model: ZFOX MAX-00
@@ -4928,11 +5402,21 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 400
+  massKg: 16.5
   wheelInch: 10
   brakes: 3
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ massKg ]
+      sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+      trust: comparator
+    - fields: [ powerW ]
+      sourceRef: https://github.com/crherrera2011-star/patinetes/blob/dd3acc223961ad715fe982fc73d2b5d60d337902/datos/productos.json
+      trust: manufacturer
 
 - id: a1070
   brand: ZWHEEL
@@ -4950,7 +5434,7 @@
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
 
-# powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
+# massKg, battery withheld: the source repeats one set of figures across different models or versions.
 - id: a1072
   brand: ZWHEEL
   model: ZFOX MAX-01
@@ -4958,11 +5442,17 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  updatedAt: 2027-01-08
   maxSpeedKmh: 25
+  powerW: 400
   wheelInch: 10
   brakes: 3
   figuresSourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   figuresTrust: comparator
+  figureSources:
+    - fields: [ powerW ]
+      sourceRef: https://github.com/crherrera2011-star/patinetes/blob/dd3acc223961ad715fe982fc73d2b5d60d337902/datos/productos.json
+      trust: manufacturer
 
 - id: a1084
   brand: ZWHEEL
@@ -5183,13 +5673,15 @@
 # Xataka Móvil (2026) says the Xiaomi Mi Scooter family is outside the certified list.
 # See also https://www.xataka.com/analisis/xiaomi-mi-electric-scooter-pro-2-analisis-caracteristicas-precio-especificaciones
 # See also https://www.xatakamovil.com/movil-y-sociedad/puedes-registrar-tu-patinete-electrico-dgt-no-unica-gestion-que-debes-realizar
+# Factory code from https://www.passeidireto.com/arquivo/137722801/manual-do-utilizador-mi-electric-scooter
 - id: xiaomi-mi-electric-scooter-pro-2
   brand: Xiaomi
   model: Mi Electric Scooter Pro 2
   certificateStatus: none
   sourceRef: https://es.gizmodo.com/xiaomi-mi-electric-scooter-pro-2-si-el-rey-de-los-pati-1845227944
   verifiedAt: 2020-11-01
-  updatedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  factoryCodes: [ DDHBC11NEB ]
   maxSpeedKmh: 25
   powerW: 300
   massKg: 14.2
@@ -5204,13 +5696,15 @@
 # Not found by this name on the list of 2026-09-22.
 # Xataka Móvil (2026) says the Xiaomi Mi Scooter family is outside the certified list.
 # See also https://www.xatakamovil.com/movil-y-sociedad/puedes-registrar-tu-patinete-electrico-dgt-no-unica-gestion-que-debes-realizar
+# Factory code from https://www.passeidireto.com/arquivo/137722801/manual-do-utilizador-mi-electric-scooter
 - id: xiaomi-mi-electric-scooter-1s
   brand: Xiaomi
   model: Mi Electric Scooter 1S
   certificateStatus: none
   sourceRef: https://www.mobiflip.de/shortnews/xiaomi-mi-electric-scooter-1s/
   verifiedAt: 2020-04-01
-  updatedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  factoryCodes: [ DDHBC05NEB ]
   maxSpeedKmh: 25
   massKg: 12.5
   hasLights: true
@@ -5237,21 +5731,26 @@
 # Not found by this name on the list of 2026-09-22.
 # Xataka Móvil (2026) says the Xiaomi Mi Scooter family is outside the certified list.
 # See also https://www.xatakamovil.com/movil-y-sociedad/puedes-registrar-tu-patinete-electrico-dgt-no-unica-gestion-que-debes-realizar
+# Factory code from https://www.passeidireto.com/arquivo/137722801/manual-do-utilizador-mi-electric-scooter
+# A comparison site gives it DDHBC05NEB, which the manual pairs with the 1S.
 - id: xiaomi-mi-scooter-essential
   brand: Xiaomi
   model: Mi Scooter Essential
   certificateStatus: none
   sourceRef: https://www.modacellulare.com/2020/10/01/recensione-xiaomi-mi-scooter-essential-piccolo-economico-e-meno-stradale/
   verifiedAt: 2020-10-01
-  updatedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  factoryCodes: [ DDHBC08NEB ]
 
 # Not found by this name on the list of 2026-09-22.
+# Factory code from https://github.com/rikobn10-cyber/voltride/blob/926c83df12051215957eb3228e8e32cf17c85f4f/model_data_v2.json
 - id: xiaomi-electric-scooter-3-lite
   brand: Xiaomi
   model: Electric Scooter 3 Lite
   certificateStatus: unknown
   sourceRef: https://www.accesoriospatineteelectrico.com/analisis-opiniones-ofertas/xiaomi-electric-scooter-3-lite/
-  updatedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  factoryCodes: [ MJDDHBC03ZM ]
   maxSpeedKmh: 25
   powerW: 250
   massKg: 13
@@ -5265,12 +5764,14 @@
 # Not found by this name on the list of 2026-09-22.
 # First generation; the 2nd Gen is B1030. Xataka calls 700 W nominal; La Stampa gives 350 W with a 700 W peak.
 # See also https://lastampa.it/tecnologia/2023/04/17/news/xiaomi_electric_scooter_4_pro_la_prova_come_va_pregi_e_difetti-393363416
+# Factory code from https://github.com/rikobn10-cyber/voltride/blob/926c83df12051215957eb3228e8e32cf17c85f4f/model_data_v2.json
 - id: xiaomi-electric-scooter-4-pro
   brand: Xiaomi
   model: Electric Scooter 4 Pro
   certificateStatus: unknown
   sourceRef: https://www.xataka.com/analisis/xiaomi-electric-scooter-4-pro-analisis-caracteristicas-precio-especificaciones
-  updatedAt: 2026-09-22
+  updatedAt: 2027-01-08
+  factoryCodes: [ DDHBC20NEB ]
   maxSpeedKmh: 25
   powerW: 350
   massKg: 16.5
@@ -5717,4 +6218,3682 @@
   brakes: 2
   battery: 60 V, 25 Ah, 1500 Wh
   figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/010f748341b0f7b19e116e00ffdc5b0bf22c12bc/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+# None of the models from here on was found by its name on the list of 2026-09-22.
+- id: aovopro-365-go
+  brand: AOVOPRO
+  model: 365 Go
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 31
+  powerW: 350
+  massKg: 12.5
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: aovopro-ap07
+  brand: AOVOPRO
+  model: AP07
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 12
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: aovopro-es60
+  brand: AOVOPRO
+  model: ES60
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 31
+  powerW: 350
+  massKg: 12
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: aovopro-es80
+  brand: AOVOPRO
+  model: ES80
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 12
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: aovopro-esmax
+  brand: AOVOPRO
+  model: ESMAX
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: aovopro-ew6
+  brand: AOVOPRO
+  model: EW6
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 31
+  powerW: 350
+  massKg: 20
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: aprilia-esr1
+  brand: Aprilia
+  model: eSR1
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 15.6
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: aprilia-esr2
+  brand: Aprilia
+  model: eSR2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16.5
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: aprilia-esr2-evo
+  brand: Aprilia
+  model: eSR2 EVO
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 18.5
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
+
+- id: aprilia-esrz
+  brand: Aprilia
+  model: eSRz
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 300
+  massKg: 14
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: bmw-x2city
+  brand: BMW
+  model: X2City
+  certificateStatus: unknown
+  sourceRef: https://hipertextual.com/2019/04/x2city-bmw
+  verifiedAt: 2019-04-01
+  maxSpeedKmh: 25
+  brakes: 2
+  figuresSourceRef: https://hipertextual.com/2019/04/x2city-bmw
+  figuresTrust: press
+
+- id: bogist-c1-pro
+  brand: Bogist
+  model: C1 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 550
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: bogist-m1-elite
+  brand: Bogist
+  model: M1 Elite
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  powerW: 250
+  wheelInch: 8.5
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: bogist-m3-pro
+  brand: Bogist
+  model: M3 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  powerW: 350
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: bogist-m5-pro
+  brand: Bogist
+  model: M5 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 40
+  powerW: 500
+  massKg: 25
+  wheelInch: 12
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: bogist-m5-pro-s
+  brand: Bogist
+  model: M5 Pro S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  massKg: 24.2
+  wheelInch: 12.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: bogist-m5-pro-plus
+  brand: Bogist
+  model: M5 Pro+
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  wheelInch: 12
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: bogist-m6
+  brand: Bogist
+  model: M6
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 25
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: brigmton-bmi-365
+  brand: Brigmton
+  model: BMI-365
+  certificateStatus: unknown
+  sourceRef: http://revistascooter.blogspot.com/2019/06/scooter-electrico-brigmton-bmi-365.html
+  verifiedAt: 2019-06-01
+
+- id: brigmton-bsk-651
+  brand: Brigmton
+  model: BSK-651
+  certificateStatus: unknown
+  sourceRef: http://revistascooter.blogspot.com/2019/06/scooter-electrico-brigmton-bmi-365.html
+  verifiedAt: 2019-06-01
+
+- id: cecotec-bongo-serie-a
+  brand: Cecotec
+  model: Bongo Serie A
+  certificateStatus: unknown
+  sourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  verifiedAt: 2021-04-28
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 13.5
+  wheelInch: 8.5
+  brakes: 3
+  figuresSourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  figuresTrust: comparator
+
+- id: cecotec-bongo-serie-a-advance-connected
+  brand: Cecotec
+  model: Bongo Serie A Advance Connected
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  verifiedAt: 2026-10-01
+  factoryCodes: [ '07028' ]
+  maxSpeedKmh: 25
+  powerW: 350
+  wheelInch: 8.5
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  figuresTrust: comparator
+
+- id: cecotec-outsider-demigod-makalu
+  brand: Cecotec
+  model: Outsider DemiGod Makalu
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 800
+  massKg: 60
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source says between 25 and 30 km/h.
+- id: cecotec-outsider-e-volution-8-5-phoenix
+  brand: Cecotec
+  model: Outsider E-Volution 8,5 Phoenix
+  certificateStatus: unknown
+  sourceRef: https://m.xataka.com/analisis/cecotec-outsider-e-volution-8-5-phoenix-analisis-patinete-grande-pesado-muy-capaz
+  verifiedAt: 2019-01-01
+  powerW: 350
+  massKg: 13
+  wheelInch: 8.5
+  figuresSourceRef: https://m.xataka.com/analisis/cecotec-outsider-e-volution-8-5-phoenix-analisis-patinete-grande-pesado-muy-capaz
+  figuresTrust: press
+
+- id: cityboard-aldo-s500
+  brand: Cityboard
+  model: Aldo S500
+  certificateStatus: unknown
+  sourceRef: https://elpais.com/elpais/2020/12/23/escaparate/1608730392_060189.html
+  verifiedAt: 2020-12-23
+
+- id: currus-nf
+  brand: Currus
+  model: NF
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 70
+  massKg: 37
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: currus-nf11-panther
+  brand: Currus
+  model: NF11 Panther
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  powerW: 2400
+  massKg: 48
+  wheelInch: 11
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: decathlon-revolt-r
+  brand: Decathlon
+  model: Revolt R
+  certificateStatus: unknown
+  sourceRef: https://mylifeplanet.com/motor/patinetes-o-mas
+  updatedAt: 2027-01-08
+
+- id: denver-sel-10800f
+  brand: Denver
+  model: SEL-10800F
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 450
+  massKg: 16.6
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: denver-sel-10810fdb
+  brand: Denver
+  model: SEL-10810FDB
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 450
+  massKg: 16.6
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: dualtron-city
+  brand: DUALTRON
+  model: City
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 2400
+  massKg: 41.9
+  wheelInch: 15
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: dualtron-compact
+  brand: DUALTRON
+  model: Compact
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 2000
+  massKg: 32
+  wheelInch: 8
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: dualtron-eagle-pro-ltd
+  brand: DUALTRON
+  model: Eagle Pro / LTD
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 2200
+  massKg: 30
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: dualtron-new-storm-ltd
+  brand: DUALTRON
+  model: New Storm LTD
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 5000
+  massKg: 55.6
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: dualtron-raptor-2
+  brand: DUALTRON
+  model: Raptor 2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 1800
+  massKg: 22.6
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: dualtron-spider-max
+  brand: DUALTRON
+  model: Spider Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 2400
+  massKg: 31.5
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: dualtron-storm
+  brand: DUALTRON
+  model: Storm
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 100
+  massKg: 43
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+- id: dualtron-thunder
+  brand: DUALTRON
+  model: Thunder
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 80
+  powerW: 5400
+  massKg: 43
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: dualtron-ultra-2-upgrade
+  brand: DUALTRON
+  model: Ultra 2 Upgrade
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 4000
+  massKg: 45.8
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: dualtron-x2-up
+  brand: DUALTRON
+  model: X2 UP
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 5000
+  massKg: 66
+  wheelInch: 13
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: ducati-city-cross-e-x-off-road-edition
+  brand: Ducati
+  model: City Cross-E X Off-Road Edition
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 19
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: ducati-pro-iii
+  brand: Ducati
+  model: Pro-III
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 17.5
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
+
+- id: e-twow-booster-plus-s
+  brand: E-TWOW
+  model: Booster Plus S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 30
+  powerW: 500
+  massKg: 11.5
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: e-twow-booster-s
+  brand: E-TWOW
+  model: Booster S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  massKg: 10.8
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: e-twow-booster-sport
+  brand: E-TWOW
+  model: Booster Sport
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 40
+  powerW: 500
+  massKg: 10.9
+  wheelInch: 8
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: e-twow-booster-v
+  brand: E-TWOW
+  model: Booster V
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 10.8
+  wheelInch: 8
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: e-twow-s2-booster-plus
+  brand: E-TWOW
+  model: S2 Booster Plus
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 30
+  powerW: 500
+  massKg: 10.9
+  wheelInch: 8
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: ecogyro-gscooter-s6
+  brand: Ecogyro
+  model: GScooter S6
+  certificateStatus: unknown
+  sourceRef: https://mylifeplanet.com/motor/patinetes-o-mas
+  updatedAt: 2027-01-08
+  maxSpeedKmh: 20
+  figuresSourceRef: https://mylifeplanet.com/motor/patinetes-o-mas
+  figuresTrust: press
+
+- id: egret-ey-1
+  brand: Egret
+  model: Ey! 1
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 500
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: egret-ey-2
+  brand: Egret
+  model: Ey! 2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 500
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: egret-ey-3
+  brand: Egret
+  model: Ey! 3
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 350
+  massKg: 18.6
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: egret-ey-6
+  brand: Egret
+  model: Ey! 6
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 450
+  massKg: 21.6
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: egret-ey-7
+  brand: Egret
+  model: Ey! 7
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: egret-gt
+  brand: Egret
+  model: GT
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 500
+  massKg: 33
+  wheelInch: 13
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+- id: egret-pro
+  brand: Egret
+  model: Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 500
+  massKg: 23.9
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: egret-ten-v4
+  brand: Egret
+  model: Ten V4
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 17
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: evercross-a1
+  brand: EVERCROSS
+  model: A1
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 26.85
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: evercross-c3
+  brand: EVERCROSS
+  model: C3
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  powerW: 800
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: evercross-ev08e
+  brand: EVERCROSS
+  model: EV08E
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  powerW: 350
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: evercross-h5
+  brand: EVERCROSS
+  model: H5
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: evercross-h7
+  brand: EVERCROSS
+  model: H7
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: evercross-h9
+  brand: EVERCROSS
+  model: H9
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p4.ts
+  figuresTrust: comparator
+
+- id: fiat-500-iride
+  brand: Fiat
+  model: 500 Iride
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 250
+  massKg: 15
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
+
+- id: hiboy-ecom-14
+  brand: Hiboy
+  model: ECOM 14
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 35
+  powerW: 350
+  massKg: 26.5
+  wheelInch: 14
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: hiboy-ks4
+  brand: Hiboy
+  model: KS4
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 31
+  powerW: 350
+  massKg: 14.8
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: hiboy-ks4-pro
+  brand: Hiboy
+  model: KS4 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 31
+  powerW: 500
+  massKg: 18.4
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: hiboy-max-pro
+  brand: Hiboy
+  model: Max Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 35
+  powerW: 500
+  massKg: 23.4
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: sources give 25 and 30 km/h.
+- id: hiboy-max-v2
+  brand: Hiboy
+  model: MAX V2
+  certificateStatus: unknown
+  sourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  verifiedAt: 2021-04-28
+  powerW: 350
+  massKg: 16
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  figuresTrust: comparator
+
+- id: hiboy-max3
+  brand: Hiboy
+  model: Max3
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 30
+  powerW: 350
+  massKg: 18.1
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: hiboy-nex3
+  brand: Hiboy
+  model: NEX3
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 30
+  powerW: 350
+  massKg: 13.5
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: hiboy-nex5
+  brand: Hiboy
+  model: NEX5
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 30
+  powerW: 350
+  massKg: 18.6
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: hiboy-s2
+  brand: Hiboy
+  model: S2
+  certificateStatus: unknown
+  sourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  verifiedAt: 2021-04-28
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 13.3
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  figuresTrust: comparator
+
+- id: hiboy-s2-lite
+  brand: Hiboy
+  model: S2 Lite
+  certificateStatus: unknown
+  sourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  verifiedAt: 2021-04-28
+  maxSpeedKmh: 21
+  powerW: 250
+  massKg: 10.5
+  wheelInch: 6.5
+  brakes: 2
+  figuresSourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  figuresTrust: comparator
+
+- id: hiboy-s2-max
+  brand: Hiboy
+  model: S2 Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 31
+  powerW: 500
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: hiboy-s2-pro
+  brand: Hiboy
+  model: S2 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  verifiedAt: 2021-04-28
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16.5
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  figuresTrust: comparator
+
+- id: hiboy-s2r
+  brand: Hiboy
+  model: S2R
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 30
+  powerW: 350
+  massKg: 14
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: hiboy-s2r-plus
+  brand: Hiboy
+  model: S2R Plus
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 350
+  massKg: 14.3
+  wheelInch: 9
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: hiboy-titan
+  brand: Hiboy
+  model: Titan
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 750
+  massKg: 35
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: hiboy-titan-pro
+  brand: Hiboy
+  model: Titan Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 1500
+  massKg: 47
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: hiboy-u2-pro
+  brand: Hiboy
+  model: U2 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 40
+  powerW: 750
+  massKg: 36.6
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: hiboy-ve1-pro
+  brand: Hiboy
+  model: VE1 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 37
+  powerW: 350
+  massKg: 22.2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: hiley-maxspeed-x10
+  brand: HILEY
+  model: MaxSpeed X10
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 600
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: hiley-maxspeed-x8
+  brand: HILEY
+  model: MaxSpeed X8
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 33
+  powerW: 400
+  massKg: 14
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: hiley-maxspeed-x9
+  brand: HILEY
+  model: Maxspeed X9
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 600
+  massKg: 23.7
+  wheelInch: 8.5
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: hiley-tiger-10-gtr
+  brand: HILEY
+  model: Tiger 10 GTR
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  massKg: 34.6
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: hiley-tiger-10-pro
+  brand: HILEY
+  model: Tiger 10 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: hiley-tiger-10-v5
+  brand: HILEY
+  model: Tiger 10 V5
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 70
+  powerW: 2000
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: hiley-tiger-10-v5-performance
+  brand: HILEY
+  model: Tiger 10 V5 Performance
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 75
+  powerW: 2400
+  massKg: 30
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: hiley-tiger-8-gt-r-v4
+  brand: HILEY
+  model: Tiger 8 GT-R V4
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 50
+  powerW: 1200
+  massKg: 26
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: hiley-tiger-king-rs
+  brand: HILEY
+  model: Tiger KING RS
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 90
+  powerW: 4600
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: hiley-tiger-supra-pro
+  brand: HILEY
+  model: Tiger Supra Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  massKg: 38
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: ienyrid-es1
+  brand: iENYRID
+  model: ES1
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 60
+  powerW: 2400
+  massKg: 30
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: ienyrid-es60
+  brand: iENYRID
+  model: ES60
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 60
+  powerW: 2400
+  massKg: 39.6
+  wheelInch: 11
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: ienyrid-m4-pro-s-plus
+  brand: iENYRID
+  model: M4 Pro S+
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 800
+  massKg: 23.15
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: ienyrid-m4-pro-s-plus-max
+  brand: iENYRID
+  model: M4 Pro S+ Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 800
+  massKg: 25.38
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: ienyrid-s1
+  brand: iENYRID
+  model: S1
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 700
+  massKg: 25.7
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: inmotion-air
+  brand: INMOTION
+  model: Air
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 15.6
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: inmotion-air-pro
+  brand: INMOTION
+  model: Air Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 35
+  powerW: 400
+  massKg: 17.7
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: inmotion-l9
+  brand: INMOTION
+  model: L9
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  massKg: 23.9
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: inmotion-rs
+  brand: INMOTION
+  model: RS
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 110
+  powerW: 4000
+  massKg: 56
+  wheelInch: 11
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+- id: inmotion-rs-lite
+  brand: INMOTION
+  model: RS Lite
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  powerW: 3000
+  massKg: 52.6
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: inmotion-rs-midnight
+  brand: INMOTION
+  model: RS Midnight
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 96
+  powerW: 4000
+  massKg: 58
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: inmotion-s1
+  brand: INMOTION
+  model: S1
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 19
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+- id: inmotion-s1f
+  brand: INMOTION
+  model: S1F
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  massKg: 24
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: inokim-light-2
+  brand: Inokim
+  model: Light 2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  massKg: 13.7
+  wheelInch: 8.5
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: inokim-light-2-max
+  brand: Inokim
+  model: Light 2 Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 34
+  powerW: 350
+  massKg: 14
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: inokim-mini-2
+  brand: Inokim
+  model: Mini 2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 250
+  massKg: 10.4
+  wheelInch: 6
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: inokim-ox
+  brand: Inokim
+  model: OX
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 800
+  massKg: 26.6
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+- id: inokim-ox-hero
+  brand: Inokim
+  model: OX Hero
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 1000
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: inokim-ox-super
+  brand: Inokim
+  model: Ox Super
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 1000
+  massKg: 28
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: inokim-oxo
+  brand: Inokim
+  model: OXO
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 2000
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: inokim-quick-3
+  brand: Inokim
+  model: Quick 3
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 31
+  powerW: 450
+  massKg: 16.5
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: inokim-quick-4-hero
+  brand: Inokim
+  model: Quick 4 Hero
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 600
+  massKg: 21.5
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: inokim-quick-4-super
+  brand: Inokim
+  model: Quick 4 Super
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 600
+  massKg: 21.5
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: iscooter-dx5
+  brand: iScooter
+  model: DX5
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 55
+  powerW: 1000
+  wheelInch: 15
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: iscooter-i10
+  brand: iScooter
+  model: i10
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 650
+  massKg: 20
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: iscooter-i10-max
+  brand: iScooter
+  model: i10 Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 750
+  massKg: 21.2
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
+
+- id: iscooter-i10-plus
+  brand: iScooter
+  model: i10 Plus
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 40
+  powerW: 800
+  massKg: 20
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: iscooter-i10-pro
+  brand: iScooter
+  model: i10 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 600
+  massKg: 24.45
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: iscooter-i12
+  brand: iScooter
+  model: i12
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 12
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: iscooter-if1
+  brand: iScooter
+  model: iF1
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  massKg: 22.7
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: iscooter-ix3
+  brand: iScooter
+  model: iX3
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 800
+  massKg: 23.25
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: iscooter-ix4
+  brand: iScooter
+  model: iX4
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 800
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: iscooter-ix5
+  brand: iScooter
+  model: iX5
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 800
+  massKg: 27.3
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: iscooter-ix5s
+  brand: iScooter
+  model: iX5S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 1000
+  massKg: 27
+  wheelInch: 11
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: iscooter-ix6
+  brand: iScooter
+  model: iX6
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 1000
+  massKg: 27
+  wheelInch: 11
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: iscooter-ix8
+  brand: iScooter
+  model: iX8
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 60
+  powerW: 2400
+  massKg: 35
+  wheelInch: 12
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: isinwheel-gt1
+  brand: iSinwheel
+  model: GT1
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  powerW: 800
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+- id: isinwheel-m2
+  brand: iSinwheel
+  model: M2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 800
+  massKg: 25.3
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: isinwheel-s10max
+  brand: iSinwheel
+  model: S10Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  powerW: 1000
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+- id: isinwheel-s10plus
+  brand: iSinwheel
+  model: S10Plus
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 750
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: isinwheel-s10pro
+  brand: iSinwheel
+  model: S10Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  powerW: 800
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+- id: isinwheel-s9-max
+  brand: iSinwheel
+  model: S9 Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 15.6
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: isinwheel-s9pro
+  brand: iSinwheel
+  model: S9Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+- id: jeep-2xe-urban-camou
+  brand: Jeep
+  model: 2xe Urban Camou
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
+
+- id: joyor-a5
+  brand: JOYOR
+  model: A5
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: joyor-e6-s
+  brand: JOYOR
+  model: E6-S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 70
+  powerW: 3200
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: joyor-e8-s
+  brand: JOYOR
+  model: E8-S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 80
+  powerW: 3200
+  massKg: 50
+  wheelInch: 11
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: joyor-f5s
+  brand: JOYOR
+  model: F5S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 23
+  powerW: 500
+  massKg: 17.3
+  wheelInch: 8
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+- id: joyor-g3
+  brand: JOYOR
+  model: G3
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 48
+  powerW: 500
+  massKg: 19.6
+  wheelInch: 8
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: joyor-g5
+  brand: JOYOR
+  model: G5
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 17.8
+  wheelInch: 8.5
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: joyor-k4
+  brand: JOYOR
+  model: K4
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 35
+  powerW: 500
+  massKg: 16.5
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: joyor-lr10
+  brand: JOYOR
+  model: LR10
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 64
+  powerW: 2000
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: joyor-lr8
+  brand: JOYOR
+  model: LR8
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 500
+  wheelInch: 14
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: joyor-luxerider
+  brand: JOYOR
+  model: LuxeRider
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 55
+  powerW: 2400
+  massKg: 39
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: joyor-s8
+  brand: JOYOR
+  model: S8
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 600
+  massKg: 24
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+- id: joyor-s8-s
+  brand: JOYOR
+  model: S8-S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 55
+  powerW: 1200
+  massKg: 28
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: joyor-y5s
+  brand: JOYOR
+  model: Y5S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 20.5
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: joyor-y6-s
+  brand: JOYOR
+  model: Y6-S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: joyor-y8-s
+  brand: JOYOR
+  model: Y8-S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  massKg: 25.1
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: kaabo-mantis-10-eco
+  brand: KAABO
+  model: Mantis 10 Eco
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  massKg: 21.8
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-mantis-10-lite
+  brand: KAABO
+  model: Mantis 10 Lite
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  verifiedAt: 2026-10-01
+  powerW: 800
+  massKg: 25.6
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
+
+- id: kaabo-mantis-10-plus-v2
+  brand: KAABO
+  model: Mantis 10 Plus V2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  verifiedAt: 2026-10-01
+  massKg: 30
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-mantis-10-pro
+  brand: KAABO
+  model: Mantis 10 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 2000
+  massKg: 30
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-mantis-8-lite
+  brand: KAABO
+  model: Mantis 8 Lite
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 800
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-mantis-8-pro
+  brand: KAABO
+  model: Mantis 8 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 1600
+  massKg: 26.5
+  wheelInch: 8
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: kaabo-mantis-gt
+  brand: KAABO
+  model: Mantis GT
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 60
+  powerW: 2000
+  massKg: 29
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-skywalker-10
+  brand: KAABO
+  model: Skywalker 10
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  massKg: 18.6
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-skywalker-10c
+  brand: KAABO
+  model: Skywalker 10C
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  powerW: 800
+  massKg: 22.7
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-skywalker-10h
+  brand: KAABO
+  model: Skywalker 10H
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 800
+  massKg: 21.4
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-skywalker-10s
+  brand: KAABO
+  model: Skywalker 10S
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 1200
+  massKg: 25
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-skywalker-8
+  brand: KAABO
+  model: Skywalker 8
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 350
+  massKg: 16
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-skywalker-8h
+  brand: KAABO
+  model: Skywalker 8H
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  massKg: 19
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: kaabo-wolf-warrior-11
+  brand: KAABO
+  model: Wolf Warrior 11
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 80
+  powerW: 2400
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: kaabo-wolf-warrior-11-max
+  brand: KAABO
+  model: Wolf Warrior 11 Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 81
+  powerW: 3000
+  massKg: 56
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-wolf-warrior-11-plus
+  brand: KAABO
+  model: Wolf Warrior 11 Plus
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 2400
+  massKg: 46
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-wolf-warrior-2
+  brand: KAABO
+  model: Wolf Warrior 2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 2400
+  massKg: 49
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: kaabo-wolf-warrior-gt-pro
+  brand: KAABO
+  model: Wolf Warrior GT Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  powerW: 4000
+  massKg: 52
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: kingsong-n12-pro
+  brand: Kingsong
+  model: N12 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 50
+  powerW: 1000
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
+
+- id: kugoo-kirin-m3
+  brand: Kugoo
+  model: Kirin M3
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 40
+  powerW: 500
+  massKg: 22
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: kugoo-kirin-m4-pro
+  brand: Kugoo
+  model: Kirin M4 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 500
+  massKg: 22.6
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: kugoo-kirin-s1-pro
+  brand: Kugoo
+  model: Kirin S1 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 30
+  powerW: 350
+  massKg: 11
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: kugoo-kirin-s4
+  brand: Kugoo
+  model: Kirin S4
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 35
+  powerW: 350
+  massKg: 13.5
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: kugoo-s1
+  brand: Kugoo
+  model: S1
+  certificateStatus: unknown
+  sourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  verifiedAt: 2021-04-28
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 12.2
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  figuresTrust: comparator
+
+- id: kuickwheel-f1
+  brand: KUICKWHEEL
+  model: F1
+  certificateStatus: unknown
+  sourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/4d7a9dbc0fb5c76a6a198e0e10103b43b94065f8/config/imports/kuickwheel-full6-ajout.json
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/4d7a9dbc0fb5c76a6a198e0e10103b43b94065f8/config/imports/kuickwheel-full6-ajout.json
+  figuresTrust: comparator
+
+- id: kukirin-c1-pro
+  brand: KUKIRIN
+  model: C1 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 500
+  massKg: 32.5
+  wheelInch: 14
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: kukirin-g2-master
+  brand: KUKIRIN
+  model: G2 Master
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 60
+  powerW: 2000
+  massKg: 33.1
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: kukirin-g3
+  brand: KUKIRIN
+  model: G3
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 50
+  powerW: 1200
+  massKg: 31
+  wheelInch: 10.5
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+- id: kukirin-g3-pro
+  brand: KUKIRIN
+  model: G3 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 65
+  powerW: 2400
+  massKg: 39.6
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: kukirin-m5-pro
+  brand: KUKIRIN
+  model: M5 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 52
+  powerW: 1000
+  massKg: 36.2
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: lamborghini-al1
+  brand: Lamborghini
+  model: AL1
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 13
+  wheelInch: 8
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: megawheels-s1
+  brand: Megawheels
+  model: S1
+  certificateStatus: unknown
+  sourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  verifiedAt: 2021-04-28
+  maxSpeedKmh: 23
+  powerW: 250
+  massKg: 7.8
+  wheelInch: 5.5
+  brakes: 2
+  figuresSourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: minimotors-speedway-leger
+  brand: MINIMOTORS
+  model: Speedway Leger
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  massKg: 20.5
+  wheelInch: 8.5
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: minimotors-speedway-leger-pro
+  brand: MINIMOTORS
+  model: Speedway Leger Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  powerW: 600
+  massKg: 20
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: minimotors-speedway-mini-5
+  brand: MINIMOTORS
+  model: Speedway Mini 5
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 500
+  massKg: 20
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: mv-agusta-rapido-serie-oro
+  brand: MV Agusta
+  model: Rapido Serie Oro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 20
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
+
+- id: nami-blast
+  brand: Nami
+  model: Blast
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 70
+  powerW: 2000
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: nami-blast-max
+  brand: Nami
+  model: Blast Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 80
+  powerW: 3000
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: nami-burn-e-2-max
+  brand: Nami
+  model: Burn-E 2 Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 95
+  powerW: 3000
+  massKg: 47
+  wheelInch: 11
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: nami-stellar-2024
+  brand: Nami
+  model: Stellar (2024)
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 50
+  powerW: 1000
+  massKg: 25.5
+  wheelInch: 9
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: navee-s65
+  brand: NAVEE
+  model: S65
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 24.3
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: niu-kqi1-sport
+  brand: NIU
+  model: KQi1 Sport
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p7.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 250
+  massKg: 14.6
+  wheelInch: 9
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p7.ts
+  figuresTrust: comparator
+
+- id: niu-kqi3-max
+  brand: NIU
+  model: KQi3 Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 450
+  massKg: 21
+  wheelInch: 9.5
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: niu-kqi3-sport
+  brand: NIU
+  model: KQi3 Sport
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p7.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 300
+  massKg: 18.4
+  wheelInch: 9.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p7.ts
+  figuresTrust: comparator
+
+- id: okai-es10
+  brand: OKAI
+  model: ES10
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 15
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+- id: okai-es30
+  brand: OKAI
+  model: ES30
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 17
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+- id: okai-neon
+  brand: OKAI
+  model: Neon
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 250
+  massKg: 17.6
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: okai-neon-pro
+  brand: OKAI
+  model: Neon Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 33
+  powerW: 350
+  massKg: 21
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: olsson-rhino
+  brand: OLSSON
+  model: Rhino
+  certificateStatus: unknown
+  sourceRef: https://www.diariodecadiz.es/vivir_en_cadiz/mejores-patinetes-electricos-euros-OCU_0_1790222461.html
+  updatedAt: 2027-01-08
+  massKg: 15.7
+  figuresSourceRef: https://www.diariodecadiz.es/vivir_en_cadiz/mejores-patinetes-electricos-euros-OCU_0_1790222461.html
+  figuresTrust: press
+
+- id: pure-electric-air-4
+  brand: Pure Electric
+  model: Air 4
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 16.2
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: pure-electric-air-4-pro
+  brand: Pure Electric
+  model: Air 4 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 17.2
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: pure-electric-air-5
+  brand: Pure Electric
+  model: Air 5
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p1.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16.2
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p1.ts
+  figuresTrust: comparator
+
+- id: pure-electric-air-6
+  brand: Pure Electric
+  model: Air 6
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  massKg: 21.4
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: pure-electric-air-6-pro-plus
+  brand: Pure Electric
+  model: Air 6 Pro+
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  massKg: 23
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: pure-electric-air-6-ultra
+  brand: Pure Electric
+  model: Air 6 Ultra
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: pure-electric-air-6-ultra-max
+  brand: Pure Electric
+  model: Air 6 Ultra Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  wheelInch: 10
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: pure-electric-air-go
+  brand: Pure Electric
+  model: Air Go
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: pure-electric-air-pro-2-gen
+  brand: Pure Electric
+  model: Air Pro (2.ª gen)
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 16.5
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: pure-electric-air-pro-lr
+  brand: Pure Electric
+  model: Air Pro LR
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 17.5
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: pure-electric-escape-pro-plus
+  brand: Pure Electric
+  model: Escape Pro+
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: pure-electric-escape-ultra-max
+  brand: Pure Electric
+  model: Escape Ultra Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+- id: pure-electric-x-mclaren
+  brand: Pure Electric
+  model: x McLaren
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: ruptor-r3
+  brand: Ruptor
+  model: R3
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  powerW: 800
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: ninebot-e25e
+  brand: Ninebot
+  model: E25E
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 300
+  massKg: 14.4
+  wheelInch: 9
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: ninebot-f40e
+  brand: Ninebot
+  model: F40E
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 17.1
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: ninebot-kickscooter-d28e
+  brand: Ninebot
+  model: KickScooter D28E
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 300
+  massKg: 15.3
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: ninebot-kickscooter-d38e
+  brand: Ninebot
+  model: KickScooter D38E
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16.3
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: ninebot-kickscooter-e22e
+  brand: Ninebot
+  model: KickScooter E22E
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 300
+  massKg: 13.5
+  wheelInch: 9
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: ninebot-kickscooter-e25d
+  brand: Ninebot
+  model: KickScooter E25D
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 300
+  massKg: 14.3
+  wheelInch: 9
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: ninebot-kickscooter-e45d
+  brand: Ninebot
+  model: KickScooter E45D
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 300
+  massKg: 16.4
+  wheelInch: 9
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: ninebot-kickscooter-es1
+  brand: Ninebot
+  model: KickScooter ES1
+  certificateStatus: unknown
+  sourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  verifiedAt: 2021-04-28
+  maxSpeedKmh: 20
+  powerW: 250
+  massKg: 11.3
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  figuresTrust: comparator
+
+- id: ninebot-kickscooter-es4
+  brand: Ninebot
+  model: KickScooter ES4
+  certificateStatus: unknown
+  sourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  verifiedAt: 2021-04-28
+  maxSpeedKmh: 25
+  powerW: 300
+  massKg: 14
+  wheelInch: 7.5
+  brakes: 2
+  figuresSourceRef: https://github.com/AOMDiputacio/gatsby-starter-netlify-cms/blob/206ec3518bc94ec57ee7e83fbf82dbfef6ceb154/src/pages/article/base-de-datos-de-todos-patinetes-electricos-analizados.md
+  figuresTrust: comparator
+
+- id: ninebot-kickscooter-f65
+  brand: Ninebot
+  model: KickScooter F65
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 400
+  massKg: 21.8
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: segway-kickscooter-gt1e
+  brand: SEGWAY
+  model: KickScooter GT1E
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 47.6
+  wheelInch: 11
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: segway-kickscooter-p100se
+  brand: SEGWAY
+  model: KickScooter P100SE
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 650
+  massKg: 32.9
+  wheelInch: 10.5
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: segway-kickscooter-p65e
+  brand: SEGWAY
+  model: KickScooter P65E
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 28
+  wheelInch: 10.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: smartgyro-xtreme
+  brand: SMARTGYRO
+  model: Xtreme
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 24
+  powerW: 250
+  massKg: 10
+  wheelInch: 8
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: smartgyro-xtreme-pro
+  brand: SMARTGYRO
+  model: Xtreme Pro
+  certificateStatus: unknown
+  sourceRef: https://jorgemora.es/analisis-del-xtreme-pro-de-smartgyro-un-patinete-espanol-mas-grande-y-estable/
+  updatedAt: 2027-01-08
+  massKg: 15
+  figuresSourceRef: https://jorgemora.es/analisis-del-xtreme-pro-de-smartgyro-un-patinete-espanol-mas-grande-y-estable/
+  figuresTrust: press
+
+- id: smartgyro-xtreme-xd
+  brand: SMARTGYRO
+  model: Xtreme XD
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/blog-posts-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  factoryCodes: [ SG27-132 ]
+  maxSpeedKmh: 24
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/blog-posts-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: soflow-so-one-plus
+  brand: SoFlow
+  model: SO ONE+
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 17
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+- id: soflow-so2-air-gen-3
+  brand: SoFlow
+  model: SO2 Air Gen 3
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+- id: soflow-so4-pro
+  brand: SoFlow
+  model: SO4 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 500
+  massKg: 17
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: soflow-so4-pro-gen-2
+  brand: SoFlow
+  model: SO4 Pro Gen 2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+- id: soflow-so4-pro-gt
+  brand: SoFlow
+  model: SO4 Pro GT
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+- id: sxt-beast-pro
+  brand: SXT
+  model: Beast Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 85
+  powerW: 3000
+  massKg: 39.9
+  wheelInch: 11
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: sxt-buddy-pro-ekfv
+  brand: SXT
+  model: Buddy Pro eKFV
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 500
+  massKg: 21.8
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: sxt-h10-ekfv
+  brand: SXT
+  model: H10 eKFV
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 340
+  massKg: 14.8
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: sxt-h20-ekfv
+  brand: SXT
+  model: H20 eKFV
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 500
+  massKg: 20.5
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: sxt-light-gt
+  brand: SXT
+  model: Light GT
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 40
+  powerW: 500
+  massKg: 11.9
+  wheelInch: 8
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: sxt-light-plus-v
+  brand: SXT
+  model: Light Plus V
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 20
+  powerW: 500
+  massKg: 11.2
+  wheelInch: 8
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: sxt-quick-4
+  brand: SXT
+  model: Quick 4
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 40
+  powerW: 600
+  massKg: 22.5
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: teverun-blade-gt
+  brand: TEVERUN
+  model: Blade GT
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  verifiedAt: 2026-10-01
+  powerW: 5000
+  massKg: 32
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-prioridad-20261014.ts
+  figuresTrust: comparator
+
+- id: teverun-blade-q
+  brand: TEVERUN
+  model: Blade Q
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 33
+  massKg: 24
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: teverun-blade-q-pro
+  brand: TEVERUN
+  model: Blade Q Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  powerW: 700
+  massKg: 24
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: teverun-fighter-11-plus
+  brand: TEVERUN
+  model: Fighter 11+
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 85
+  powerW: 3200
+  wheelInch: 11
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p3.ts
+  figuresTrust: comparator
+
+- id: teverun-fighter-supreme-7260r
+  brand: TEVERUN
+  model: Fighter Supreme 7260R
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 120
+  powerW: 5000
+  massKg: 64
+  wheelInch: 13
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: teverun-tetra
+  brand: TEVERUN
+  model: Tetra
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 55
+  powerW: 6000
+  wheelInch: 13
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p10.ts
+  figuresTrust: comparator
+
+- id: urban-glide-100-shark
+  brand: URBAN GLIDE
+  model: 100 Shark
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 700
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: urban-glide-1000gt-2x2
+  brand: URBAN GLIDE
+  model: 1000GT 2x2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  powerW: 2000
+  massKg: 33.5
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: urban-glide-500ct
+  brand: URBAN GLIDE
+  model: 500CT
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: urban-glide-all-road-2
+  brand: URBAN GLIDE
+  model: All Road 2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 22
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: urban-glide-all-road-5
+  brand: URBAN GLIDE
+  model: All Road 5
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  powerW: 800
+  massKg: 27.6
+  wheelInch: 10
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: urban-glide-all-road-6-2x2
+  brand: URBAN GLIDE
+  model: All Road 6 2x2
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  powerW: 1600
+  massKg: 30
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: urban-glide-e-cross-one
+  brand: URBAN GLIDE
+  model: E-Cross One
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 600
+  massKg: 22
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: urban-glide-ecross-go
+  brand: URBAN GLIDE
+  model: eCross Go
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  massKg: 22
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: urban-glide-eon-x
+  brand: URBAN GLIDE
+  model: EON X
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  powerW: 2200
+  wheelInch: 12
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: urban-glide-ride-100-city
+  brand: URBAN GLIDE
+  model: Ride 100 City
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 700
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: urban-glide-urbanride-85-city
+  brand: URBAN GLIDE
+  model: UrbanRide 85 City
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: urban-glide-urbanride-85-plus
+  brand: URBAN GLIDE
+  model: UrbanRide 85+
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p6.ts
+  figuresTrust: comparator
+
+- id: velocifero-mad-2000w
+  brand: Velocifero
+  model: MAD 2000W
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 50
+  powerW: 2000
+  massKg: 48
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: velocifero-minimad-plus-500w
+  brand: Velocifero
+  model: MiniMad+ 500W
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 500
+  massKg: 27
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: velocifero-vlf-mad-1000w
+  brand: Velocifero
+  model: VLF Mad 1000W
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 40
+  powerW: 1000
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: vsett-10-plus
+  brand: Vsett
+  model: 10+
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 70
+  powerW: 2800
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: vsett-10-plus-apex
+  brand: Vsett
+  model: 10+ Apex
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 80
+  massKg: 40
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: vsett-11-plus-super
+  brand: Vsett
+  model: 11+ Super
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 4000
+  wheelInch: 11
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: vsett-8
+  brand: Vsett
+  model: '8'
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 500
+  massKg: 19.5
+  wheelInch: 8
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: vsett-8-plus
+  brand: Vsett
+  model: 8 Plus
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  verifiedAt: 2026-10-01
+  massKg: 20.8
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  figuresTrust: comparator
+
+- id: vsett-9
+  brand: Vsett
+  model: '9'
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 650
+  massKg: 26
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: vsett-9-apex
+  brand: Vsett
+  model: 9 Apex
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  verifiedAt: 2026-10-01
+  massKg: 29.5
+  wheelInch: 8.5
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p2.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: vsett-9-plus-lite
+  brand: Vsett
+  model: 9+ Lite
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  powerW: 1300
+  massKg: 25
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: vsett-9-plus-r
+  brand: Vsett
+  model: 9+R
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 53
+  powerW: 1300
+  massKg: 25
+  wheelInch: 8.5
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-base.ts
+  figuresTrust: comparator
+
+- id: wispeed-c10-40-pro
+  brand: WISPEED
+  model: C10-40 Pro
+  certificateStatus: unknown
+  sourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/e485ccbe965cf64f1576d6bd6e85f3340a794033/config/imports/wispeed-full-ajout.json
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 17.9
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/e485ccbe965cf64f1576d6bd6e85f3340a794033/config/imports/wispeed-full-ajout.json
+  figuresTrust: comparator
+
+- id: wispeed-c10-55-max
+  brand: WISPEED
+  model: C10-55 Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/e485ccbe965cf64f1576d6bd6e85f3340a794033/config/imports/wispeed-full-ajout.json
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 19.2
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/e485ccbe965cf64f1576d6bd6e85f3340a794033/config/imports/wispeed-full-ajout.json
+  figuresTrust: comparator
+
+- id: wispeed-x1050-max
+  brand: WISPEED
+  model: X1050 Max
+  certificateStatus: unknown
+  sourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/e485ccbe965cf64f1576d6bd6e85f3340a794033/config/imports/wispeed-full-ajout.json
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 17.5
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/nolandiliegro-ops/piecestrottinettes.fr/blob/e485ccbe965cf64f1576d6bd6e85f3340a794033/config/imports/wispeed-full-ajout.json
+  figuresTrust: comparator
+
+- id: zeeclo-elektra
+  brand: Zeeclo
+  model: Elektra
+  certificateStatus: unknown
+  sourceRef: https://www.electromarket.com/noticia/22213/un-patinete-electrico-estable-que-se-disfruta.html
+  verifiedAt: 2020-11-18
+  factoryCodes: [ U230 ]
+  maxSpeedKmh: 30
+  powerW: 350
+  massKg: 20
+  wheelInch: 10
+  figuresSourceRef: https://www.electromarket.com/noticia/22213/un-patinete-electrico-estable-que-se-disfruta.html
+  figuresTrust: press
+
+- id: zero-10
+  brand: Zero
+  model: '10'
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 48
+  powerW: 1000
+  massKg: 24
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: zero-10x
+  brand: Zero
+  model: 10X
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 65
+  powerW: 2000
+  massKg: 35
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+# maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
+- id: zero-11x
+  brand: Zero
+  model: 11X
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  verifiedAt: 2026-10-01
+  powerW: 3200
+  massKg: 52
+  wheelInch: 11
+  brakes: 3
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p11.ts
+  figuresTrust: comparator
+
+- id: zero-8x
+  brand: Zero
+  model: 8X
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 55
+  powerW: 1600
+  massKg: 33
+  wheelInch: 8
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p12.ts
+  figuresTrust: comparator
+
+- id: zero-9
+  brand: Zero
+  model: '9'
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 45
+  powerW: 600
+  massKg: 18.5
+  wheelInch: 9
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p9.ts
+  figuresTrust: comparator
+
+- id: zwheel-e12
+  brand: ZWHEEL
+  model: E12
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  wheelInch: 10
+  brakes: 2
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+- id: zwheel-e9d
+  brand: ZWHEEL
+  model: E9D
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 11
+  wheelInch: 8.5
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  figuresTrust: comparator
+
+- id: zwheel-e9t
+  brand: ZWHEEL
+  model: E9T
+  certificateStatus: unknown
+  sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
+  verifiedAt: 2026-10-01
+  maxSpeedKmh: 25
+  powerW: 350
+  massKg: 16.5
+  wheelInch: 8.5
+  figuresSourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p5.ts
   figuresTrust: comparator
