@@ -1,7 +1,8 @@
 import { useSyncExternalStore } from 'react';
 
-import { legalDay } from '../domain/check/legalDay';
+import { dayInForce, legalDay } from '../domain/check/legalDay';
 import { onAppStateChange } from './useAppState';
+import { useContent } from './useContent';
 
 const RECHECK_MS = 30_000;
 
@@ -14,5 +15,12 @@ function onTimePassing(listener) {
   };
 }
 
-/** Today in Spanish law. A screen left open overnight moves to the new day's rules. */
-export const useLegalDay = () => useSyncExternalStore(onTimePassing, () => legalDay(Date.now()));
+/** Today in Madrid by the device's clock, which may be wrong. */
+export const useDeviceDay = () => useSyncExternalStore(onTimePassing, () => legalDay(Date.now()));
+
+/** Today in Spanish law, never before the content's publication. A screen left open overnight moves on. */
+export function useLegalDay() {
+  const deviceDay = useDeviceDay();
+  const content = useContent();
+  return content ? dayInForce(deviceDay, content.bundle.publishedAt) : deviceDay;
+}

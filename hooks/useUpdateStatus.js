@@ -15,3 +15,6 @@ export function useUpdateStatus() {
     })),
   );
 }
+
+/** When the installed content was last found to be the newest, or null. */
+export const useLastCheckAt = () => useUpdateStore(({ lastCheckAt }) => lastCheckAt);

@@ -24,5 +24,7 @@ export const category = v.picklist(['A', 'B', 'other']);
 
 export const orNull = (schema) => v.nullish(schema, null);
 export const listOf = (schema) => v.nullish(v.array(schema), () => []);
+
+/** A map from any language's code to its wording of the fields. */
 export const translationsOf = (...fields) =>
-  orNull(v.object({ es: orNull(v.object(v.entriesFromList(fields, orNull(text)))) }));
+  orNull(v.record(text, orNull(v.object(v.entriesFromList(fields, orNull(text))))));

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { compact } from '../../utils/text.js';
 import { CONTENT_TABLES, countRows, idField, OPTIONAL_TABLES, REQUIRED_TABLES } from './format.js';
 import { manifestSchema } from './manifest.js';
-import { ROW_SCHEMAS } from './tables/index.js';
+import { schemaOf } from './tables/index.js';
 
 const ROWS_PER_STEP = 200;
 const NEVER_EMPTY = ['vehicles', 'rules'];
@@ -68,7 +68,7 @@ function outlineProblem(issue) {
  * `validateBundle` in short steps, for a caller that must not hold the thread. Yields the share of rows
  * checked and the problems so far.
  */
-export function* validationSteps(data) {
+export function* validationSteps(data, { strict = false } = {}) {
   const outline = v.safeParse(outlineSchema, data, ONE_ISSUE_A_FIELD);
   if (!outline.success) return { bundle: null, problems: outline.issues.map(outlineProblem) };
 
@@ -88,7 +88,11 @@ export function* validationSteps(data) {
     if (rows.length === 0 && NEVER_EMPTY.includes(table)) report('empty', null, `There are no ${table}`);
     bundle[table] = [];
     for (row = 0; row < rows.length; row++) {
-      const { output, issues } = v.safeParse(ROW_SCHEMAS[table], rows[row], ONE_ISSUE_A_FIELD);
+      const { output, issues } = v.safeParse(
+        schemaOf(table, rows[row], strict),
+        rows[row],
+        ONE_ISSUE_A_FIELD,
+      );
       if (issues) {
         for (const issue of issues) report('invalid', v.getDotPath(issue), issue.message);
       } else {
@@ -107,8 +111,8 @@ export function* validationSteps(data) {
  * Gives the bundle with absent fields as null and no unverified text, or null and every problem found, as
  * `{ code, table, row, field, detail }`. Rows count from 0.
  */
-export function validateBundle(data) {
-  const steps = validationSteps(data);
+export function validateBundle(data, options) {
+  const steps = validationSteps(data, options);
   let step = steps.next();
   while (!step.done) step = steps.next();
   return step.value;

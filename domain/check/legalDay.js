@@ -12,6 +12,12 @@ export function legalDay(instant) {
   return `${year}-${month}-${day}`;
 }
 
+/** The day whose law applies. It cannot be before the content was published, whatever the device says. */
+export function dayInForce(deviceDay, publishedAt) {
+  const publicationDay = legalDay(Date.parse(publishedAt));
+  return deviceDay < publicationDay ? publicationDay : deviceDay;
+}
+
 export const isUpcoming = (rule, day) => rule.effectiveFrom > day;
 
 export const hasEnded = (rule, day) => Boolean(rule.effectiveUntil) && rule.effectiveUntil < day;

@@ -39,7 +39,7 @@ test.each([
   ['vehicles', 'updatedAt', '2026-09-22T00:00:00'],
   ['news', 'publishedAt', '2026-09-22 00:00:00+01'],
   ['rules', 'value', Infinity],
-  ['rules', 'operator', 'gt'],
+  ['rules', 'operator', 7],
   ['municipalities', 'ineCode', '8019'],
   ['municipalities', 'ineCode', 28079],
 ])('%s.%s cannot be %p', (table, field, value) => {

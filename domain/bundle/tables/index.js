@@ -6,7 +6,7 @@ import { limitSchema } from './limits.js';
 import { milestoneSchema } from './milestones.js';
 import { municipalitySchema } from './municipalities.js';
 import { newsItemSchema } from './news.js';
-import { ruleSchema } from './rules.js';
+import { isUnsupported, ruleSchema, unsupportedRuleSchema } from './rules.js';
 import { sourceSchema } from './sources.js';
 import { stepSchema } from './steps.js';
 import { vehicleSchema } from './vehicles.js';
@@ -25,3 +25,7 @@ export const ROW_SCHEMAS = {
   guides: guideSchema,
   sources: sourceSchema,
 };
+
+/** The schema that reads a published row. `strict` makes a fault of a rule that this version cannot apply. */
+export const schemaOf = (table, row, strict) =>
+  table === 'rules' && !strict && isUnsupported(row) ? unsupportedRuleSchema : ROW_SCHEMAS[table];

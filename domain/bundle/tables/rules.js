@@ -2,15 +2,19 @@ import * as v from 'valibot';
 
 import { category, day, orNull, text, translationsOf } from '../fields.js';
 
+const KINDS = ['requirement', 'permitted', 'prohibited', 'restriction'];
+const OPERATORS = ['lte', 'lt', 'gte', 'eq', 'true'];
+const CONDITIONS = { categories: orNull(v.array(category)), selfBalancing: orNull(v.boolean()) };
+
 export const ruleSchema = v.object({
   id: text,
-  kind: v.picklist(['requirement', 'permitted', 'prohibited', 'restriction']),
+  kind: v.picklist(KINDS),
   title: text,
   body: text,
   field: orNull(text),
-  operator: orNull(v.picklist(['lte', 'lt', 'gte', 'eq', 'true'])),
+  operator: orNull(v.picklist(OPERATORS)),
   value: orNull(v.union([v.pipe(v.number(), v.finite()), v.boolean()])),
-  appliesTo: orNull(v.object({ categories: orNull(v.array(category)), selfBalancing: orNull(v.boolean()) })),
+  appliesTo: orNull(v.object(CONDITIONS)),
   legalRef: text,
   effectiveFrom: day,
   effectiveUntil: orNull(day),
@@ -19,3 +23,32 @@ export const ruleSchema = v.object({
   keywords: orNull(text),
   translations: translationsOf('title', 'gist', 'keywords', 'body', 'legalRef'),
 });
+
+const knownConditions = orNull(v.objectWithRest(CONDITIONS, v.null()));
+const isNewWord = (word, known) => v.is(text, word) && !known.includes(word);
+
+/** Whether a published rule has a kind, a comparison or a condition that this version does not know. */
+export const isUnsupported = (rule) =>
+  Boolean(rule) &&
+  (rule.unsupported === true ||
+    isNewWord(rule.kind, KINDS) ||
+    isNewWord(rule.operator, OPERATORS) ||
+    (rule.operator === 'eq' && !v.is(ruleSchema.entries.value, rule.value)) ||
+    !v.is(knownConditions, rule.appliesTo));
+
+const ifUnderstood = (schema) => v.fallback(schema, null);
+const understoodConditions = Object.entries(CONDITIONS).map(([name, schema]) => [name, ifUnderstood(schema)]);
+
+/**
+ * Keeps such a rule's text, its dates and the conditions that this version understands, which can still rule
+ * it out. It loses its comparison, so that nothing can test it by mistake.
+ */
+export const unsupportedRuleSchema = v.pipe(
+  v.object({
+    ...v.omit(ruleSchema, ['operator', 'value']).entries,
+    kind: v.fallback(ruleSchema.entries.kind, 'unknown'),
+    field: ifUnderstood(ruleSchema.entries.field),
+    appliesTo: ifUnderstood(orNull(v.object(Object.fromEntries(understoodConditions)))),
+  }),
+  v.transform((rule) => ({ ...rule, operator: null, value: null, unsupported: true })),
+);
