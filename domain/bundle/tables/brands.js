@@ -1,5 +1,14 @@
 import * as v from 'valibot';
 
-import { text } from '../fields.js';
+import { count, listOf, orNull, text } from '../fields.js';
 
-export const brandSchema = v.object({ id: text });
+export const brandSchema = v.object({
+  id: text,
+  name: text,
+  spellings: listOf(text),
+  family: orNull(text),
+  badges: listOf(text),
+  lines: listOf(text),
+  optionalWords: listOf(text),
+  featured: orNull(count),
+});
