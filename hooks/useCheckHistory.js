@@ -1,5 +1,51 @@
-import { listCheckRecords } from '../db/checkRecords';
-import { QUERY_KEYS } from '../stores/queryKeys';
-import { usePagedRead } from './useDatabaseAccess';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { useCallback } from 'react';
 
-export const useCheckHistory = () => usePagedRead(QUERY_KEYS.checkRecords, listCheckRecords);
+import { clearCheckRecords, listCheckRecords, saveCheckRecord } from '../db/checkRecords';
+import { usePlaceStore } from '../stores/placeStore';
+import { QUERY_KEYS } from '../stores/queryKeys';
+import { useCheckedNames } from './useCheckedNames';
+import { useDatabaseWrite, usePagedRead } from './useDatabaseAccess';
+
+const HISTORY = QUERY_KEYS.checkRecords;
+
+/** Read only while its screen is in view. */
+export const useCheckHistory = () => usePagedRead(HISTORY, listCheckRecords, { enabled: useIsFocused() });
+
+export const useClearCheckHistory = () => useDatabaseWrite(clearCheckRecords, [HISTORY]);
+
+function useCheckSnapshot(clues, assessment) {
+  const names = useCheckedNames(clues);
+  const ineCode = usePlaceStore(({ place }) => place?.ineCode ?? null);
+  if (!names || !assessment) return null;
+  const { nickname, model, number } = names;
+  const { answer, state, counts } = assessment;
+  return {
+    vehicleId: clues.vehicleId ?? null,
+    myVehicleId: clues.myVehicleId ?? null,
+    ineCode,
+    resultSummary: counts,
+    shown: {
+      nickname,
+      model,
+      number,
+      state,
+      answer: { code: answer.code, tone: answer.tone, headlines: {} },
+    },
+  };
+}
+
+/** Adds each result that the screen shows to the history. Takes nulls while nothing is chosen. */
+export function useRecordCheck(clues, assessment) {
+  // As text, so that an equal result is not written again.
+  const snapshot = JSON.stringify(useCheckSnapshot(clues, assessment));
+  const { mutate, isError } = useDatabaseWrite(saveCheckRecord, [HISTORY]);
+  useFocusEffect(
+    useCallback(() => {
+      const record = JSON.parse(snapshot);
+      if (record) mutate({ id: randomUUID(), ...record });
+    }, [snapshot, mutate]),
+  );
+  return { failed: isError };
+}

@@ -1,37 +1,31 @@
-import { memo } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { ResultTag } from '../components/check/ResultTag';
 import {
-  AppText,
+  ConfirmDialog,
   EmptyState,
   ListPage,
+  Notice,
   PendingQuery,
   PillButton,
-  Row,
-  StatusTag,
-  Wrap,
+  TextButton,
 } from '../components/design-system';
-import { findById, vehicleName } from '../domain/catalog';
-import { overallState } from '../domain/check/requirements';
-import { municipalityDisplayName } from '../domain/municipalityNames';
-import { useCheckHistory } from '../hooks/useCheckHistory';
-import { useContent } from '../hooks/useContent';
+import { CheckRecordRow } from '../components/saved/CheckRecordRow';
+import { useCheckHistory, useClearCheckHistory } from '../hooks/useCheckHistory';
 import { useOpenTab } from '../hooks/useOpenTab';
 
 export default function CheckHistoryScreen() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
-  const vehicles = useContent()?.vehicles;
   const { query, rows, loadMore } = useCheckHistory();
   if (!rows) return <PendingQuery query={query} />;
   return (
     <ListPage
       data={rows}
-      renderItem={({ item }) => (
-        <RecordRow record={item} vehicle={vehicles && findById(vehicles, item.vehicleId)} />
-      )}
+      renderItem={({ item }) => <CheckRecordRow record={item} />}
       onEndReached={loadMore}
+      ListHeaderComponent={rows.length > 0 ? <ClearHistory /> : null}
       ListEmptyComponent={
         <EmptyState icon="time-outline" title={t('history.empty')} hint={t('history.emptyHint')}>
           <PillButton label={t('history.start')} onPress={() => openTab('Check')} />
@@ -41,28 +35,39 @@ export default function CheckHistoryScreen() {
   );
 }
 
-const RecordRow = memo(function RecordRow({ record, vehicle }) {
+function ClearHistory() {
   const { t } = useTranslation();
-  const { nickname, myVehicleId, municipalityName, resultSummary, createdAt } = record;
-  const isRemoved = myVehicleId ? nickname === null : !vehicle;
-  const details = [
-    t('common.moment', { date: createdAt }),
-    municipalityName && municipalityDisplayName(municipalityName),
-  ];
+  const clearing = useClearCheckHistory();
+  const [isAsking, setIsAsking] = useState(false);
+
+  function clear() {
+    setIsAsking(false);
+    clearing.mutate();
+  }
+
   return (
-    <Row
-      standalone
-      accessible
-      title={nickname ?? (vehicle ? vehicleName(vehicle) : t('history.unnamed'))}
-      subtitle={details.filter(Boolean).join(' · ')}
-    >
-      <Wrap>
-        <ResultTag result={overallState(resultSummary)} warning={resultSummary.warning} />
-        {isRemoved && <StatusTag tone="muted" icon="trash-outline" label={t('history.vehicleRemoved')} />}
-        <AppText variant="caption" tone="muted">
-          {t('check.counts', resultSummary)}
-        </AppText>
-      </Wrap>
-    </Row>
+    <>
+      <TextButton
+        label={t('history.clear')}
+        icon="trash-outline"
+        onPress={() => setIsAsking(true)}
+        style={styles.clear}
+      />
+      {clearing.isError && <Notice tone="error" text={t('history.clearFailed')} />}
+      {isAsking && (
+        <ConfirmDialog
+          destructive
+          title={t('history.confirmClear.title')}
+          text={t('history.confirmClear.text')}
+          confirmLabel={t('history.confirmClear.yes')}
+          onConfirm={clear}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
+    </>
   );
+}
+
+const styles = StyleSheet.create({
+  clear: { alignSelf: 'flex-end' },
 });

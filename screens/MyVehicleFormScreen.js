@@ -1,81 +1,30 @@
-import { valibotResolver } from '@hookform/resolvers/valibot';
-import { usePreventRemove } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 
-import { ConfirmDialog, Notice, PillButton, ScrollPage } from '../components/design-system';
-import { MyVehicleFields } from '../components/saved/MyVehicleFields';
-import { myVehicleSchema, toFormFields } from '../domain/myVehicleForm';
-import { useDeleteMyVehicle, useSaveMyVehicle } from '../hooks/useMyVehicles';
-import { useOpenCheck } from '../hooks/useOpenTab';
-import { toLocalDay } from '../utils/calendar';
+import { PendingQuery } from '../components/design-system';
+import { MyVehicleForm, VehicleDeleted } from '../components/saved/MyVehicleForm';
+import { draftFromClues } from '../domain/savedVehicle';
+import { useCatalogVehicles, useMyVehicle, useMyVehicles } from '../hooks/useMyVehicles';
 
-/** `saved` is the vehicle to edit, or the fields that a new one starts with. */
-export default function MyVehicleFormScreen({ route, navigation }) {
-  const { t } = useTranslation();
-  const { saved } = route.params;
-  const [id] = useState(() => saved.id ?? randomUUID());
-  const [today] = useState(() => toLocalDay(new Date()));
-  const { control, handleSubmit, formState } = useForm({
-    defaultValues: toFormFields(saved),
-    resolver: valibotResolver(myVehicleSchema(today)),
-  });
-  const openCheck = useOpenCheck();
-  const saving = useSaveMyVehicle();
-  const deleting = useDeleteMyVehicle();
-  const [question, setQuestion] = useState(null);
-  const isDone = saving.isSuccess || deleting.isSuccess;
+/** Takes the `id` of the vehicle to edit, or the `clues` that a new one starts from. */
+export default function MyVehicleFormScreen({ route }) {
+  const { id, clues = {} } = route.params;
+  return id ? <SavedVehicle key={id} id={id} /> : <NewVehicle clues={clues} />;
+}
 
-  usePreventRemove(formState.isDirty && !isDone, ({ data }) =>
-    setQuestion({ name: 'discard', proceed: () => navigation.dispatch(data.action) }),
-  );
+function NewVehicle({ clues }) {
+  const vehicles = useCatalogVehicles();
+  // Made once, so that its model keeps its name if an update removes it meanwhile.
+  const [draft] = useState(() => draftFromClues(clues, vehicles));
+  return <MyVehicleForm vehicle={draft} />;
+}
 
-  useEffect(() => {
-    if (isDone) navigation.popTo('MyVehicles');
-  }, [isDone, navigation]);
+function SavedVehicle({ id }) {
+  const query = useMyVehicles();
+  const saved = useMyVehicle(id);
+  // If another tab deletes it, the form stays up with what was typed.
+  const [lastStored, setLastStored] = useState(saved);
+  if (saved && saved !== lastStored) setLastStored(saved);
 
-  function confirm() {
-    setQuestion(null);
-    question.proceed();
-  }
-
-  return (
-    <ScrollPage>
-      <MyVehicleFields control={control} today={today} />
-      {(saving.isError || deleting.isError) && <Notice tone="error" text={t('saved.writeFailed')} />}
-      <PillButton
-        label={t('saved.save')}
-        busy={saving.isPending}
-        onPress={handleSubmit((fields) => saving.mutate({ id, ...fields }))}
-      />
-      {saved.id && !formState.isDirty && (
-        <PillButton
-          label={t('vehicle.check')}
-          variant="outline"
-          onPress={() => openCheck({ myVehicleId: id })}
-        />
-      )}
-      {saved.id && (
-        <PillButton
-          label={t('saved.deleteVehicle')}
-          icon="trash-outline"
-          variant="plain"
-          tone="error"
-          onPress={() => setQuestion({ name: 'delete', proceed: () => deleting.mutate(id) })}
-        />
-      )}
-      {question && (
-        <ConfirmDialog
-          destructive
-          title={t(`saved.${question.name}.title`, { nickname: saved.nickname })}
-          text={t(`saved.${question.name}.text`)}
-          confirmLabel={t(`saved.${question.name}.yes`)}
-          onConfirm={confirm}
-          onCancel={() => setQuestion(null)}
-        />
-      )}
-    </ScrollPage>
-  );
+  if (!query.data) return <PendingQuery query={query} />;
+  return lastStored ? <MyVehicleForm vehicle={lastStored} isDeleted={!saved} /> : <VehicleDeleted />;
 }

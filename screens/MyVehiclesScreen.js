@@ -1,23 +1,30 @@
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, ListPage, PendingQuery, PillButton, Stack } from '../components/design-system';
+import { CatalogChangeNotices } from '../components/saved/CatalogChangeNotices';
 import { SavedVehicleRow } from '../components/saved/SavedVehicleRow';
-import { UnlinkedVehiclesNotice } from '../components/updates/UnlinkedVehiclesNotice';
 import { useMyVehicles } from '../hooks/useMyVehicles';
+import { useOpenSaved } from '../hooks/useOpenSaved';
 
 export default function MyVehiclesScreen({ navigation }) {
   const { t } = useTranslation();
   const query = useMyVehicles();
-  const openForm = (saved) => navigation.navigate('MyVehicleForm', { saved });
+  const open = useOpenSaved();
   if (!query.data) return <PendingQuery query={query} />;
   return (
     <ListPage
       data={query.data}
-      renderItem={({ item }) => <SavedVehicleRow saved={item} onPress={() => openForm(item)} />}
+      renderItem={({ item }) => (
+        <SavedVehicleRow showsNotes saved={item} onPick={open.check} onEdit={open.form} />
+      )}
       ListHeaderComponent={
         <Stack>
-          <UnlinkedVehiclesNotice />
-          <PillButton label={t('saved.add')} icon="add" onPress={() => openForm({})} />
+          <CatalogChangeNotices />
+          <PillButton
+            label={t('saved.add')}
+            icon="add"
+            onPress={() => navigation.navigate('MyVehicleForm', { clues: {} })}
+          />
         </Stack>
       }
       ListEmptyComponent={

@@ -1,58 +1,63 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { vehicleName } from '../../domain/catalog';
+import { searchSavedVehicles } from '../../domain/savedVehicle';
+import { useCheckedNames } from '../../hooks/useCheckedNames';
 import { useMyVehicles } from '../../hooks/useMyVehicles';
-import { chooseVehicleToCheck } from '../../stores/checkStore';
-import { Row, SectionHeader, Stack } from '../design-system';
+import { useOpenCheck } from '../../hooks/useOpenTab';
+import { Row } from '../design-system';
 import { SavedVehicleRow } from '../saved/SavedVehicleRow';
+import { VehicleResults } from '../search/VehicleResults';
 import { VehiclePhoto } from '../vehicle/VehiclePhoto';
-import { VehiclePicker } from '../vehicle/VehiclePicker';
+import { PickerSheet } from '../vehicle/VehiclePicker';
 
-export function VehicleChoice({ vehicles, check }) {
+/** Names the vehicle being checked, and lets the user choose another. `clues` is null until there is one. */
+export function VehicleChoice({ clues }) {
   const { t } = useTranslation();
-  const myVehicles = useMyVehicles().data ?? [];
+  const names = useCheckedNames(clues);
   const [isPicking, setIsPicking] = useState(false);
-  const choose = useCallback((choice) => {
-    chooseVehicleToCheck(choice);
-    setIsPicking(false);
-  }, []);
-  const chooseFromCatalog = useCallback((vehicle) => choose({ vehicleId: vehicle.id }), [choose]);
-
-  const { saved, vehicle = {} } = check ?? {};
-  const [title, ...details] = [
-    saved?.nickname,
-    vehicle.id && vehicleName(vehicle),
-    vehicle.certificateNo,
-  ].filter(Boolean);
-
-  const savedShortcuts = (
-    <Stack>
-      <SectionHeader title={t('titles.MyVehicles')} />
-      {myVehicles.map((each) => (
-        <SavedVehicleRow key={each.id} saved={each} onPress={() => choose({ myVehicleId: each.id })} />
-      ))}
-      <SectionHeader title={t('check.catalog')} />
-    </Stack>
-  );
-
+  const [title, ...details] = names
+    ? [names.nickname, names.model ?? t('saved.unlisted'), names.number].filter(Boolean)
+    : [t('saved.chooseVehicle')];
   return (
     <>
       <Row
         standalone
-        leading={<VehiclePhoto photoUrl={vehicle.photoUrl} size={44} />}
-        title={title ?? t('check.chooseVehicle')}
+        leading={<VehiclePhoto photoUrl={names?.photoUrl} size={44} />}
+        title={title}
         subtitle={details.join(' · ') || null}
         onPress={() => setIsPicking(true)}
       />
-      {isPicking && (
-        <VehiclePicker
-          vehicles={vehicles}
-          shortcuts={myVehicles.length > 0 ? savedShortcuts : null}
-          onPick={chooseFromCatalog}
-          onClose={() => setIsPicking(false)}
+      {isPicking && <CheckPicker onClose={() => setIsPicking(false)} />}
+    </>
+  );
+}
+
+function CheckPicker({ onClose }) {
+  const { t } = useTranslation();
+  const myVehicles = useMyVehicles().data ?? [];
+  const openCheck = useOpenCheck();
+
+  function choose(clues) {
+    onClose();
+    openCheck(clues);
+  }
+  const chooseSaved = (id) => choose({ myVehicleId: id });
+  const chooseListed = ({ id }) => choose({ vehicleId: id });
+  const renderSaved = (saved) => <SavedVehicleRow saved={saved} onPick={chooseSaved} />;
+
+  return (
+    <PickerSheet
+      fieldLabel={myVehicles.length > 0 ? t('saved.pickerField') : null}
+      onClose={onClose}
+      renderResults={(query) => (
+        <VehicleResults
+          query={query}
+          onPick={chooseListed}
+          firstRows={searchSavedVehicles(myVehicles, query)}
+          renderFirstRow={renderSaved}
         />
       )}
-    </>
+    />
   );
 }

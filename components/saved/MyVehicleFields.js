@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { findById, vehicleName } from '../../domain/catalog';
-import { numberDiffers } from '../../domain/check/subject';
-import { MAX_NICKNAME_LENGTH, MAX_NOTES_LENGTH } from '../../domain/myVehicleForm';
-import { useContent } from '../../hooks/useContent';
-import { SelectField, TextField } from '../design-system';
-import { IdentityWarning } from '../vehicle/IdentityWarning';
+import { findById } from '../../domain/catalog';
+import { MAX_NICKNAME_LENGTH, MAX_NOTES_LENGTH, typedNumberDiffers } from '../../domain/myVehicleForm';
+import { useCatalogVehicles } from '../../hooks/useMyVehicles';
+import { useVehicleNames } from '../../hooks/useVehicleNames';
+import { Notice, SelectField, TextField } from '../design-system';
 import { VehiclePicker } from '../vehicle/VehiclePicker';
 import { DateField } from './DateField';
+import { ScannedFacts } from './ScannedFacts';
 
 const LIMITS = { nicknameLimit: MAX_NICKNAME_LENGTH, notesLimit: MAX_NOTES_LENGTH };
 
@@ -31,13 +31,19 @@ function FormTextField({ control, name, ...inputProps }) {
   return <TextField {...field} onChangeText={onChange} {...inputProps} />;
 }
 
-function IdentityFields({ control }) {
+/** `lastSeen` names the linked model once an update has removed it. */
+function ModelField({ control, lastSeen }) {
   const { t } = useTranslation();
-  const content = useContent();
-  const { label, value, onChange } = useFormField(control, 'vehicleId');
-  const typedNumber = useWatch({ control, name: 'manualCertificateNo' }).trim();
+  const vehicles = useCatalogVehicles();
+  const namesOf = useVehicleNames();
+  const { label, value: id, onChange } = useFormField(control, 'vehicleId');
   const [isPicking, setIsPicking] = useState(false);
-  const linked = content && findById(content.vehicles, value);
+  const hasCatalog = vehicles.length > 0;
+  const listed = findById(vehicles, id);
+  const model = listed ?? (lastSeen?.id === id && lastSeen.model ? lastSeen : null);
+  const name = model
+    ? [namesOf(model).title, model.certificateNo].filter(Boolean).join(' · ')
+    : t('saved.unnamedModel');
 
   function link(vehicle) {
     onChange(vehicle.id);
@@ -49,35 +55,51 @@ function IdentityFields({ control }) {
       <SelectField
         label={label}
         icon="link-outline"
-        value={linked && [vehicleName(linked), linked.certificateNo].filter(Boolean).join(' · ')}
+        value={id && name}
         placeholder={t('saved.chooseModel')}
-        hint={content ? null : t('updates.noCatalog')}
-        onPress={() => setIsPicking(Boolean(content))}
+        hint={hasCatalog ? id && !listed && t('saved.modelRemoved') : t('updates.noCatalog')}
+        onPress={() => setIsPicking(hasCatalog)}
         onClear={() => onChange(null)}
       />
+      {isPicking && <VehiclePicker onPick={link} onClose={() => setIsPicking(false)} />}
+    </>
+  );
+}
+
+function NumberWarning({ control }) {
+  const { t } = useTranslation();
+  const vehicles = useCatalogVehicles();
+  const [vehicleId, typed] = useWatch({ control, name: ['vehicleId', 'manualCertificateNo'] });
+  if (!typedNumberDiffers(typed, findById(vehicles, vehicleId))) return null;
+  return (
+    <Notice tone="warning" title={t('saved.numberDiffers.title')} text={t('saved.numberDiffers.text')} />
+  );
+}
+
+function ScanField({ control, label }) {
+  const { field } = useController({ control, name: 'keepsScan' });
+  const [vehicleId, typed] = useWatch({ control, name: ['vehicleId', 'manualCertificateNo'] });
+  if (!label || !field.value) return null;
+  const needsNumber = vehicleId !== null && typed === '' && label.identity !== 'confirmed';
+  return <ScannedFacts label={label} needsNumber={needsNumber} onForget={() => field.onChange(false)} />;
+}
+
+export function MyVehicleFields({ control, vehicle, today }) {
+  const { t } = useTranslation();
+  const purchaseDate = useFormField(control, 'purchaseDate');
+  return (
+    <>
+      <FormTextField control={control} name="nickname" hint={t('saved.nicknameHint')} />
+      <ModelField control={control} lastSeen={vehicle.seenEntries.byLink} />
       <FormTextField
         control={control}
         name="manualCertificateNo"
         hint={t('saved.numberHint')}
         autoCapitalize="characters"
         autoCorrect={false}
-        maxLength={20}
       />
-      {numberDiffers(typedNumber, linked) && <IdentityWarning warning="savedNumberDiffers" />}
-      {isPicking && (
-        <VehiclePicker vehicles={content.vehicles} onPick={link} onClose={() => setIsPicking(false)} />
-      )}
-    </>
-  );
-}
-
-export function MyVehicleFields({ control, today }) {
-  const { t } = useTranslation();
-  const purchaseDate = useFormField(control, 'purchaseDate');
-  return (
-    <>
-      <FormTextField control={control} name="nickname" hint={t('saved.nicknameHint')} />
-      <IdentityFields control={control} />
+      <NumberWarning control={control} />
+      <ScanField control={control} label={vehicle.label} />
       <DateField {...purchaseDate} latest={today} />
       <FormTextField control={control} name="notes" multiline />
     </>

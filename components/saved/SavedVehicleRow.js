@@ -1,30 +1,47 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { vehicleName } from '../../domain/catalog';
-import { resolveSavedVehicle } from '../../domain/check/subject';
-import { useContent } from '../../hooks/useContent';
-import { AppText, Row } from '../design-system';
-import { CertificateTag } from '../vehicle/CertificateTag';
-import { VehiclePhoto } from '../vehicle/VehiclePhoto';
+import { useColors } from '../../context/AppearanceContext';
+import { useSavedNames } from '../../hooks/useSavedNames';
+import { MIN_TARGET, radii, spacing } from '../../theme';
+import { AppText, IconButton, Touchable } from '../design-system';
 
-export function SavedVehicleRow({ saved, onPress }) {
+/** A saved vehicle and its answer. Both `onPick` and the optional `onEdit` are given its id. */
+export function SavedVehicleRow({ saved, showsNotes, onPick, onEdit }) {
   const { t } = useTranslation();
-  const content = useContent();
-  const { vehicle, warning } = resolveSavedVehicle(saved, content?.vehicles ?? []);
+  const colors = useColors();
+  const namesOf = useSavedNames();
   return (
-    <Row
-      standalone
-      leading={<VehiclePhoto photoUrl={vehicle.photoUrl} />}
-      title={saved.nickname}
-      subtitle={vehicle.id ? vehicleName(vehicle) : (vehicle.certificateNo ?? t('saved.notLinked'))}
-      onPress={onPress}
-    >
-      {content && <CertificateTag status={vehicle.certificateStatus} warning={warning} />}
-      {saved.notes !== '' && (
-        <AppText variant="secondary" numberOfLines={2}>
-          {saved.notes}
+    <View style={[styles.card, { backgroundColor: colors.surface, borderColor: colors.border }]}>
+      <Touchable style={styles.words} onPress={() => onPick(saved.id)}>
+        <AppText variant="strong" style={onEdit && styles.besideButton}>
+          {saved.nickname}
         </AppText>
+        <AppText variant="caption" tone="muted">
+          {namesOf(saved).line}
+        </AppText>
+        {showsNotes && saved.notes !== '' && (
+          <AppText variant="caption" tone="muted" numberOfLines={2}>
+            {saved.notes}
+          </AppText>
+        )}
+      </Touchable>
+      {onEdit && (
+        <IconButton
+          icon="create-outline"
+          tone="primary"
+          label={t('saved.edit', { nickname: saved.nickname })}
+          onPress={() => onEdit(saved.id)}
+          style={styles.edit}
+        />
       )}
-    </Row>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radii.group, borderWidth: 1 },
+  words: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  besideButton: { marginRight: MIN_TARGET - spacing.md },
+  edit: { position: 'absolute', right: spacing.xs, top: 0 },
+});

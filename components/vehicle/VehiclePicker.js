@@ -1,28 +1,27 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { searchVehicles } from '../../domain/search/searchVehicles';
-import { BottomSheet, EmptyState, PinnedBar, SearchField } from '../design-system';
-import { VehicleList } from './VehicleList';
+import { BottomSheet, PinnedBar, SearchField } from '../design-system';
+import { VehicleResults } from '../search/VehicleResults';
 
-/** `shortcuts` are shown above the catalog until the user types. */
-export function VehiclePicker({ vehicles, shortcuts, onPick, onClose }) {
+/** A sheet that searches for a vehicle. `renderResults(query)` gives its list. */
+export function PickerSheet({ fieldLabel, renderResults, onClose }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const results = useMemo(() => searchVehicles(vehicles, query), [vehicles, query]);
+  const settledQuery = useDeferredValue(query);
   return (
-    <BottomSheet title={t('check.chooseVehicle')} onClose={onClose}>
+    <BottomSheet title={t('saved.chooseVehicle')} onClose={onClose}>
       <PinnedBar>
-        <SearchField label={t('search.field')} value={query} onChangeText={setQuery} />
+        <SearchField label={fieldLabel ?? t('search.field')} value={query} onChangeText={setQuery} />
       </PinnedBar>
-      <VehicleList
-        vehicles={results}
-        onPick={onPick}
-        ListHeaderComponent={query === '' ? shortcuts : null}
-        ListEmptyComponent={
-          <EmptyState icon="search-outline" title={t('search.noMatch')} hint={t('search.noMatchHint')} />
-        }
-      />
+      {renderResults(settledQuery)}
     </BottomSheet>
   );
 }
+
+export const VehiclePicker = ({ onPick, onClose }) => (
+  <PickerSheet
+    renderResults={(query) => <VehicleResults query={query} onPick={onPick} />}
+    onClose={onClose}
+  />
+);
