@@ -2,7 +2,7 @@
 # never a future one, and is worded so that it stays true after the day that it announces.
 
 - id: certificate-deadline
-  publishedAt: 2026-11-01
+  publishedAt: 2026-11-17
   title: "22 January 2027: the deadline for scooters without a certificate"
   body: >-
     The allowance for scooters marketed before 22 January 2024 without a certificate has a reported end date:
@@ -14,7 +14,8 @@
 
 
     To see where you stand, look for a certificate number, a letter and four digits, on your scooter's metal
-    plate. If there is none, you can ask an authorised laboratory to test and certify your unit.
+    plate. If there is none, you can ask an authorised laboratory to test and certify your unit. Its number
+    then has two letters, the second a U, and four digits.
 
 
     Sources: the press, police guides, and the website of DGT, the traffic authority, as quoted in November
@@ -33,7 +34,7 @@
 
         Para saber si te afecta, busca el número de certificado, una letra y cuatro cifras, en la placa
         metálica de tu patinete. Si no lo tiene, puedes pedir a un laboratorio autorizado que ensaye y
-        certifique tu unidad.
+        certifique tu unidad. En ese caso, el número lleva dos letras, la segunda una U, y cuatro cifras.
 
 
         Fuentes: prensa, guías policiales y la web de la DGT, según citas de noviembre de 2026. Consulta a la
@@ -47,7 +48,8 @@
     that the daytime part applies from **1 October 2027**.
 
 
-    At night, and in tunnels and underpasses, you need your lights on whatever the date.
+    At night, in tunnels and underpasses, and by day in poor visibility, such as fog or heavy rain, you need
+    your lights on whatever the date.
 
 
     Sources: police guides of 2026 on Royal Decree 518/2026.
@@ -59,7 +61,8 @@
         encendidas. Según las guías policiales, de día es obligatorio a partir del **1 de octubre de 2027**.
 
 
-        De noche, y en túneles y pasos inferiores, debes llevarlas encendidas sea cual sea la fecha.
+        De noche, en túneles y pasos inferiores, y de día con poca visibilidad, como con niebla o lluvia
+        intensa, debes llevarlas encendidas sea cual sea la fecha.
 
 
         Fuentes: guías policiales de 2026 sobre el Real Decreto 518/2026.
@@ -165,7 +168,12 @@
   title: A law makes scooter insurance compulsory
   body: >-
     A law published on 25 July 2025 created compulsory liability insurance for light personal vehicles, from 2
-    January 2026. Scooters over 25 kg that can exceed 14 km/h need ordinary motor insurance instead.
+    January 2026. Scooters over 25 kg that can exceed 14 km/h, and any built to exceed 25 km/h, need ordinary
+    motor insurance instead.
+
+
+    The duty for light vehicles depends on their being registered. Registration opened on 30 January 2026, and
+    DGT is reported to have said that the duty could not be enforced before then.
 
 
     Source: [Law 5/2025](https://www.boe.es/buscar/doc.php?id=BOE-A-2025-15424).
@@ -175,7 +183,12 @@
       body: >-
         Una ley publicada el 25 de julio de 2025 creó el seguro obligatorio de responsabilidad civil de los
         vehículos personales ligeros, a partir del 2 de enero de 2026. Los patinetes de más de 25 kg que
-        pueden superar los 14 km/h necesitan, en cambio, el seguro ordinario de vehículo a motor.
+        pueden superar los 14 km/h, y todos los fabricados para superar los 25 km/h, necesitan en cambio el
+        seguro ordinario de vehículo a motor.
+
+
+        La obligación de los vehículos ligeros depende de su inscripción. El registro abrió el 30 de enero de
+        2026 y, según lo publicado, la DGT indicó que el seguro no era exigible antes.
 
 
         Fuente: [Ley 5/2025](https://www.boe.es/buscar/doc.php?id=BOE-A-2025-15424).

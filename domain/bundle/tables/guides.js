@@ -8,7 +8,7 @@ export const guideSchema = v.object({
   title: text,
   body: text,
   sourceText: text,
-  sourceDate: day,
+  sourceDate: orNull(day),
   effectiveFrom: orNull(day),
   relatedRuleIds: listOf(text),
   topic: orNull(text),
