@@ -14,7 +14,7 @@
 
     We read no operator's own conditions, and some reports date from 2023. A network that is missing here may ban scooters too. Ask the operator before you travel.
   sourceText: Press reports and guides, named in each network's entry
-  keywords: metro, underground, subway, tube, bus, coach, tram, transit, travel
+  keywords: metro, underground, subway, tube, bus, coach, tram, transit, travel, city bus
   translations:
     es:
       title: "Transporte público: consulta a cada red"
@@ -27,7 +27,7 @@
 
         No hemos leído las condiciones de ningún operador, y algunas noticias son de 2023. Una red que no figure aquí también puede prohibirlos. Pregunta al operador antes de viajar.
       sourceText: Prensa y guías, citadas en la entrada de cada red
-      keywords: metro, autobús, bus, autocar, tranvía, viajar, subir
+      keywords: metro, autobús, bus, autocar, tranvía, viajar, autobús urbano, autobús interurbano
 
 - id: transport-renfe
   topic: transport
@@ -141,7 +141,7 @@
         Guía de normativa de ScootRadar; Ayuntamiento de Barcelona, laSexta, Diari Més y Catalan News (2023)
       keywords: >-
         metro de Barcelona, autobús de Barcelona, Cataluña, Catalunya, TMB, ATM, Rodalies, FGC, Ferrocarrils,
-        Girona, Lleida, Tarragona
+        Girona, Lleida, Tarragona, metro BCN
 
 - id: transport-basque-country
   topic: transport
@@ -197,7 +197,7 @@
 
         No hemos encontrado la sanción ni noticias posteriores, así que pregunta al operador, FGV.
       sourceText: Qué tal Valencia, Alicante Extra y València Extra (sin fecha); El Debate (julio de 2025)
-      keywords: metro de Valencia, tranvía de Alicante, Comunidad Valenciana, FGV
+      keywords: metro de Valencia, tranvía de Alicante, Comunidad Valenciana, FGV, metro VLC
 
 - id: transport-andalucia
   topic: transport

@@ -730,7 +730,7 @@
     blocks their way.
   fineRangeText: €200
   legalRef: Traffic and Road Safety Law (Royal Legislative Decree 6/2015), article 76.d
-  keywords: park, badly parked, parking on the pavement, obstruction, disabled bay
+  keywords: parking, park, badly parked, parking on the pavement, obstruction, disabled bay
   translations:
     es:
       title: Aparcar con peligro u obstaculizando
@@ -740,8 +740,8 @@
       fineRangeText: 200 €
       legalRef: Ley de Tráfico y Seguridad Vial (Real Decreto Legislativo 6/2015), artículo 76.d
       keywords: >-
-        estacionar, estacionamiento, aparcamiento, mal aparcado, aparcar en la acera, obstaculizar, plaza de
-        minusválidos
+        aparcar, estacionar, estacionamiento, aparcamiento, mal aparcado, aparcar en la acera, obstaculizar,
+        plaza de minusválidos
 
 - id: unsecured-load
   severity: serious

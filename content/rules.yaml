@@ -21,7 +21,7 @@
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2.a
   keywords: >-
     certified, certification, DGT approved, approval, type approval, homologated, homologation, road legal,
-    certificate number, DGT list
+    certificate number, DGT list, legal, compliant
   translations:
     es:
       title: Certificado de circulación
@@ -39,7 +39,7 @@
       legalRef: Reglamento General de Vehículos (Real Decreto 2822/1998), artículo 22 bis.2.a
       keywords: >-
         homologación, homologado, homologar, certificación, certificar, certificado DGT, número de
-        certificado, lista DGT, modelo autorizado
+        certificado, lista DGT, modelo autorizado, legal, homologat, certificat
 
 - id: top-speed
   kind: requirement
@@ -65,7 +65,8 @@
         un vehículo de movilidad personal (VMP), por despacio que lo lleves.
       legalRef: >-
         Reglamento General de Vehículos (Real Decreto 2822/1998), anexo II.A y anexo XXI, apartados 1 y 2.4
-      keywords: velocidad, límite de velocidad, correr, rápido, kilómetros por hora, definición de VMP
+      keywords: >-
+        velocidad, límite de velocidad, correr, rápido, kilómetros por hora, definición de VMP, velocitat
 
 - id: power
   kind: requirement
@@ -82,7 +83,7 @@
     together. Rated power is what it can keep up for 30 minutes, not the higher "peak" or "maximum" figure in
     adverts.
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), annex XXI, sections 1.1 and 2.5
-  keywords: watts, wattage, motor, dual motor, maximum power, power limit, peak power, kW
+  keywords: watts, wattage, motor, dual motor, maximum power, power limit, peak power, kW, powerful
   translations:
     es:
       title: Potencia nominal de hasta 1.000 W
@@ -92,7 +93,8 @@
         sumando todos sus motores. La potencia nominal es la que mantiene durante 30 minutos, no la potencia
         «pico» o «máxima» de los anuncios.
       legalRef: Reglamento General de Vehículos (Real Decreto 2822/1998), anexo XXI, apartados 1.1 y 2.5
-      keywords: vatios, watios, motor, doble motor, dos motores, potencia máxima, límite de potencia, pico
+      keywords: >-
+        vatios, watios, motor, doble motor, dos motores, potencia máxima, límite de potencia, pico, potente
 
 - id: power-self-balancing
   kind: requirement
@@ -187,7 +189,7 @@
     cargo vehicle needs a control for each axle. A count of brakes does not by itself show that they are
     independent.
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), annex XXI, section 2.6
-  keywords: disc brake, drum brake, electric brake, front brake, rear brake, one brake
+  keywords: disc brake, drum brake, electric brake, front brake, rear brake, one brake, brakes
   translations:
     es:
       title: Dos frenos independientes
@@ -197,7 +199,9 @@
         personal pueden compartir maneta; uno de carga necesita un mando por eje. El número de frenos no
         demuestra por sí solo que sean independientes.
       legalRef: Reglamento General de Vehículos (Real Decreto 2822/1998), anexo XXI, apartado 2.6
-      keywords: freno de disco, freno de tambor, freno eléctrico, freno delantero, freno trasero, doble freno
+      keywords: >-
+        freno de disco, freno de tambor, freno eléctrico, freno delantero, freno trasero, doble freno, frenos,
+        frenar
 
 - id: wheel-size
   kind: requirement
@@ -211,7 +215,7 @@
   body: >-
     Each wheel must measure at least 8 inches (203.2 mm) across, tyre included. Slick tyres are not allowed.
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), annex XXI, section 2.8
-  keywords: tyres, tires, wheel size, diameter, tread
+  keywords: tyres, tires, wheel size, diameter, tread, wheels, solid tyres
   translations:
     es:
       title: Ruedas de 8 pulgadas o más
@@ -220,7 +224,8 @@
         Cada rueda debe tener un diámetro de al menos 8 pulgadas (203,2 mm), neumático incluido. No se admiten
         neumáticos lisos.
       legalRef: Reglamento General de Vehículos (Real Decreto 2822/1998), anexo XXI, apartado 2.8
-      keywords: neumáticos, cubiertas, llantas, tamaño de rueda, diámetro, dibujo
+      keywords: >-
+        neumáticos, cubiertas, llantas, tamaño de rueda, diámetro, dibujo, ruedas, ruedas macizas, gomas
 
 - id: lights
   kind: requirement
@@ -243,7 +248,7 @@
         El vehículo necesita una luz blanca delante, una roja detrás y una luz de freno, todas fijas, y una
         opción de encendido automático.
       legalRef: Reglamento General de Vehículos (Real Decreto 2822/1998), anexo XXI, apartado 2.9
-      keywords: luz, luz de freno, luz trasera, luz delantera, faro, foco, piloto, iluminación
+      keywords: luz, luz de freno, luz trasera, luz delantera, faro, foco, piloto, iluminación, llums
 
 - id: reflectors
   kind: requirement
@@ -464,7 +469,7 @@
     The vehicle needs a display that shows its speed and battery charge. Shared rental vehicles have a fixed
     phone holder instead.
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), annex XXI, section 2.15
-  keywords: speedometer, screen, dashboard, battery indicator
+  keywords: speedometer, screen, dashboard
   translations:
     es:
       title: Pantalla de velocidad y batería
@@ -473,7 +478,7 @@
         El vehículo necesita una pantalla que muestre la velocidad y la carga de la batería. Los de uso
         compartido llevan en su lugar un soporte fijo para el móvil.
       legalRef: Reglamento General de Vehículos (Real Decreto 2822/1998), anexo XXI, apartado 2.15
-      keywords: velocímetro, visualizador, cuentakilómetros, marcador, indicador de batería
+      keywords: velocímetro, visualizador, cuentakilómetros, marcador
 
 - id: stand
   kind: requirement
@@ -508,7 +513,7 @@
     take up to 240 V AC.
   legalRef: >-
     General Vehicle Regulations (Royal Decree 2822/1998), annex II.A and annex XXI, section 1
-  keywords: voltage, volts, charger, petrol engine
+  keywords: voltage, volts, charger, petrol engine, battery
   translations:
     es:
       title: Batería de hasta 100 V
@@ -518,7 +523,7 @@
         continua. Un cargador integrado puede admitir hasta 240 V de corriente alterna.
       legalRef: >-
         Reglamento General de Vehículos (Real Decreto 2822/1998), anexo II.A y anexo XXI, apartado 1
-      keywords: voltaje, voltios, tensión, cargador, gasolina, combustión
+      keywords: voltaje, voltios, tensión, cargador, gasolina, combustión, batería
 
 - id: battery-and-folding-safety
   kind: requirement
@@ -603,7 +608,7 @@
   legalRef: >-
     General Traffic Regulations (Royal Decree 1428/2003), articles 155.1 and 155.2, and catalogue of upright
     signs, section 2.10
-  keywords: where, cycle lane, bike lane, bicycle lane, bus lane, roadway, city, urban
+  keywords: where, cycle lane, bike lane, bicycle lane, bus lane, roadway, city, urban, street
   translations:
     es:
       title: Las calles que permita tu municipio
@@ -618,7 +623,7 @@
         señales verticales, apartado 2.10
       keywords: >-
         dónde, carril bici, carril bus, calzada, ciudad, vía urbana, casco urbano, bicicleta, bidegorri,
-        ciclocarril
+        ciclocarril, calle, por dónde, acera bici
 
 - id: cycle-ways-outside-town
   kind: permitted
@@ -653,7 +658,7 @@
     driving licence for one. Nor does it need the vehicle permit that a car or moped does. Registration, the
     label and insurance are separate duties.
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.1 and annex II.A
-  keywords: licence, license, driver's license, permit, driving test
+  keywords: licence, license, driver's license, permit, driving test, learner
   translations:
     es:
       title: Circular sin carné de conducir
@@ -664,7 +669,9 @@
         ciclomotor. La inscripción, la etiqueta y el seguro son obligaciones aparte.
       legalRef: >-
         Reglamento General de Vehículos (Real Decreto 2822/1998), artículo 22 bis.1 y anexo II.A
-      keywords: carnet, carné, permiso de conducir, licencia, permiso AM, examen, autoescuela
+      keywords: >-
+        carnet, carné, permiso de conducir, licencia, permiso AM, examen, autoescuela, sacarse el carnet,
+        autorización para conducir
 
 - id: overtaking-and-filtering
   kind: permitted
@@ -795,7 +802,7 @@
       legalRef: >-
         Ley de Tráfico y Seguridad Vial (Real Decreto Legislativo 6/2015), artículo 25.5; Reglamento General
         de Circulación (Real Decreto 1428/2003), artículo 152.1
-      keywords: aceras, vereda, bordillo, acerado
+      keywords: aceras, vereda, bordillo, acerado, vorera, beirarrúa, espaloia
 
 - id: passengers
   kind: prohibited
@@ -810,7 +817,8 @@
     Decree 1428/2003), article 9.1
   keywords: >-
     two people, two riders, two persons, two up, second person, pillion, tandem, friend, someone else, my
-    child, my kid, my son, my daughter, baby
+    child, my kid, my son, my daughter, baby, 2 people, girlfriend, boyfriend, partner, wife, husband, give a
+    lift, double
   translations:
     es:
       title: Llevar pasajero
@@ -822,7 +830,8 @@
         Circulación (Real Decreto 1428/2003), artículo 9.1
       keywords: >-
         dos personas, ir dos, otra persona, acompañante, ocupantes, paquete, copiloto, alguien, amigo, pareja,
-        hijo, niño, bebé, plazas
+        hijo, niño, bebé, plazas, 2 personas, novia, novio, mujer, marido, hermano, nieto, juntos, doble
+        ocupación
 
 - id: minimum-age
   kind: prohibited
@@ -839,7 +848,7 @@
   legalRef: General Traffic Regulations (Royal Decree 1428/2003), articles 155.3 and 151.3
   keywords: >-
     minimum age, age limit, how old, years old, minors, children, kids, teenager, 12 years, 13 years, 14
-    years, 16 years
+    years, 16 years, teen, young, 10 years, 11 years
   translations:
     es:
       title: Conducir con menos de 15 años
@@ -853,7 +862,8 @@
         una edad local más alta.
       legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículos 155.3 y 151.3
       keywords: >-
-        edad, edad mínima, cuántos años, menores, niños, adolescente, 12 años, 13 años, 14 años, 16 años
+        edad, edad mínima, cuántos años, menores, niños, adolescente, 12 años, 13 años, 14 años, 16 años,
+        joven, chaval, 10 años, 11 años, edat
 
 - id: phone
   kind: prohibited
@@ -864,7 +874,8 @@
   body: >-
     You may not hold or handle a phone or navigator while you ride. Stop somewhere safe first.
   legalRef: Traffic and Road Safety Law (Royal Legislative Decree 6/2015), articles 13.3 and 76.g
-  keywords: mobile, cellphone, cell, smartphone, telephone, texting, GPS, satnav, maps
+  keywords: >-
+    mobile, cellphone, cell, smartphone, telephone, texting, GPS, satnav, maps, phone, iPhone, messages
   translations:
     es:
       title: Usar el móvil con la mano
@@ -873,7 +884,8 @@
         No puedes sujetar ni manejar el móvil o el navegador mientras conduces. Para antes en un lugar seguro.
       legalRef: >-
         Ley de Tráfico y Seguridad Vial (Real Decreto Legislativo 6/2015), artículos 13.3 y 76.g
-      keywords: teléfono, celular, WhatsApp, mensajes, chatear, navegador, mapas
+      keywords: >-
+        teléfono, celular, WhatsApp, mensajes, chatear, navegador, mapas, móvil, telefonía, wasap, mòbil
 
 - id: earphones
   kind: prohibited
@@ -887,7 +899,8 @@
   legalRef: >-
     Traffic and Road Safety Law (Royal Legislative Decree 6/2015), article 13.3; General Traffic Regulations
     (Royal Decree 1428/2003), article 18.2
-  keywords: headphones, earbuds, AirPods, headset, listen to music, bluetooth, intercom
+  keywords: >-
+    headphones, earbuds, AirPods, headset, listen to music, bluetooth, intercom, one earbud, podcast, radio
   translations:
     es:
       title: Llevar auriculares
@@ -898,7 +911,9 @@
       legalRef: >-
         Ley de Tráfico y Seguridad Vial (Real Decreto Legislativo 6/2015), artículo 13.3; Reglamento General
         de Circulación (Real Decreto 1428/2003), artículo 18.2
-      keywords: cascos, cascos de música, escuchar música, pinganillo, audífonos, intercomunicador
+      keywords: >-
+        cascos, cascos de música, escuchar música, pinganillo, audífonos, intercomunicador, un solo auricular,
+        oído, oreja
 
 - id: alcohol
   kind: prohibited
@@ -913,7 +928,8 @@
   legalRef: >-
     General Traffic Regulations (Royal Decree 1428/2003), article 20; Traffic and Road Safety Law (Royal
     Legislative Decree 6/2015), article 14.1
-  keywords: drunk, drink, drinking, beer, wine, breathalyser, breath test, blood alcohol, DUI
+  keywords: >-
+    drunk, drink, drinking, beer, wine, breathalyser, breath test, blood alcohol, DUI, alcohol, tipsy, booze
   translations:
     es:
       title: Superar la tasa de alcohol
@@ -926,7 +942,8 @@
         Reglamento General de Circulación (Real Decreto 1428/2003), artículo 20; Ley de Tráfico y Seguridad
         Vial (Real Decreto Legislativo 6/2015), artículo 14.1
       keywords: >-
-        alcoholemia, borracho, ebrio, embriaguez, bebido, beber, cerveza, vino, copas, etilómetro, soplar
+        alcoholemia, borracho, ebrio, embriaguez, bebido, beber, cerveza, vino, copas, etilómetro, soplar,
+        alcohol, bebida, cubata, embriagado, control de alcoholemia
 
 - id: drugs
   kind: prohibited
@@ -938,7 +955,8 @@
     You may not ride with drugs in your body. Prescribed medicine is an exception if you are fit to ride. You
     must take an alcohol or drug test when the police ask.
   legalRef: Traffic and Road Safety Law (Royal Legislative Decree 6/2015), articles 14.1 and 14.2
-  keywords: cannabis, weed, marijuana, cocaine, stoned, saliva test, medicine, medication
+  keywords: >-
+    cannabis, weed, marijuana, cocaine, stoned, saliva test, medicine, medication, drugs, THC, joint, pills
   translations:
     es:
       title: Conducir con drogas o negarte a la prueba
@@ -950,7 +968,8 @@
       legalRef: >-
         Ley de Tráfico y Seguridad Vial (Real Decreto Legislativo 6/2015), artículos 14.1 y 14.2
       keywords: >-
-        porros, marihuana, hachís, cocaína, estupefacientes, drogado, fumado, drogotest, saliva, medicamentos
+        porros, marihuana, hachís, cocaína, estupefacientes, drogado, fumado, drogotest, saliva, medicamentos,
+        drogas, sustancias, pastillas
 
 - id: motorways
   kind: prohibited
@@ -1014,7 +1033,9 @@
   legalRef: >-
     Traffic and Road Safety Law (Royal Legislative Decree 6/2015), articles 76.o and 77.ll; General Vehicle
     Regulations (Royal Decree 2822/1998), annex XXI, sections 2.17 and 2.23.3.d
-  keywords: derestrict, unlock, remove limiter, remove speed limit, hack, tune, modify, firmware, chip
+  keywords: >-
+    derestrict, unlock, remove limiter, remove speed limit, hack, tune, modify, firmware, chip, make it
+    faster, delimit, flash
   translations:
     es:
       title: Trucar la velocidad o la potencia
@@ -1028,7 +1049,8 @@
         General de Vehículos (Real Decreto 2822/1998), anexo XXI, apartados 2.17 y 2.23.3.d
       keywords: >-
         trucado, trucaje, deslimitar, quitar el limitador, quitar el límite, desbloquear, liberar, modificar,
-        manipular, tunear, hackear, centralita
+        manipular, tunear, hackear, centralita, que corra más, aumentar la velocidad, subir la velocidad,
+        deslimitación, reprogramar
 
 - id: high-occupancy-lanes
   kind: prohibited
@@ -1057,21 +1079,26 @@
   gist: At any age and in every town, fastened
   body: >-
     Whatever your age, and in every town, you must wear an approved or certified helmet, properly fastened.
+    The national duty to wear gloves and closed shoes is for motorcycles, mopeds and the like, and does not
+    name scooters.
   legalRef: >-
-    General Traffic Regulations (Royal Decree 1428/2003), article 118.3; Traffic and Road Safety Law (Royal
-    Legislative Decree 6/2015), article 47
-  keywords: helmet, approved helmet, bike helmet, head protection
+    General Traffic Regulations (Royal Decree 1428/2003), articles 118.3 and 118.1; Traffic and Road Safety
+    Law (Royal Legislative Decree 6/2015), article 47
+  keywords: helmet, approved helmet, bike helmet, head protection, gloves, footwear, flip-flops
   translations:
     es:
       title: Lleva casco
       gist: A cualquier edad y en todos los municipios, abrochado
       body: >-
         Tengas la edad que tengas, y en cualquier municipio, debes llevar un casco homologado o certificado y
-        bien abrochado.
+        bien abrochado. La obligación estatal de llevar guantes y calzado cerrado es para motos, ciclomotores
+        y similares, y no menciona los patinetes.
       legalRef: >-
-        Reglamento General de Circulación (Real Decreto 1428/2003), artículo 118.3; Ley de Tráfico y Seguridad
-        Vial (Real Decreto Legislativo 6/2015), artículo 47
-      keywords: casco, casco homologado, casco de bici, casco integral, protección, cabeza
+        Reglamento General de Circulación (Real Decreto 1428/2003), artículos 118.3 y 118.1; Ley de Tráfico y
+        Seguridad Vial (Real Decreto Legislativo 6/2015), artículo 47
+      keywords: >-
+        casco, casco homologado, casco de bici, casco integral, protección, cabeza, guantes, calzado,
+        chanclas, casc
 
 - id: no-certificate-allowance
   kind: restriction
@@ -1095,7 +1122,7 @@
     reported); General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2
   keywords: >-
     deadline, until when, grace period, transition, extension, old scooter, uncertified, not approved, bought
-    before 2024
+    before 2024, old model, old but legal, 2027
   translations:
     es:
       title: "Sin certificado: la moratoria acaba el 22 de enero de 2027"
@@ -1114,7 +1141,7 @@
         artículo 22 bis.2
       keywords: >-
         fecha límite, hasta cuándo, plazo, prórroga, periodo transitorio, antiguo, viejo, no homologado, sin
-        homologar, comprado antes de 2024
+        homologar, comprado antes de 2024, modelo antiguo, 2027
 
 - id: no-certificate-last-day
   kind: restriction
@@ -1171,7 +1198,9 @@
   legalRef: >-
     Royal Decree 52/2026, on the register of light personal vehicles, first transitional provision (as
     reported); General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2
-  keywords: after the deadline, laboratory, single unit, individual certification, certify an old scooter
+  keywords: >-
+    after the deadline, laboratory, single unit, individual certification, certify an old scooter, banned,
+    retrofit
   translations:
     es:
       title: "Sin certificado: no puede circular desde el 23 de enero de 2027"
@@ -1190,7 +1219,7 @@
         artículo 22 bis.2
       keywords: >-
         después de la moratoria, laboratorio, certificación individual, certificación extraordinaria,
-        homologación individual, homologar uno antiguo, legalizar
+        homologación individual, homologar uno antiguo, legalizar, prohibición, regularizar
 
 - id: too-fast-no-allowance
   kind: restriction
@@ -1233,7 +1262,9 @@
     For an older scooter without a certificate, registration is reported to be temporary, and to need an
     invoice, a data sheet or a photo.
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2.b and annex XX
-  keywords: registration, registry, DGT, fee, paperwork, papers, documents, data sheet, invoice
+  keywords: >-
+    registration, registry, DGT, fee, paperwork, papers, documents, data sheet, invoice, register, sign up,
+    online, registration cost
   translations:
     es:
       title: Inscribe tu patinete
@@ -1251,7 +1282,8 @@
         Reglamento General de Vehículos (Real Decreto 2822/1998), artículo 22 bis.2.b y anexo XX
       keywords: >-
         matrícula, matricular, matriculación, registro, registrar, inscripción, inscribir, inscrito, dar de
-        alta, tasa DGT, papeles, documentación, documentos, trámites, ficha técnica, factura
+        alta, tasa DGT, papeles, documentación, documentos, trámites, ficha técnica, factura, sede
+        electrónica, miDGT, precio del registro, tráfico
 
 - id: label
   kind: restriction
@@ -1269,7 +1301,7 @@
     certified scooters, and for the label on all.
   legalRef: >-
     General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2.c and annex XX, sections 4 and 5
-  keywords: sticker, number plate, licence plate, license plate, tag, identification number
+  keywords: sticker, number plate, licence plate, license plate, tag, identification number, label, decal
   translations:
     es:
       title: Lleva a la vista la etiqueta y la placa
@@ -1287,7 +1319,7 @@
         y 5
       keywords: >-
         pegatina, adhesivo, distintivo, matrícula, placa de matrícula, etiqueta identificativa, número de
-        identificación
+        identificación, etiqueta
 
 - id: insurance
   kind: restriction
@@ -1307,7 +1339,7 @@
     January 2026, and DGT is reported to have said that the duty could not be enforced before then. Sources
     differ on whether it reaches an older light scooter without a certificate.
   legalRef: Law 5/2025, on vehicle insurance, first additional provision
-  keywords: insurance, insure, insurer, third party, policy, cover, accident, crash, damage
+  keywords: insurance, insure, insurer, third party, policy, cover, accident, crash, damage, insurance cost
   translations:
     es:
       title: Ten un seguro de responsabilidad civil
@@ -1324,7 +1356,8 @@
         fuentes discrepan sobre si alcanza a un patinete ligero antiguo sin certificado.
       legalRef: Ley 5/2025, sobre el seguro de vehículos, disposición adicional primera
       keywords: >-
-        seguro, asegurar, aseguradora, póliza, terceros, RC, SOA, cobertura, accidente, atropello, siniestro
+        seguro, asegurar, aseguradora, póliza, terceros, RC, SOA, cobertura, accidente, atropello, siniestro,
+        precio del seguro, assegurança
 
 - id: insurance-heavy
   kind: restriction
@@ -1377,7 +1410,7 @@
   legalRef: >-
     Traffic and Road Safety Law (Royal Legislative Decree 6/2015), articles 43.1 and 43.3; General Traffic
     Regulations (Royal Decree 1428/2003), articles 98.1, 106.1 and 155.5
-  keywords: lights, night, dark, sunset, dusk, fog, rain, snow, bad weather
+  keywords: lights, night, dark, sunset, dusk, fog, rain, snow, bad weather, evening
   translations:
     es:
       title: Luces de noche, en túneles y con poca visibilidad
@@ -1391,7 +1424,7 @@
         General de Circulación (Real Decreto 1428/2003), artículos 98.1, 106.1 y 155.5
       keywords: >-
         luces, luz, luces encendidas, noche, nocturno, alumbrado, oscuridad, anochecer, niebla, lluvia,
-        llueve, llover, nieve
+        llueve, llover, nieve, atardecer
 
 - id: reflective-item
   kind: restriction
@@ -1528,7 +1561,7 @@
       body: >-
         Señaliza siempre con el brazo antes de girar o de hacer cualquier otra maniobra.
       legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículos 155.4 y 109
-      keywords: intermitentes, señalizar, girar, giro, maniobra, indicar, cambio de dirección
+      keywords: intermitentes, señalizar, girar, giro, maniobra, indicar, cambio de dirección, avisar
 
 - id: lane-position
   kind: restriction
@@ -1571,7 +1604,7 @@
         carril por completo. En ciudad, un vehículo a motor que vaya por tu mismo carril debe mantenerse al
         menos 5 m por detrás de ti.
       legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículos 85.4, 153.4 y 155.2
-      keywords: distancia de seguridad, distancia lateral, separación, metro y medio, coches
+      keywords: distancia de seguridad, distancia lateral, separación, coches
 
 - id: local-by-laws
   kind: restriction
@@ -1583,7 +1616,9 @@
     Each town council decides where you may ride, on what conditions, and where you may park. Its by-law may
     not contradict the national traffic regulations.
   legalRef: General Traffic Regulations (Royal Decree 1428/2003), articles 151, 155.1 and 156
-  keywords: bylaw, ordinance, council, town hall, municipal, local rules, where to park, lock to a lamp post
+  keywords: >-
+    bylaw, ordinance, council, town hall, municipal, local rules, where to park, lock to a lamp post, chain to
+    a tree, leave it, my town
   translations:
     es:
       title: Cumple la ordenanza de tu municipio
@@ -1595,7 +1630,7 @@
         Reglamento General de Circulación (Real Decreto 1428/2003), artículos 151, 155.1 y 156
       keywords: >-
         ordenanza municipal, ayuntamiento, normativa local, dónde aparcar, dónde estacionar, candar, atar,
-        farola, mobiliario urbano
+        farola, mobiliario urbano, árbol, encadenar, dejarlo en la calle, aparcabicis, mi pueblo, mi ciudad
 
 - id: loads
   kind: restriction
@@ -1630,7 +1665,9 @@
 
     To scrap one, take it to an authorised centre. The centre tells DGT; if it does not, you must.
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), annex XX, sections 2 and 3
-  keywords: sell, sale, sold, transfer, ownership, second hand, scrap, deregister, dispose, recycle
+  keywords: >-
+    sell, sale, sold, transfer, ownership, second hand, scrap, deregister, dispose, recycle, give away, new
+    owner
   translations:
     es:
       title: Cambia la titularidad en 30 días
@@ -1646,7 +1683,7 @@
       legalRef: Reglamento General de Vehículos (Real Decreto 2822/1998), anexo XX, apartados 2 y 3
       keywords: >-
         vender, venta, transferencia, transferir, cambio de nombre, cambio de titular, dueño, propietario,
-        segunda mano, dar de baja, desguace, reciclar, tirar
+        segunda mano, dar de baja, desguace, reciclar, tirar, regalar, traspaso, chatarra
 
 - id: how-fines-work
   kind: restriction
@@ -1666,7 +1703,7 @@
     104.1
   keywords: >-
     fines, pay a fine, discount, early payment, appeal, points, licence points, parents, immobilise,
-    confiscate, seize, police
+    confiscate, seize, police, ticket, take it away, contest
   translations:
     es:
       title: Si te multan
@@ -1683,4 +1720,5 @@
         94 y 104.1
       keywords: >-
         multas, sanciones, pagar la multa, pronto pago, descuento, reducción, recurrir, recurso, alegaciones,
-        puntos, puntos del carnet, quitar puntos, padres, inmovilización, requisar, confiscar, grúa, policía
+        puntos, puntos del carnet, quitar puntos, padres, inmovilización, requisar, confiscar, grúa, policía,
+        denuncia, quitar, retirar, incautar, decomisar, reclamar

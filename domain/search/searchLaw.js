@@ -1,29 +1,92 @@
-import MiniSearch from 'minisearch';
-
 import { oncePer } from '../../utils/oncePer.js';
-import { foldedWords } from '../../utils/text.js';
 import { lawEntries } from '../law/entries.js';
-import { translatedText } from '../translations.js';
+import { meaningsOf, wordIndexOf } from '../law/wordIndex.js';
+import { meaningfulWords, needsNeighbour, startsFiller } from '../law/words.js';
 
-const FIELDS = ['title', 'keywords', 'gist', 'body', 'description', 'legalRef'];
+const MOST_CHARACTERS = 200;
+const MOST_WORDS = 10;
+const SHARE_FOR_ITS_FINES = 0.75;
+const LEAST_SHARE_OF_BEST = 0.3;
 
-function buildIndex(entries, language) {
-  const index = new MiniSearch({
-    fields: FIELDS,
-    tokenize: foldedWords,
-    extractField: (position, field) =>
-      field === 'id' ? position : translatedText(entries[position].row, field, language),
-    searchOptions: { prefix: true, fuzzy: 0.2, boost: { title: 4, keywords: 3 } },
-  });
-  index.addAll([...entries.keys()]);
-  return index;
+const finesOfRules = oncePer((entries) => {
+  const ofTable = (name) => entries.filter(({ table }) => table === name);
+  const fines = ofTable('infractions');
+  return new Map(
+    ofTable('rules').map((rule) => [rule, fines.filter(({ row }) => row.relatedRuleIds.includes(rule.id))]),
+  );
+});
+
+/** What is looked for: each typed word, and each two that were typed side by side. */
+function runsOf(typed) {
+  const pairs = typed.slice(1).map((second, at) => [typed[at], second]);
+  return [...typed.map((one) => [one]), ...pairs].filter((run) => run.some(({ standsAlone }) => standsAlone));
 }
 
-const indexesOf = oncePer(() => ({}));
+/** How closely the phrase holds the run's words, in order, from 0 to 1. */
+function closenessIn({ words }, [first, second]) {
+  let best = 0;
+  for (let at = 0; at < words.length; at++) {
+    const closeness = first.meanings.get(words[at]);
+    if (closeness)
+      best = Math.max(best, second ? closeness * (second.meanings.get(words[at + 1]) ?? 0) : closeness);
+  }
+  return best;
+}
 
-/** @returns {import('../law/entries.js').LawEntry[]} The rules, infractions and guides that match, best first. */
+/**
+ * The strength of each entry's best phrase for the run. Only the best counts, so a word gains nothing from
+ * being repeated. A rule's match also finds its fines, which need not repeat its keywords.
+ */
+function strengthsFor(run, { index, fines, shareTyped }) {
+  const strengths = new Map();
+  const raise = (entry, strength) => strength > (strengths.get(entry) ?? 0) && strengths.set(entry, strength);
+
+  for (const word of run.find(({ standsAlone }) => standsAlone).meanings.keys()) {
+    for (const phrase of index.get(word) ?? []) {
+      const closeness = closenessIn(phrase, run);
+      if (closeness === 0) continue;
+      const strength = (phrase.weight * closeness * (1 + shareTyped(phrase))) / 2;
+      raise(phrase.entry, strength);
+      for (const fine of fines.get(phrase.entry) ?? []) raise(fine, strength * SHARE_FOR_ITS_FINES);
+    }
+  }
+  return strengths;
+}
+
+function rank(entries, index, words, isLastUnfinished) {
+  const typed = words.map((word, at) => ({
+    standsAlone: !needsNeighbour(word),
+    meanings: meaningsOf(index, word, { mayBeUnfinished: isLastUnfinished && at === words.length - 1 }),
+  }));
+  const meant = new Set(typed.flatMap(({ meanings }) => [...meanings.keys()]));
+  // For "speed", the keyword "speed" is a better match than "minimum speed".
+  const shareTyped = oncePer(
+    (phrase) => phrase.words.filter((word) => meant.has(word)).length / phrase.words.length,
+  );
+
+  const scores = new Map();
+  for (const run of runsOf(typed)) {
+    const strengths = strengthsFor(run, { index, fines: finesOfRules(entries), shareTyped });
+    const spread = [...strengths.values()].reduce((sum, strength) => sum + strength, 1);
+    const rarity = Math.log(1 + entries.length / spread);
+    for (const [entry, strength] of strengths)
+      scores.set(entry, (scores.get(entry) ?? 0) + strength * rarity);
+  }
+  const least = Math.max(...scores.values()) * LEAST_SHARE_OF_BEST;
+  return entries
+    .filter((entry) => scores.get(entry) >= least)
+    .sort((left, right) => scores.get(right) - scores.get(left));
+}
+
+/**
+ * Searches rules, infractions and guides together. A text that says nothing yet, such as "can I ride", gives
+ * them all.
+ * @returns {import('../law/entries.js').LawEntry[]} Best first.
+ */
 export function searchLaw(content, text, language) {
   const entries = lawEntries(content);
-  const index = (indexesOf(content)[language] ??= buildIndex(entries, language));
-  return index.search(text).map(({ id }) => entries[id]);
+  const words = meaningfulWords(text.slice(0, MOST_CHARACTERS)).slice(0, MOST_WORDS);
+  const found = rank(entries, wordIndexOf(content, language), words, !text.endsWith(' '));
+  const saysNothing = () => words.every((word) => needsNeighbour(word) || startsFiller(word));
+  return found.length === 0 && saysNothing() ? entries : found;
 }

@@ -1,0 +1,105 @@
+import SearchableMap from 'minisearch/SearchableMap';
+
+import { oncePer } from '../../utils/oncePer.js';
+import { translatedText } from '../translations.js';
+import { lawEntries } from './entries.js';
+import { isNumber, meaningfulWords, needsNeighbour, startsFiller, stemOf } from './words.js';
+
+/**
+ * A title, one keyword, a code or a whole text of an entry.
+ * @typedef {{ entry: import('./entries.js').LawEntry, words: string[], weight: number }} Phrase
+ */
+
+const LANGUAGES = ['en', 'es'];
+const WEIGHTS = { title: 1, keyword: 0.95, code: 0.9, gist: 0.5, reference: 0.6, text: 0.35 };
+const BETWEEN_LAW_AND_ARTICLES = /\), |; /;
+const IN_OTHER_LANGUAGE = 0.85;
+const CLOSENESS = { same: 1, otherForm: 0.8, unfinished: 0.7, slip: 0.7 };
+
+// Every infraction answers to these, so that "multa casco" puts the fine before the rule.
+const INFRACTION_WORDS = [
+  'multa',
+  'sancion',
+  'infraccion',
+  'denuncia',
+  'fine',
+  'penalty',
+  'infraction',
+  'offence',
+];
+const SEVERITY_WORDS = {
+  minor: ['leve', 'minor offence'],
+  serious: ['grave', 'serious'],
+  very_serious: ['muy grave', 'very serious'],
+};
+
+/** Titles and keywords are taken in both languages, and the rest only in the one shown. */
+function phrasesOf(entry, language) {
+  const { row } = entry;
+  const phrases = [];
+  const add = (text, weight) => text && phrases.push({ entry, words: meaningfulWords(text), weight });
+  const shown = (field) => translatedText(row, field, language);
+
+  for (const each of LANGUAGES) {
+    const share = each === language ? 1 : IN_OTHER_LANGUAGE;
+    add(translatedText(row, 'title', each), WEIGHTS.title * share);
+    for (const keyword of translatedText(row, 'keywords', each)?.split(',') ?? []) {
+      add(keyword, WEIGHTS.keyword * share);
+    }
+  }
+  for (const code of row.dgtCodes ?? []) add(code, WEIGHTS.code);
+  for (const severity of SEVERITY_WORDS[row.severity] ?? []) add(severity, WEIGHTS.gist);
+  add(shown('gist'), WEIGHTS.gist);
+  add(shown('fineRangeText'), WEIGHTS.gist);
+  for (const part of shown('legalRef')?.split(BETWEEN_LAW_AND_ARTICLES) ?? []) add(part, WEIGHTS.reference);
+  add(shown('body') ?? shown('description'), WEIGHTS.text);
+  if (entry.table === 'infractions') phrases.push({ entry, words: INFRACTION_WORDS, weight: WEIGHTS.title });
+  return phrases;
+}
+
+function buildIndex(entries, language) {
+  // Gathered in a plain map first, so that the tree is walked once for each word and not for each use.
+  const phrasesByWord = new Map();
+  for (const phrase of entries.flatMap((entry) => phrasesOf(entry, language))) {
+    for (const word of phrase.words) {
+      const phrases = phrasesByWord.get(word);
+      if (!phrases) phrasesByWord.set(word, [phrase]);
+      else if (phrases[phrases.length - 1] !== phrase) phrases.push(phrase);
+    }
+  }
+  return SearchableMap.from(phrasesByWord);
+}
+
+const indexesOf = oncePer(() => ({}));
+
+/** @returns {SearchableMap<Phrase[]>} The phrases that hold each word. */
+export const wordIndexOf = (content, language) =>
+  (indexesOf(content)[language] ??= buildIndex(lawEntries(content), language));
+
+const sortedLetters = (word) => [...word].sort().join('');
+
+/** One wrong letter or two swapped ones; in a long word, two wrong letters. */
+function slipsOf(index, word) {
+  if (word.length < 4) return [];
+  return [...index.fuzzyGet(word, 2)]
+    .filter(
+      ([known, [, edits]]) => edits === 1 || word.length >= 8 || sortedLetters(known) === sortedLetters(word),
+    )
+    .map(([known]) => known);
+}
+
+/** @returns {Map<string, number>} The indexed words that a typed one may mean, each with its closeness up to 1. */
+export function meaningsOf(index, word, { mayBeUnfinished }) {
+  if (isNumber(word) || needsNeighbour(word)) return new Map([[word, CLOSENESS.same]]);
+
+  const meanings = new Map();
+  const stem = stemOf(word);
+  const mayBeShortened = mayBeUnfinished || !index.has(word);
+  for (const known of index.atPrefix(stem).keys()) {
+    if (known === word) meanings.set(known, CLOSENESS.same);
+    else if (stemOf(known) === stem) meanings.set(known, CLOSENESS.otherForm);
+    else if (mayBeShortened && known.startsWith(word)) meanings.set(known, CLOSENESS.unfinished);
+  }
+  if (meanings.size > 0 || startsFiller(word)) return meanings;
+  return new Map(slipsOf(index, word).map((known) => [known, CLOSENESS.slip]));
+}
