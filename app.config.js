@@ -19,12 +19,12 @@ const config = {
   locales,
   ios: {
     bundleIdentifier: 'app.rodavia',
-    buildNumber: '1',
+    buildNumber: '2',
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
     package: 'app.rodavia',
-    versionCode: 1,
+    versionCode: 2,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: '#2C7B76' },
     permissions: androidPermissions(
       'CAMERA',
@@ -46,6 +46,8 @@ const config = {
   experiments: { reactCompiler: true },
   web: { favicon: './assets/favicon.png' },
   plugins: [
+    // Built with Xcode 27, an app without UIKit's scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: './assets/icon-foreground.png', imageWidth: 240, backgroundColor: '#2C7B76' },
@@ -73,6 +75,7 @@ const config = {
         locationWhenInUsePermission: textFor('LocationWhenInUse'),
         locationAlwaysPermission: textFor('LocationAlways'),
         locationAlwaysAndWhenInUsePermission: textFor('LocationAlwaysAndWhenInUse'),
+        // expo-location always links Core Motion, and the App Store refuses that without a text.
         motionUsagePermission: textFor('Motion'),
       },
     ],

@@ -1,6 +1,6 @@
 import configPlugins from 'expo/config-plugins.js';
 
-const { AndroidConfig, withAndroidManifest } = configPlugins;
+const { AndroidConfig, withAndroidManifest, withInfoPlist } = configPlugins;
 
 const TRANSPORT_PACKAGE = 'com.google.android.datatransport.runtime';
 // Without the first, the transport finds nowhere to send an event and drops it. The others run the uploads.
@@ -10,8 +10,10 @@ const UPLOADER_COMPONENTS = [
   ['receiver', 'scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver'],
 ];
 
-/** ML Kit has no switch for its usage metrics, so the manifest merger is told to leave their uploader out. */
-export default function withoutMlKitUploader(config) {
+// Thirty-two zero bytes: the SHA-256 of no known key.
+const PIN_OF_NO_CERTIFICATE = Buffer.alloc(32).toString('base64');
+
+function withoutAndroidUploader(config) {
   return withAndroidManifest(config, (mod) => {
     const manifest = AndroidConfig.Manifest.ensureToolsAvailable(mod.modResults);
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
@@ -22,4 +24,24 @@ export default function withoutMlKitUploader(config) {
     }
     return mod;
   });
+}
+
+/** The iOS uploader goes through URLSession, so App Transport Security ends each of its connections. */
+function withIosUploadsRefused(config) {
+  return withInfoPlist(config, (mod) => {
+    const security = (mod.modResults.NSAppTransportSecurity ??= {});
+    security.NSPinnedDomains = {
+      ...security.NSPinnedDomains,
+      'googleapis.com': {
+        NSIncludesSubdomains: true,
+        NSPinnedLeafIdentities: [{ 'SPKI-SHA256-BASE64': PIN_OF_NO_CERTIFICATE }],
+      },
+    };
+    return mod;
+  });
+}
+
+/** ML Kit has no switch for its usage metrics, so each platform is told to stop their upload. */
+export default function withoutMlKitUploader(config) {
+  return withIosUploadsRefused(withoutAndroidUploader(config));
 }

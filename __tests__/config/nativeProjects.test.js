@@ -8,6 +8,7 @@ const ANDROID_MAIN = 'android/app/src/main';
 const IOS_PERMISSIONS = [
   'NSCameraUsageDescription',
   'NSLocationWhenInUseUsageDescription',
+  'NSMotionUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
 
@@ -104,7 +105,7 @@ describe('iOS', () => {
     return Object.fromEntries(strings.split('\n').map((line) => /^(\w+) = "([^"]+)";$/.exec(line).slice(1)));
   }
 
-  test('asks only for the permissions that the app uses, and for none in the background', () => {
+  test('declares only the permissions that its code links, and none for the background', () => {
     const { NSLocalNetworkUsageDescription, ...released } = infoPlist;
     // The development client strips this key from releases, but only while it has the client's own wording.
     expect(NSLocalNetworkUsageDescription).toContain('Expo Dev Launcher');
@@ -121,12 +122,38 @@ describe('iOS', () => {
   });
 
   test("excludes the database's folder from backups, once, before JavaScript starts", () => {
-    const [beforeStart] = project.read(`${iosFolder}/AppDelegate.swift`).split('factory.startReactNative(');
-    const [, atLaunch] = beforeStart.split('didFinishLaunchingWithOptions');
+    const [, atLaunch] = project
+      .read(`${iosFolder}/AppDelegate.swift`)
+      .split('didFinishLaunchingWithOptions');
     expect(atLaunch).toMatch(
       /\.documentDirectory.*"SQLite".*isExcludedFromBackup = true.*setResourceValues/s,
     );
     expect(atLaunch.match(/isExcludedFromBackup/g)).toHaveLength(1);
+  });
+
+  test('starts React Native from a scene, whose delegate Expo supplies', () => {
+    const scenes = infoPlist.UIApplicationSceneManifest.UISceneConfigurations;
+    const [{ UISceneDelegateClassName }] = scenes.UIWindowSceneSessionRoleApplication;
+    expect(project.read('node_modules/expo/ios/AppDelegates/ExpoAppSceneDelegate.swift')).toContain(
+      `@objc(${UISceneDelegateClassName})`,
+    );
+    const appDelegate = project.read(`${iosFolder}/AppDelegate.swift`);
+    expect(appDelegate).toContain('ExpoReactNativeFactoryProvider');
+    expect(appDelegate).not.toContain('startReactNative');
+  });
+
+  test("refuses connections to the hosts of ML Kit's metrics, and keeps the rest of transport security", () => {
+    expect(infoPlist.NSAppTransportSecurity).toEqual({
+      NSAllowsArbitraryLoads: false,
+      NSAllowsLocalNetworking: true,
+      NSPinnedDomains: {
+        'googleapis.com': {
+          NSIncludesSubdomains: true,
+          NSPinnedLeafIdentities: [{ 'SPKI-SHA256-BASE64': `${'A'.repeat(43)}=` }],
+        },
+      },
+    });
+    expect(project.read(`${iosFolder}/Info.plist`)).toContain('<key>NSPinnedDomains</key>');
   });
 
   test('that folder is still where expo-sqlite keeps its databases', () => {
