@@ -1,6 +1,5 @@
-import * as fc from 'fast-check';
+import polyline from 'google-polyline';
 
-import { decodePolyline, encodePolyline } from '../../supabase/functions/resolve-municipality/polyline.js';
 import { resolvePosition } from '../../supabase/functions/resolve-municipality/resolver.js';
 
 const INLAND = [40, -3];
@@ -10,7 +9,7 @@ const BY_PORTUGAL = [40, -7];
 function madeUpLand([south, west]) {
   const at = (x, y) => [south + y / 111_195, west + x / 85_120];
   const square = (x, y, side) =>
-    encodePolyline([at(x, y), at(x + side, y), at(x + side, y + side), at(x, y + side), at(x, y)]);
+    polyline.encode([at(x, y), at(x + side, y), at(x + side, y + side), at(x, y + side), at(x, y)]);
   const box = [at(0, 0), at(20_000, 10_000)];
   const boundaries = {
     marginMetres: 100,
@@ -54,15 +53,4 @@ test.each([
   [210, true],
 ])('%i m inside a frontier, certain is %s', (metres, certain) => {
   expect(madeUpLand(BY_PORTUGAL)(metres, 5000)).toEqual({ municipalities: ['West'], certain });
-});
-
-test('a line survives encoding', () => {
-  const upTo = (degrees) =>
-    fc.integer({ min: -degrees * 1e5, max: degrees * 1e5 }).map((steps) => steps / 1e5);
-  fc.assert(
-    fc.property(fc.array(fc.tuple(upTo(90), upTo(180))), (points) => {
-      expect(decodePolyline(encodePolyline(points))).toEqual(points);
-    }),
-    { seed: 1 },
-  );
 });

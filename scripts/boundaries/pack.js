@@ -1,7 +1,7 @@
+import polyline from 'google-polyline';
 import { bbox, feature } from 'topojson-client';
 
 import { allMunicipalities } from '../../publisher/municipalityRows.js';
-import { encodePolyline } from '../../supabase/functions/resolve-municipality/polyline.js';
 
 // How far a drawn border may be from the real one. es-atlas has 10 points to a shape; IGN's at 20 m has 69.
 const COARSE_MARGIN_METRES = 500;
@@ -67,7 +67,7 @@ function outlineOf(topology, shape) {
 
 function encodeLine(topology, index) {
   const { coordinates } = feature(topology, { type: 'LineString', arcs: [index] }).geometry;
-  return encodePolyline(coordinates.map(([longitude, latitude]) => [latitude, longitude]));
+  return polyline.encode(coordinates.map(([longitude, latitude]) => [latitude, longitude]));
 }
 
 /** Turns municipal limits into what the function's resolver reads. */

@@ -1,5 +1,6 @@
+import polyline from 'google-polyline';
+
 import { distanceToBox, measureOutline, planeAround } from './geometry.js';
-import { decodePolyline } from './polyline.js';
 
 // A vaguer fix would only lengthen a list that nobody reads to the end.
 const WIDEST_MARGIN_METRES = 20_000;
@@ -20,7 +21,8 @@ function areasWithin(margin, toPlane, { areas, lines }) {
   return areas
     .filter((area) => distanceToBox(toPlane, area.box) <= reachOf(area))
     .map((area) => {
-      const outline = area.lines.map((index) => decodePolyline(lines[index]));
+      // Lines stay encoded until a look-up needs them, which keeps the function quick to start.
+      const outline = area.lines.map((index) => polyline.decode(lines[index]));
       const { inside, toEdge } = measureOutline(toPlane, outline);
       return { ...area, toEdge, distance: inside ? 0 : toEdge };
     })
