@@ -36,14 +36,30 @@ const importZones = [
   forbid(['App.js', 'index.js', ...LAYERS, ...SHARED], TOOLING, 'The app ships without its tooling.'),
   forbid(['publisher'], [...above('domain'), ...SHARED], 'The publisher shares only domain/ and utils/.'),
   forbid(['publisher', 'scripts', 'plugins'], ['dev', '__tests__'], 'A release works with dev/ deleted.'),
-  { target: './supabase', from: '.', except: ['./supabase'], message: 'Only supabase/ is deployed.' },
+  {
+    target: './supabase',
+    from: '.',
+    except: ['./supabase', './node_modules/google-polyline'],
+    message: 'Only supabase/ is deployed.',
+  },
 ];
 
 const missingInHermes = [
   ...['RelativeTimeFormat', 'ListFormat', 'Segmenter'].map((property) => ({ object: 'Intl', property })),
+  ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Iterator' },
   { property: 'toSorted' },
   { property: 'localeCompare', message: 'It stalls on Android; compare folded keys.' },
 ];
+
+const iteratorHelpers = {
+  selector:
+    'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]' +
+    " > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!='Object']," +
+    'CallExpression[callee.property.name=/^(toArray|take|drop)$/]',
+  message: 'Hermes has no iterator helpers; spread the iterator into an array first.',
+};
 
 export default defineConfig([
   globalIgnores(['dist', '.cache', '.expo', 'android', 'ios', 'public/ocr']),
@@ -64,6 +80,7 @@ export default defineConfig([
     rules: {
       'no-console': 'error',
       'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-syntax': ['error', iteratorHelpers],
       'react-native/no-color-literals': 'error',
       'react-native/no-inline-styles': 'error',
       'react-native/no-unused-styles': 'error',
@@ -72,10 +89,11 @@ export default defineConfig([
   {
     files: filesIn(['domain', 'utils']),
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@*/*', 'node:*'] }],
+      'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@*/*', '!@noble/*', 'node:*'] }],
       'no-restricted-globals': ['error', 'fetch', 'setTimeout', 'performance'],
       'no-restricted-syntax': [
         'error',
+        iteratorHelpers,
         {
           selector:
             "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",

@@ -1,8 +1,14 @@
+import '@shopify/flash-list/jestSetup';
 import 'react-native-gesture-handler/jestSetup';
 import { runInThisContext } from 'node:vm';
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+
+for (const dialog of ['RNCDatePicker', 'RNCTimePicker', 'RNCMaterialDatePicker', 'RNCMaterialTimePicker']) {
+  NativeModules[dialog] = { open: jest.fn(), dismiss: jest.fn() };
+}
 
 jest.mock(
   'react-native-safe-area-context',
