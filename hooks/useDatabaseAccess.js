@@ -14,9 +14,10 @@ export function useDatabaseWrite(write, affects) {
 }
 
 /** Reads a long list a page at a time, through `readPage({ limit, offset })`. */
-export function usePagedRead(queryKey, readPage) {
+export function usePagedRead(queryKey, readPage, { enabled = true } = {}) {
   const query = useInfiniteQuery({
     queryKey,
+    enabled,
     queryFn: ({ pageParam }) => readPage({ limit: PAGE_SIZE, offset: pageParam }),
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) => (page.length === PAGE_SIZE ? offset + PAGE_SIZE : null),

@@ -2,7 +2,6 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FeaturedIcon, Row, RowGroup, ScrollPage, SectionHeader } from '../components/design-system';
-import { useCheckHistory } from '../hooks/useCheckHistory';
 
 const GROUPS = [
   { name: 'yours', tone: 'primary', icons: { MyVehicles: 'bookmark-outline', CheckHistory: 'time-outline' } },
@@ -16,8 +15,6 @@ const GROUPS = [
 
 export default function MoreScreen({ navigation }) {
   const { t } = useTranslation();
-  // Read ahead, so that the history opens with its first page.
-  useCheckHistory();
   return (
     <ScrollPage>
       {GROUPS.map(({ name, tone, icons }) => (

@@ -7,15 +7,21 @@ import { Icon } from './Icon';
 import { ListGap } from './Layout';
 import { Touchable } from './Touchable';
 
-/** A button, or a checkbox when `checked` is given. */
-export function Chip({ label, icon, checked, onPress }) {
+/** A button, or a checkbox when `checked` is given; `role` can make it a radio. */
+export function Chip({
+  label,
+  icon,
+  checked,
+  role = checked === undefined ? 'button' : 'checkbox',
+  onPress,
+}) {
   const colors = useColors();
   const look = checked
     ? { backgroundColor: colors.tints.primary, borderColor: colors.primary }
     : { backgroundColor: colors.surface, borderColor: colors.fieldBorder };
   return (
     <Touchable
-      role={checked === undefined ? 'button' : 'checkbox'}
+      role={role}
       aria-checked={checked}
       aria-label={label}
       onPress={onPress}

@@ -1,5 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../context/AppearanceContext';
@@ -8,10 +7,10 @@ import { radii } from '../../theme';
 export const iconFont = Ionicons.font;
 
 /** Decoration: the word beside it, or its control's label, carries the meaning. */
-export const Icon = memo(function Icon({ name, size = 20, tone = 'muted', color }) {
+export function Icon({ name, size = 20, tone = 'muted', color }) {
   const colors = useColors();
   return <Ionicons name={name} size={size} color={color ?? colors[tone]} aria-hidden />;
-});
+}
 
 export function FeaturedIcon({ name, tone = 'primary', size = 44 }) {
   const colors = useColors();

@@ -1,24 +1,25 @@
-import { useEffect, useRef } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useImperativeHandle, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useGutter } from '../../hooks/useScreenWidth';
 import { spacing } from '../../theme';
 
-// Keyed by position, new results refill the rows that are mounted instead of building new ones.
-const byPosition = (_row, position) => String(position);
+const byId = (row) => row.id;
 
-// Not `gap`: a list whose window ends between two rows finds no last row, and goes on to mount them all.
 export const ListGap = () => <View style={styles.listGap} />;
 
-function useScrollToTop(restartKey) {
+const toPageTop = (page) => page.scrollTo({ y: 0, animated: false });
+const toListTop = (list) => list.scrollToOffset({ offset: 0, animated: false });
+
+function useScrollToTop(restartKey, scrollToTop) {
   const scroller = useRef(null);
   const shownKey = useRef(restartKey);
   useEffect(() => {
-    if (shownKey.current !== restartKey)
-      scroller.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    if (shownKey.current !== restartKey) scrollToTop(scroller.current);
     shownKey.current = restartKey;
-  }, [restartKey]);
+  }, [restartKey, scrollToTop]);
   return scroller;
 }
 
@@ -31,8 +32,9 @@ export const Stack = ({ style, ...viewProps }) => <View style={[styles.stack, st
  * A page that scrolls, and keeps the focused field and its error above the keyboard. It returns to its top when
  * `restartKey` changes.
  */
-export function ScrollPage({ restartKey, ...scrollProps }) {
-  const page = useScrollToTop(restartKey);
+export function ScrollPage({ ref, restartKey, ...scrollProps }) {
+  const page = useScrollToTop(restartKey, toPageTop);
+  useImperativeHandle(ref, () => page.current);
   return (
     <KeyboardAwareScrollView
       ref={page}
@@ -46,19 +48,17 @@ export function ScrollPage({ restartKey, ...scrollProps }) {
 }
 
 /**
- * A page of rows, of which only about a screenful on either side of the view is mounted. It returns to its top,
+ * A page of rows, of which only those in or near the view are mounted. Rows are keyed by `id`. It returns to its top,
  * where the best match is, when `restartKey` changes.
  */
 export function ListPage({ restartKey, ...listProps }) {
-  const list = useScrollToTop(restartKey);
+  const list = useScrollToTop(restartKey, toListTop);
   return (
-    <FlatList
+    <FlashList
       ref={list}
-      keyExtractor={byPosition}
-      initialNumToRender={5}
-      maxToRenderPerBatch={4}
-      updateCellsBatchingPeriod={16}
-      windowSize={3}
+      keyExtractor={byId}
+      // New results are read from the top, so a row that stays must not hold the list where it was.
+      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ItemSeparatorComponent={ListGap}

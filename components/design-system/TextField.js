@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useColors } from '../../context/AppearanceContext';
 import { CONTROL_HEIGHT, radii, spacing, typography } from '../../theme';
+import { Announcement } from './Announcement';
 import { AppText } from './AppText';
 
 /** A label above a control, and its error or hint beneath. */
@@ -12,10 +13,11 @@ export function Field({ label, error, hint, style, children }) {
       <AppText variant="label">{label}</AppText>
       {children}
       {(error || hint) && (
-        <AppText variant="secondary" tone={error ? 'error' : 'muted'} role={error ? 'alert' : undefined}>
+        <AppText variant="secondary" tone={error ? 'error' : 'muted'}>
           {error || hint}
         </AppText>
       )}
+      {Boolean(error) && <Announcement message={`${label}: ${error}`} />}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { Image as CachedImage } from 'expo-image';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import placeholder from '../../assets/vehicle-placeholder.png';
@@ -8,7 +8,7 @@ import { usePhotoUri } from '../../hooks/usePhotoUri';
 import { radii } from '../../theme';
 
 /** The drawing shows until the photo has loaded, so it stays when the photo is neither cached nor reachable. */
-export const VehiclePhoto = memo(function VehiclePhoto({ photoUrl, size = 52 }) {
+export function VehiclePhoto({ photoUrl, size = 52 }) {
   const colors = useColors();
   const uri = usePhotoUri(photoUrl);
   const [loadedUri, setLoadedUri] = useState(undefined);
@@ -21,7 +21,7 @@ export const VehiclePhoto = memo(function VehiclePhoto({ photoUrl, size = 52 }) 
       {uri && (
         <CachedImage
           source={uri}
-          // Rows are refilled with other vehicles, which must not inherit this photo.
+          // A list reuses its rows for other vehicles, which must not inherit this photo.
           recyclingKey={uri}
           alt=""
           cachePolicy="disk"
@@ -32,7 +32,7 @@ export const VehiclePhoto = memo(function VehiclePhoto({ photoUrl, size = 52 }) 
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', borderRadius: radii.field, justifyContent: 'center', overflow: 'hidden' },
