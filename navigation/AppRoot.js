@@ -1,15 +1,16 @@
 import { useFonts } from 'expo-font';
 import { hide as hideSplash } from 'expo-splash-screen';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { iconFont } from '../components/design-system';
+import { DoubleTapGuard } from '../components/DoubleTapGuard';
 import { useContentQuery } from '../hooks/useContent';
 import { useFrameSweep } from '../hooks/useFrameSweep';
 import { useStoredPreferences } from '../hooks/useStoredPreferences';
 import { useUpdateSchedule } from '../hooks/useUpdateSchedule';
 import DatabaseErrorScreen from '../screens/DatabaseErrorScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
-import { usePreferencesStore } from '../stores/preferencesStore';
+import { acknowledgeDisclaimer, usePreferencesStore } from '../stores/preferencesStore';
 import { fontFiles } from '../theme';
 import { MainTabs } from './MainTabs';
 
@@ -20,6 +21,7 @@ export function AppRoot() {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const preferencesLoaded = useStoredPreferences();
   const acknowledged = usePreferencesStore((preferences) => preferences.disclaimerAcknowledged);
+  const [justAcknowledged, setJustAcknowledged] = useState(false);
   const { data: content, error, isFetched, refetch } = useContentQuery();
   const isReady = Boolean(fontsLoaded || fontError) && preferencesLoaded && isFetched;
   useUpdateSchedule();
@@ -29,7 +31,18 @@ export function AppRoot() {
     if (isReady) hideSplash();
   }, [isReady]);
 
+  function acknowledge() {
+    acknowledgeDisclaimer();
+    setJustAcknowledged(true);
+  }
+
   if (!isReady) return null;
   if (content === undefined) return <DatabaseErrorScreen error={error} onRetry={refetch} />;
-  return acknowledged ? <MainTabs /> : <WelcomeScreen />;
+  if (!acknowledged) return <WelcomeScreen onAcknowledge={acknowledge} />;
+  return (
+    <>
+      <MainTabs />
+      {justAcknowledged && <DoubleTapGuard />}
+    </>
+  );
 }

@@ -1,6 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,7 +33,7 @@ const navigationTheme = ({ scheme, primary, canvas, surface, text, border }) => 
   colors: { ...DefaultTheme.colors, primary, background: canvas, card: surface, text, border },
 });
 
-export const MainTabs = memo(function MainTabs() {
+export function MainTabs() {
   const { t } = useTranslation();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -69,4 +68,4 @@ export const MainTabs = memo(function MainTabs() {
       </Tabs.Navigator>
     </NavigationContainer>
   );
-});
+}

@@ -5,6 +5,7 @@ import { GradientHeader } from '../components/design-system';
 import AboutScreen from '../screens/AboutScreen';
 import CheckHistoryScreen from '../screens/CheckHistoryScreen';
 import DataStatusScreen from '../screens/DataStatusScreen';
+import GuideScreen from '../screens/GuideScreen';
 import InfractionScreen from '../screens/InfractionScreen';
 import LabelReviewScreen from '../screens/LabelReviewScreen';
 import LanguageScreen from '../screens/LanguageScreen';
@@ -23,6 +24,7 @@ const DETAIL_SCREENS = {
   LabelReview: LabelReviewScreen,
   Rule: RuleScreen,
   Infraction: InfractionScreen,
+  Guide: GuideScreen,
   MyVehicles: MyVehiclesScreen,
   MyVehicleForm: MyVehicleFormScreen,
   CheckHistory: CheckHistoryScreen,

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { AppText, FeaturedIcon, PillButton, Row, RowGroup } from '../components/design-system';
 import { StandalonePage } from '../components/StandalonePage';
-import { acknowledgeDisclaimer } from '../stores/preferencesStore';
 import { spacing } from '../theme';
 
 const POINTS = [
@@ -12,7 +11,7 @@ const POINTS = [
   { icon: 'lock-closed-outline', title: 'welcome.privateTitle', text: 'welcome.private' },
 ];
 
-export default function WelcomeScreen() {
+export default function WelcomeScreen({ onAcknowledge }) {
   const { t } = useTranslation();
   return (
     <StandalonePage>
@@ -25,7 +24,7 @@ export default function WelcomeScreen() {
           <Row key={title} leading={<FeaturedIcon name={icon} />} title={t(title)} subtitle={t(text)} />
         ))}
       </RowGroup>
-      <PillButton label={t('welcome.acknowledge')} onPress={acknowledgeDisclaimer} style={styles.action} />
+      <PillButton label={t('welcome.acknowledge')} onPress={onAcknowledge} style={styles.action} />
     </StandalonePage>
   );
 }
