@@ -2,16 +2,19 @@ import {
   keyFragment,
   municipalitySearchKey,
   nameSpellings,
-  queryWords,
+  provinceCode,
+  shareSpelling,
 } from '../domain/municipalityNames.js';
+import { keyWords, namedWithSlip, queryWords, slipProofEnds } from '../domain/municipalityQuery.js';
 import { withDatabase } from './connection.js';
 
 const LONGEST_QUERY = 120;
-const NO_LIMIT = -1;
-const SELECT_LISTED = 'SELECT ineCode, name, province, verified FROM municipalities';
+const ALL_ROWS = Number.MAX_SAFE_INTEGER;
+const SELECT_LISTED = 'SELECT ineCode, name, province, verified, searchKey FROM municipalities';
+const LARGEST_FIRST = 'population DESC, searchKey, ineCode';
 const KEY_HAS = 'instr(searchKey, ?)';
 
-const toListed = (row) => ({ ...row, verified: Boolean(row.verified) });
+const toListed = ({ searchKey, ...row }) => ({ ...row, verified: Boolean(row.verified) });
 
 const joinSql = (parts, separator) => ({
   sql: parts.map((part) => part.sql).join(separator),
@@ -49,25 +52,44 @@ async function toTerms(database, words) {
   }));
 }
 
-function matchingBestFirst(terms) {
-  if (terms.length === 0) return { sql: 'ORDER BY searchKey, ineCode', values: [] };
-  const words = terms.map((term) => term.word);
+async function matchingBestFirst(database, words) {
+  if (words.length === 0) return { sql: `ORDER BY ${LARGEST_FIRST}`, values: [] };
+  const terms = await toTerms(database, keyWords(words));
   const nameWords = terms.filter((term) => term.provinces.length === 0).map((term) => term.word);
-  const mayNameProvince = nameWords.length > 0 && nameWords.length < words.length;
+  const hasOtherWords = nameWords.length > 0 && nameWords.length < words.length;
   const filter = joinSql(terms.map(inNameOrProvince), ' AND ');
-  const order = joinSql((mayNameProvince ? [words, nameWords] : [words]).map(closenessTo), ', ');
+  const order = joinSql((hasOtherWords ? [words, nameWords] : [words]).map(closenessTo), ', ');
   return {
-    sql: `WHERE ${filter.sql} ORDER BY ${order.sql}, searchKey, ineCode`,
+    sql: `WHERE ${filter.sql} ORDER BY ${order.sql}, ${LARGEST_FIRST}`,
     values: [...filter.values, ...order.values],
   };
 }
 
-/** Exact names first, then names that start with the query, then its words in any order, then the rest. */
-export async function searchMunicipalities(query, { limit = NO_LIMIT, offset = 0 } = {}) {
+/** SQLite narrows the names first, since comparing all 8,000 in JavaScript would stall a phone. */
+async function matchingWithSlip(database, words) {
+  const ends = slipProofEnds(words);
+  if (!ends) return [];
+  const candidates = await database.getAllAsync(
+    `${SELECT_LISTED} WHERE ${KEY_HAS} OR ${KEY_HAS} ORDER BY ${LARGEST_FIRST}`,
+    [keyFragment.wordStart(ends.start), keyFragment.wordEnd(ends.end)],
+  );
+  return namedWithSlip(candidates, words);
+}
+
+/**
+ * Exact names first, then names that start with the query, then its words in any order, then the rest; the
+ * larger town first in each. A slip is forgiven when nothing matches as typed.
+ */
+export async function searchMunicipalities(query, { limit = ALL_ROWS, offset = 0 } = {}) {
   if (query.length > LONGEST_QUERY) return [];
+  const words = queryWords(query);
   const rows = await withDatabase(async (database) => {
-    const { sql, values } = matchingBestFirst(await toTerms(database, queryWords(query)));
-    return database.getAllAsync(`${SELECT_LISTED} ${sql} LIMIT ? OFFSET ?`, [...values, limit, offset]);
+    const { sql, values } = await matchingBestFirst(database, words);
+    const readPage = (...page) =>
+      database.getAllAsync(`${SELECT_LISTED} ${sql} LIMIT ? OFFSET ?`, [...values, ...page]);
+    const page = await readPage(limit, offset);
+    const matchesAsTyped = page.length > 0 || (offset > 0 && (await readPage(1, 0)).length > 0);
+    return matchesAsTyped ? page : (await matchingWithSlip(database, words)).slice(offset, offset + limit);
   });
   return rows.map(toListed);
 }
@@ -77,15 +99,12 @@ export async function getMunicipality(ineCode) {
     database.getFirstAsync('SELECT * FROM municipalities WHERE ineCode = ?', [ineCode]),
   );
   if (!row) return null;
-  const { searchKey, translations, ...municipality } = toListed(row);
+  const { translations, ...municipality } = toListed(row);
   return { ...municipality, translations: JSON.parse(translations) };
 }
 
-const shareSpelling = (left, right) => nameSpellings(left).some((one) => nameSpellings(right).includes(one));
-
-// The first two digits of a code are its province, however that is spelt.
 const inSameProvince = (left, right) =>
-  left.ineCode.startsWith(right.ineCode.slice(0, 2)) || shareSpelling(left.province, right.province);
+  provinceCode(left.ineCode) === provinceCode(right.ineCode) || shareSpelling(left.province, right.province);
 
 /** The stored municipality with a place's code, or else the only one with its name in its province, or null. */
 export const matchMunicipality = (place) =>

@@ -1,16 +1,16 @@
-import { fold, foldedWords } from '../utils/text.js';
+import { foldedWords } from '../utils/text.js';
 
-const ARTICLES = 'el|la|los|las|l|els|les|es|sa|ses|o|a|os|as|illes';
+export const ARTICLES = 'el|la|los|las|l|els|les|es|sa|ses|o|a|os|as|illes';
 const TRAILING_ARTICLE = new RegExp(`^(.+), (${ARTICLES})(['’]?)$`, 'i');
 const LEADING_ARTICLE = new RegExp(`^(?:${ARTICLES}) `);
-const NAME_PUNCTUATION = /[\s,.'’`´·/()-]+/;
 
 function leadWithArticle(name) {
   const [, noun, article, apostrophe] = TRAILING_ARTICLE.exec(name) ?? [];
   return noun ? `${article}${apostrophe || ' '}${noun}` : name;
 }
 
-const inReadingOrder = (name) => (name.includes(',') ? name.split('/').map(leadWithArticle).join('/') : name);
+export const inReadingOrder = (name) =>
+  name.includes(',') ? name.split('/').map(leadWithArticle).join('/') : name;
 
 /** A municipality or province as a heading shows it: `Coruña, A` gives `A Coruña`. */
 export function municipalityDisplayName(name) {
@@ -30,16 +30,24 @@ export function nameSpellings(name) {
   return spellings;
 }
 
-/** `Coruña, A` gives `/ a coruna / coruna /`. Keys sort as the names that are shown do. */
-export const municipalitySearchKey = (name) => `/ ${nameSpellings(name).join(' / ')} /`;
+export const shareSpelling = (left, right) =>
+  nameSpellings(left).some((spelling) => nameSpellings(right).includes(spelling));
 
-/** What a search key contains when the name equals, starts with, or has a word that starts with some text. */
+/** The first two digits of an INE code. */
+export const provinceCode = (ineCode) => ineCode.slice(0, 2);
+
+/** `Coruña, A` gives `/ a coruna / coruna /`, and other names follow. Keys sort as the names that are shown do. */
+export function municipalitySearchKey(name, otherNames) {
+  const spellings = otherNames ? [name, ...otherNames].flatMap(nameSpellings) : nameSpellings(name);
+  return `/ ${spellings.join(' / ')} /`;
+}
+
+export const spellingsInKey = (searchKey) => searchKey.slice(2, -2).split(' / ');
+
+/** What a search key contains when the name equals, starts with, or has a word that starts or ends with some text. */
 export const keyFragment = {
   wholeName: (text) => `/ ${text} /`,
   nameStart: (text) => `/ ${text}`,
   wordStart: (text) => ` ${text}`,
+  wordEnd: (text) => `${text} `,
 };
-
-/** Splits only at the punctuation that names have, so any other character must be found as typed. */
-export const queryWords = (query) =>
-  fold(inReadingOrder(query.trim())).split(NAME_PUNCTUATION).filter(Boolean);

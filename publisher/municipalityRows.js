@@ -1,24 +1,59 @@
 import topology from 'es-atlas/es/municipalities.json' with { type: 'json' };
 
+import { nameSpellings, provinceCode, shareSpelling } from '../domain/municipalityNames.js';
+import populations from './townPopulations.json' with { type: 'json' };
+
 // Higher codes are shared lands and Gibraltar.
 const LAST_PROVINCE_CODE = '52';
 
-function atlasMunicipalities() {
+function readAtlas() {
   const { objects } = topology;
   const provinces = new Map(objects.provinces.geometries.map(({ id, properties }) => [id, properties.name]));
-  return objects.municipalities.geometries
-    .filter(({ id }) => id.slice(0, 2) <= LAST_PROVINCE_CODE)
-    .map(({ id, properties }) => ({
-      ineCode: id,
-      name: properties.name,
-      province: provinces.get(id.slice(0, 2)),
-    }));
+  return new Map(
+    objects.municipalities.geometries
+      .filter(({ id }) => provinceCode(id) <= LAST_PROVINCE_CODE)
+      .map(({ id, properties: { name } }) => [
+        id,
+        { ineCode: id, name, province: provinces.get(provinceCode(id)), population: populations[id] },
+      ]),
+  );
+}
+
+const ATLAS = readAtlas();
+
+/** A renamed town is still found by the name that it had. */
+function overriding(known, row) {
+  const town = { ...known, ...row };
+  const otherNames = town.otherNames ?? [];
+  if (!known || !Array.isArray(otherNames)) return town;
+  const spellings = [town.name, ...otherNames].flatMap((name) => nameSpellings(String(name)));
+  const isFound = nameSpellings(known.name).every((spelling) => spellings.includes(spelling));
+  return isFound ? town : { ...town, otherNames: [...otherNames, known.name] };
 }
 
 /** Every municipality. The overridden ones come first, so that a row's number is the one in the file. */
 export function allMunicipalities(overrides) {
-  const atlas = new Map(atlasMunicipalities().map((row) => [row.ineCode, row]));
-  const overridden = overrides.map((row) => ({ ...atlas.get(row.ineCode), ...row }));
-  for (const { ineCode } of overrides) atlas.delete(ineCode);
-  return [...overridden, ...atlas.values()];
+  const overridden = new Set(overrides.map((row) => row.ineCode));
+  return [
+    ...overrides.map((row) => overriding(ATLAS.get(row.ineCode), row)),
+    ...[...ATLAS.values()].filter(({ ineCode }) => !overridden.has(ineCode)),
+  ];
+}
+
+/** A postcode looks like an INE code, and is often another town's. So a row about a town's rules names it too. */
+export function* misnamedTownFaults({ ineCode, name, otherNames, verified, councilUrl }) {
+  if (!verified && !councilUrl) return;
+  const coded = ATLAS.get(ineCode);
+  const whose = `${ineCode} is ${coded ? `the INE code of ${coded.name}` : 'no INE code'}`;
+  if (!name) {
+    yield ['name', `Name the town too, to guard against a wrong code: ${whose}`];
+    return;
+  }
+  const goesBy = (town, names) => names.some((each) => shareSpelling(town.name, String(each)));
+  if (coded && goesBy(coded, [name, otherNames ?? []].flat())) return;
+
+  const namesakes = [...ATLAS.values()].filter((town) => goesBy(town, [name]));
+  const codes = namesakes.map((town) => `${town.ineCode} (${town.province})`).join(' or ');
+  if (codes) yield ['ineCode', `${whose}. ${name} is ${codes}. Is this its postcode?`];
+  else if (coded) yield ['name', `${whose}. If that town was renamed, list its former name in otherNames`];
 }

@@ -63,7 +63,7 @@ describe('among a few awkward names', () => {
     expect(await searchMunicipalities('a '.repeat(50_000))).toEqual([]);
   });
 
-  test('an empty query pages alphabetically', async () => {
+  test('an empty query pages towns of no known size alphabetically', async () => {
     expect(await searchMunicipalities(' ', { limit: 2 })).toEqual([
       { ineCode: '15030', name: 'Coruña, A', province: 'Coruña, A', verified: false },
       { ineCode: '08019', name: 'Barcelona', province: 'Barcelona', verified: true },
@@ -76,6 +76,8 @@ describe('among a few awkward names', () => {
       ineCode: '08019',
       name: 'Barcelona',
       province: 'Barcelona',
+      population: null,
+      councilUrl: null,
       ...LOCAL_RULES,
     });
     expect(await getMunicipality('28079')).toMatchObject({ verified: false, translations: null });
@@ -93,6 +95,58 @@ describe('among a few awkward names', () => {
     ['nothing to a nameless new code', ['28999', '', ''], undefined],
   ])('matches %s', async (_how, [ineCode, name, province], matchedCode) => {
     expect((await matchMunicipality({ ineCode, name, province }))?.ineCode).toBe(matchedCode);
+  });
+});
+
+describe('by the names that people use', () => {
+  beforeAll(() =>
+    storeMunicipalities([
+      ['28078', 'Madarcos', 'Madrid'],
+      ['28079', 'Madrid', 'Madrid', { population: 3_000_000 }],
+      ['17079', 'Girona', 'Girona', { otherNames: ['Gerona'], councilUrl: 'https://example.org/by-law' }],
+      ['15030', 'A Coruña', 'A Coruña', { population: 200_000 }],
+      ['09112', 'Coruña del Conde', 'Burgos'],
+      ['15036', 'Ferrol', 'A Coruña'],
+      ['07040', 'Palma', 'Illes Balears', { otherNames: ['Palma de Mallorca'], population: 400_000 }],
+      ['21054', 'La Palma del Condado', 'Huelva'],
+      ['38038', 'Santa Cruz de Tenerife', 'Santa Cruz de Tenerife'],
+      ['13034', 'Ciudad Real', 'Ciudad Real'],
+      ['46212', 'Real', 'València/Valencia'],
+      ['41034', 'Coria del Río', 'Sevilla', { population: 30_000 }],
+      ['10067', 'Coria', 'Cáceres'],
+      ['30037', 'Torre-Pacheco', 'Murcia'],
+    ]),
+  );
+
+  test.each([
+    ['another name', 'gerona', 'Girona'],
+    ['a longer name', 'Palma de Mallorca', 'Palma'],
+    ['a translated article', 'La Coruña', 'A Coruña'],
+    ['an added article', 'El Ferrol', 'Ferrol'],
+    ['an article that tells two apart', 'la palma', 'La Palma del Condado'],
+    ['an abbreviation', 'Sta. Cruz', 'Santa Cruz de Tenerife'],
+    ['the larger town', 'mad', 'Madrid'],
+    ['the exact name before a larger town', 'coria', 'Coria'],
+    ['a word for the town', 'Madrid capital', 'Madrid'],
+    ['that word in a name', 'ciudad real', 'Ciudad Real'],
+    ['a wrong letter', 'madriz', 'Madrid'],
+    ['a wrong first letter', 'jirona', 'Girona'],
+    ['swapped letters', 'mardid', 'Madrid'],
+    ['a missing letter in one word', 'santa cruz tenerfe', 'Santa Cruz de Tenerife'],
+    ['a missing space', 'torrepacheco', 'Torre-Pacheco'],
+  ])('%s: "%s" finds %s first', async (_kind, query, name) => {
+    expect(await namesFor(query, { limit: 1 })).toEqual([name]);
+  });
+
+  test('slips are not offered after the last page of what matched as typed', async () => {
+    expect(await namesFor('coria', { limit: 2, offset: 2 })).toEqual([]);
+  });
+
+  test("an unverified town keeps its council's link", async () => {
+    expect(await getMunicipality('17079')).toMatchObject({
+      verified: false,
+      councilUrl: 'https://example.org/by-law',
+    });
   });
 });
 

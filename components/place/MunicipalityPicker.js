@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { municipalityDisplayName } from '../../domain/municipalityNames';
@@ -14,7 +14,7 @@ import {
   StatusTag,
 } from '../design-system';
 
-export const MunicipalityRow = memo(function MunicipalityRow({ municipality, onPick }) {
+export function MunicipalityRow({ municipality, onPick }) {
   const { t } = useTranslation();
   return (
     <Row
@@ -26,7 +26,7 @@ export const MunicipalityRow = memo(function MunicipalityRow({ municipality, onP
       {municipality.verified && <StatusTag tone="info" label={t('place.hasLocalRules')} />}
     </Row>
   );
-});
+}
 
 export function MunicipalityPicker({ onPick, onClose }) {
   const { t } = useTranslation();
@@ -39,6 +39,7 @@ export function MunicipalityPicker({ onPick, onClose }) {
       </PinnedBar>
       <ListPage
         data={rows}
+        keyExtractor={({ ineCode }) => ineCode}
         restartKey={text}
         renderItem={({ item }) => <MunicipalityRow municipality={item} onPick={onPick} />}
         onEndReached={loadMore}
