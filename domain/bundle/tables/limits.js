@@ -1,5 +1,5 @@
 import * as v from 'valibot';
 
-import { text } from '../fields.js';
+import { amount, day, orNull, text } from '../fields.js';
 
-export const limitSchema = v.object({ id: text });
+export const limitSchema = v.object({ id: text, day: orNull(day), value: orNull(amount) });

@@ -1,5 +1,11 @@
 import * as v from 'valibot';
 
-import { text } from '../fields.js';
+import { day, orNull, text, translationsOf } from '../fields.js';
 
-export const milestoneSchema = v.object({ id: text });
+export const milestoneSchema = v.object({
+  id: text,
+  day,
+  text,
+  ruleId: orNull(text),
+  translations: translationsOf('text'),
+});

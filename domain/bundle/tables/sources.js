@@ -1,5 +1,10 @@
 import * as v from 'valibot';
 
-import { text } from '../fields.js';
+import { text, translationsOf } from '../fields.js';
 
-export const sourceSchema = v.object({ id: text });
+export const sourceSchema = v.object({
+  id: text,
+  address: text,
+  name: text,
+  translations: translationsOf('name'),
+});

@@ -1,0 +1,50 @@
+import { certifiedListDate, findById, vehicleName } from '../catalog.js';
+import { limitsOf } from './limits.js';
+import { situationOf, SITUATIONS } from './situations.js';
+
+/**
+ * @typedef {object} Answer Whether a scooter may be ridden, as plain JSON.
+ * @property {import('./situations.js').AnswerCode} code
+ * @property {string} situation The id of its sentence in the `answers` table.
+ * @property {'success' | 'info' | 'warning' | 'error'} tone
+ * @property {import('./situations.js').Question | null} question What would settle a conditional answer.
+ * @property {string[]} fines The infractions that riding it today would be, on account of what it is.
+ * @property {{ id: string, from: string } | null} comingFine
+ * @property {object} values What its sentence mentions.
+ */
+
+const FINED_TODAY = ['notVmp', 'noRiding'];
+const FINED_LATER = ['allowance', 'lastDay'];
+
+/** `{number}` and the like, in a sentence of the `answers` table. */
+export const PLACEHOLDER = /\{(\w+)\}/g;
+
+/** @returns {Answer} */
+export function answerFor(subject, state, content, day) {
+  const limits = limitsOf(content);
+  const { deadline, lastDay, banDay, cutOff } = limits;
+  const situation = situationOf(subject, { state, limits, day });
+  const { code, tone, question } = SITUATIONS[situation];
+  const fine = findById(content.answers, situation)?.infractionId;
+  const model = subject.numberOwner ?? subject.vehicle;
+  const number = subject.plateNumber ?? model?.certificateNo ?? null;
+  return {
+    code,
+    situation,
+    tone,
+    question: question === 'plateMatches' && !number ? null : question,
+    fines: fine && FINED_TODAY.includes(code) ? [fine] : [],
+    comingFine: fine && FINED_LATER.includes(code) ? { id: fine, from: banDay } : null,
+    values: {
+      number,
+      model: model && vehicleName(model),
+      speed: subject.figures.maxSpeedKmh,
+      speedLimit: subject.brokenSpeedLimit,
+      listDate: certifiedListDate(content.vehicles),
+      deadline,
+      lastDay,
+      banDay,
+      cutOff,
+    },
+  };
+}
