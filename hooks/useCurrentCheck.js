@@ -1,40 +1,27 @@
-import { useEffect, useMemo } from 'react';
+import { findById } from '../domain/catalog';
+import { cluesOfSaved } from '../domain/savedVehicle';
+import { amendChoice, useCheckStore } from '../stores/checkStore';
+import { useCatalogVehicles, useMyVehicle, useUpdateMyVehicle } from './useMyVehicles';
 
-import { saveCheckRecord } from '../db/checkRecords';
-import { checkVehicle } from '../domain/check/checkVehicle';
-import { resolveSubject } from '../domain/check/subject';
-import { useCheckStore } from '../stores/checkStore';
-import { usePlaceStore } from '../stores/placeStore';
-import { QUERY_KEYS } from '../stores/queryKeys';
-import { useDatabaseWrite } from './useDatabaseAccess';
-import { useLegalDay } from './useLegalDay';
-import { useMyVehicles } from './useMyVehicles';
+function currentClues(choice, saved, vehicles) {
+  if (choice?.myVehicleId) return saved ? cluesOfSaved(saved) : null;
+  return choice?.vehicleId && !findById(vehicles, choice.vehicleId) ? null : choice;
+}
 
-/** The check of the chosen vehicle, null while there is none. Records it in the history, once. */
-export function useCurrentCheck(content) {
-  const { checkId, choice } = useCheckStore();
-  const { place } = usePlaceStore();
-  const myVehicles = useMyVehicles().data;
-  const day = useLegalDay();
-  const { mutate: record, isError: recordFailed } = useDatabaseWrite(saveCheckRecord, [
-    QUERY_KEYS.checkRecords,
-  ]);
+/**
+ * The scooter on Check. `clues` is null while there is none, and once it has been deleted or has left the catalog.
+ * `amend(changes, onDone)` replaces its `given`, `label` or `doneSteps`, for good if it is a saved one.
+ */
+export function useCurrentCheck() {
+  const choice = useCheckStore((check) => check.choice);
+  const saved = useMyVehicle(choice?.myVehicleId) ?? null;
+  const vehicles = useCatalogVehicles();
+  const { mutate, isError } = useUpdateMyVehicle();
 
-  const check = useMemo(() => {
-    const subject = choice && content && resolveSubject(choice, content.vehicles, myVehicles ?? []);
-    return subject && { ...subject, ...checkVehicle(subject.vehicle, content, day), day };
-  }, [choice, content, myVehicles, day]);
-
-  useEffect(() => {
-    if (!check) return;
-    record({
-      id: checkId,
-      vehicleId: check.vehicle.id,
-      myVehicleId: check.saved?.id ?? null,
-      ineCode: place?.ineCode ?? null,
-      resultSummary: { ...check.counts, warning: check.warning },
-    });
-  }, [check, checkId, place, record]);
-
-  return { check, recordFailed };
+  function amend(changes, onDone) {
+    if (saved) return mutate({ id: saved.id, ...changes }, { onSuccess: onDone });
+    amendChoice(changes);
+    onDone?.();
+  }
+  return { clues: currentClues(choice, saved, vehicles), saved, amend, amendFailed: isError };
 }

@@ -1,23 +1,32 @@
 import { isCertified } from '../domain/catalog.js';
+import { legalDay } from '../domain/check/legalDay.js';
+import { vmpLimits } from '../domain/check/vmpLimits.js';
+import { VEHICLE_FIELDS } from '../domain/vehicleFields.js';
 
-const VMP_MAX_SPEED_KMH = 25;
-const LEGAL_MASS_LIMIT_KG = 50;
-const GUARANTEED_BY_CERTIFICATE = { hasLights: true, hasBell: true, hasReflectors: true };
+const GUARANTEED_BY_CERTIFICATE = Object.fromEntries(
+  VEHICLE_FIELDS.filter((field) => field.guaranteed).map(({ name }) => [name, true]),
+);
 
 /** Editors write days. Noon shows as the same day wherever the phone is. */
 export const momentOf = (date) => (/^\d{4}-\d\d-\d\d$/.test(date) ? `${date}T12:00:00Z` : date);
 
-function categoryOf({ maxSpeedKmh, use }) {
-  if (maxSpeedKmh > VMP_MAX_SPEED_KMH) return 'other';
+function categoryOf({ maxSpeedKmh, use }, limits) {
+  if (limits.brokenSpeedLimit(maxSpeedKmh)) return 'other';
   return use === 'cargo' ? 'B' : 'A';
 }
 
-/** A vehicle as published, from its row in vehicles.yaml. */
-export const publishedVehicle = (row) => ({
-  ...row,
-  ...(isCertified(row) && GUARANTEED_BY_CERTIFICATE),
-  category: categoryOf(row),
-  // A shop weight includes the battery and the legal mass does not, so it can never prove a failure.
-  massKg: row.massKg >= LEGAL_MASS_LIMIT_KG ? null : row.massKg,
-  updatedAt: momentOf([row.updatedAt, row.verifiedAt].filter(Boolean).sort().at(-1)),
-});
+/** The vehicles as published today, from the rows of vehicles.yaml and rules.yaml. */
+export function publishedVehicles(rows, rules) {
+  const limits = vmpLimits(rules, legalDay(Date.now()));
+  return rows.map((row) => ({
+    ...row,
+    ...(isCertified(row) && GUARANTEED_BY_CERTIFICATE),
+    category: categoryOf(row, limits),
+    massKg: limits.testableMass(row.massKg),
+    updatedAt: momentOf([row.updatedAt, row.verifiedAt].filter(Boolean).sort().at(-1)),
+  }));
+}
+
+const ceiling = (field, operator, value) => ({ kind: 'requirement', field, operator, value });
+export const publishedVehicle = (row) =>
+  publishedVehicles([row], [ceiling('maxSpeedKmh', 'lte', 25), ceiling('massKg', 'lt', 50)])[0];

@@ -1,152 +1,104 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import {
-  AppText,
-  ConfirmDialog,
-  Notice,
-  Panel,
-  PillButton,
-  RowGroup,
-  ScrollPage,
-  SectionHeader,
-  TextButton,
-  Wrap,
-} from '../components/design-system';
+import { AnswerCard } from '../components/answer/AnswerCard';
+import { SaveAndShare } from '../components/answer/SaveAndShare';
+import { AppText, DetailRow, PillButton, RowGroup, ScrollPage, SectionHeader, Wrap } from '../components/design-system';
 import { Disclaimer } from '../components/Disclaimer';
 import { RemovedByUpdate } from '../components/updates/RemovedByUpdate';
 import { CertificateTag } from '../components/vehicle/CertificateTag';
-import { IdentityWarning } from '../components/vehicle/IdentityWarning';
 import { TechnicalTable } from '../components/vehicle/TechnicalTable';
 import { VehiclePhoto } from '../components/vehicle/VehiclePhoto';
-import { vehicleSummary } from '../components/vehicle/vehicleSummary';
-import { otherNames, statusSentence, verifiedText } from '../components/vehicle/vehicleWording';
-import { SourceRow } from '../components/WebLink';
-import { certifiedListDate, findById } from '../domain/catalog';
-import { useContent } from '../hooks/useContent';
+import { VehicleSources } from '../components/vehicle/VehicleSources';
+import { labelText } from '../components/vehicle/vehicleWording';
+import { useAssessment } from '../hooks/useAssessment';
 import { useOpenCheck } from '../hooks/useOpenTab';
-import { useShareSummary } from '../hooks/useShareSummary';
+import { useVehicleNames } from '../hooks/useVehicleNames';
 import { spacing } from '../theme';
 
+/** `label` is what a scan read of the unit, when the user came from one. */
 export default function VehicleSheetScreen({ route, navigation }) {
   const { t } = useTranslation();
-  const { id, warning = null } = route.params;
-  const { vehicles } = useContent();
   const openCheck = useOpenCheck();
-  const sharing = useShareSummary();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const vehicle = findById(vehicles, id);
-  const listDate = certifiedListDate(vehicles);
+  const { id, label } = route.params;
+  const clues = label ? { vehicleId: id, label } : { vehicleId: id };
+  const assessment = useAssessment(clues);
+  const vehicle = assessment?.subject.vehicle;
 
-  function openForm() {
-    setIsConfirming(false);
-    navigation.navigate('MyVehicleForm', { saved: { vehicleId: id } });
-  }
-
-  if (!vehicle) return <RemovedByUpdate />;
-  const question = `vehicle.confirm.${vehicle.certificateNo ? 'number' : 'noNumber'}`;
+  if (vehicle?.id !== id) return <RemovedByUpdate />;
   return (
     <ScrollPage>
-      <IdentityWarning warning={warning} />
-      <Identity vehicle={vehicle} warning={warning} listDate={listDate} />
-      <PillButton
-        label={t('vehicle.check')}
-        icon="shield-checkmark-outline"
-        onPress={() => openCheck({ vehicleId: id, warning })}
+      <Heading vehicle={vehicle} label={label} />
+      <AnswerCard
+        assessment={assessment}
+        onGive={(given) => openCheck({ ...clues, given })}
+        onAsk={(fields) => navigation.navigate('Questions', { clues, fields })}
       />
-      <Wrap style={styles.actions}>
-        <TextButton
-          label={t('vehicle.save')}
-          icon="bookmark-outline"
-          onPress={warning ? () => setIsConfirming(true) : openForm}
-        />
-        <TextButton
-          label={t('vehicle.share')}
-          icon="share-outline"
-          disabled={sharing.isPending}
-          onPress={() => sharing.mutate(vehicleSummary(t, vehicle, { warning, listDate }))}
-        />
-      </Wrap>
-      {sharing.isError && <Notice tone="error" text={t('vehicle.shareFailed')} />}
+      <PillButton label={t('vehicle.check')} icon="shield-checkmark-outline" onPress={() => openCheck(clues)} />
+      <SaveAndShare clues={clues} assessment={assessment} />
       <Disclaimer />
+      <SectionHeader title={t('vehicle.identification')} />
+      <Identification vehicle={vehicle} label={label} />
       <SectionHeader title={t('vehicle.technicalData')} />
-      <TechnicalTable vehicle={vehicle} />
-      <Sources vehicle={vehicle} />
-      {isConfirming && (
-        <ConfirmDialog
-          title={t(`${question}.title`, { number: vehicle.certificateNo })}
-          text={t(`${question}.text`)}
-          confirmLabel={t(`${question}.yes`)}
-          onConfirm={openForm}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
+      <TechnicalTable subject={assessment.subject} />
+      <VehicleSources vehicle={vehicle} />
     </ScrollPage>
   );
 }
 
-function Identity({ vehicle, warning, listDate }) {
-  const { t } = useTranslation();
+function Heading({ vehicle, label }) {
+  const { title, subtitle } = useVehicleNames()(vehicle);
+  const number = label?.plateNumber ?? vehicle.certificateNo;
   return (
-    <Panel>
-      <View style={styles.identity}>
-        <VehiclePhoto photoUrl={vehicle.photoUrl} size={88} />
-        <View style={styles.names}>
-          <AppText variant="overline" tone="primary">
-            {vehicle.brand}
-          </AppText>
-          <AppText variant="title" role="heading" aria-level={2}>
-            {vehicle.model}
-          </AppText>
-        </View>
-      </View>
-      {otherNames(t, vehicle).map((name) => (
-        <AppText key={name} variant="secondary">
-          {name}
+    <View style={styles.heading}>
+      <VehiclePhoto photoUrl={vehicle.photoUrl} size={80} />
+      <View style={styles.names}>
+        <AppText variant="section" role="heading" aria-level={2}>
+          {title}
         </AppText>
-      ))}
-      <View>
-        <AppText variant="caption" tone="muted">
-          {t('vehicle.certificateNo')}
-        </AppText>
+        {subtitle && (
+          <AppText variant="secondary" tone="muted">
+            {subtitle}
+          </AppText>
+        )}
         <Wrap>
-          <AppText variant={vehicle.certificateNo ? 'largeCode' : 'body'} selectable>
-            {vehicle.certificateNo ?? t('common.noData')}
-          </AppText>
+          {number && (
+            <AppText variant="largeCode" selectable>
+              {number}
+            </AppText>
+          )}
           <View style={styles.tag}>
-            <CertificateTag status={vehicle.certificateStatus} warning={warning} />
+            <CertificateTag vehicle={vehicle} label={label} />
           </View>
         </Wrap>
       </View>
-      <AppText variant="secondary" tone="muted">
-        {statusSentence(t, vehicle, listDate)}
-      </AppText>
-    </Panel>
+    </View>
   );
 }
 
-function Sources({ vehicle }) {
+/** The model as the catalog spells it, which is how its plate and DGT's list do. */
+function Identification({ vehicle, label }) {
   const { t } = useTranslation();
+  const details = Object.entries({
+    onTheLabel: label && labelText(t, label),
+    brand: vehicle.brand,
+    model: vehicle.model,
+    version: vehicle.version,
+    modelNumber: vehicle.certificateNo ?? t('common.noData'),
+  });
   return (
     <RowGroup>
-      <SourceRow title={t('vehicle.source')} source={vehicle.sourceRef}>
-        <AppText variant="secondary">{verifiedText(t, vehicle.verifiedAt)}</AppText>
-      </SourceRow>
-      {vehicle.figuresSourceRef && (
-        <SourceRow title={t('vehicle.figuresSource')} source={vehicle.figuresSourceRef}>
-          {vehicle.figuresTrust && (
-            <AppText variant="secondary">{t(`vehicle.trust.${vehicle.figuresTrust}`)}</AppText>
-          )}
-        </SourceRow>
-      )}
+      {details
+        .filter(([, value]) => value)
+        .map(([name, value]) => (
+          <DetailRow key={name} label={t(`vehicle.${name}`)} value={value} />
+        ))}
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.lg },
-  names: { flexShrink: 1 },
+  heading: { alignItems: 'center', flexDirection: 'row', gap: spacing.lg },
+  names: { flex: 1, gap: spacing.xs },
   tag: { maxWidth: '100%' },
-  actions: { columnGap: spacing.lg, justifyContent: 'space-evenly', marginVertical: -spacing.xs, rowGap: 0 },
 });

@@ -1,7 +1,14 @@
-import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
-export const useCheckStore = create(() => ({ checkId: null, choice: null }));
+/** `choiceCount` tells a new choice from more facts about the same one. */
+export const useCheckStore = create(() => ({ choice: null, choiceCount: 0, awaitsDocument: false }));
 
-/** `choice` is `{ myVehicleId }`, or `{ vehicleId, warning }` with the scanner's warning if there was one. */
-export const chooseVehicleToCheck = (choice) => useCheckStore.setState({ checkId: randomUUID(), choice });
+/** `choice` is the clues of a scooter, or `{ myVehicleId }` for a saved one, which keeps its own. */
+export const chooseVehicleToCheck = (choice) =>
+  useCheckStore.setState(({ choiceCount }) => ({ choice, choiceCount: choiceCount + 1, awaitsDocument: false }));
+
+export const amendChoice = (changes) =>
+  useCheckStore.setState(({ choice }) => ({ choice: { ...choice, ...changes } }));
+
+/** While Check has sent the user to scan a data sheet, the scanner's review offers to bring it back. */
+export const setAwaitsDocument = (awaitsDocument) => useCheckStore.setState({ awaitsDocument });

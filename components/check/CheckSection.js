@@ -5,16 +5,19 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText, RowGroup, SectionHeader, Stack, TextButton } from '../design-system';
 
-export const ROWS_PREVIEWED = 3;
+const ROWS_PREVIEWED = 3;
+const ROWS_ADDED = 40;
 
-/** A titled group that shows its first `preview` rows until the user asks for all. */
-export function CheckSection({ name, note, rows, preview = ROWS_PREVIEWED, children }) {
+/** A titled group that mounts its first `preview` rows, and more each time that the user asks. */
+export function CheckSection({ name, note, rows, renderRow = (row) => row, preview = ROWS_PREVIEWED, children, ref }) {
   const { t } = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [added, setAdded] = useState(0);
   const title = t(`check.sections.${name}`);
   const remark = note ?? (rows.length === 0 && !children ? t('check.nothingListed') : null);
+  const hidden = rows.length - preview - added;
+  const more = t(hidden > ROWS_ADDED ? 'check.showMore' : 'check.showAll', { total: rows.length });
   return (
-    <Stack role="group" aria-label={title}>
+    <Stack ref={ref} role="group" aria-label={title}>
       <SectionHeader title={title} />
       {children}
       {remark && (
@@ -24,13 +27,13 @@ export function CheckSection({ name, note, rows, preview = ROWS_PREVIEWED, child
       )}
       {rows.length > 0 && (
         <RowGroup>
-          {isExpanded ? rows : rows.slice(0, preview)}
+          {rows.slice(0, preview + added).map(renderRow)}
           {rows.length > preview && (
             <TextButton
-              label={isExpanded ? t('check.showFewer') : t('check.showAll', { total: rows.length })}
-              icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-              aria-expanded={isExpanded}
-              onPress={() => setIsExpanded(!isExpanded)}
+              label={hidden > 0 ? more : t('check.showFewer')}
+              icon={hidden > 0 ? 'chevron-down' : 'chevron-up'}
+              aria-expanded={hidden <= 0}
+              onPress={() => setAdded(hidden > 0 ? added + ROWS_ADDED : 0)}
               style={styles.toggle}
             />
           )}

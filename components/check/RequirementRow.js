@@ -1,36 +1,62 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 
-import { CERTIFICATE_FIELD } from '../../domain/check/requirements';
+import { CERTIFICATE_FIELD } from '../../domain/check/chooseRules';
 import { useContentText } from '../../hooks/useContentText';
-import { AppText, Row, Wrap } from '../design-system';
-import { figureText, figureWithCaveat } from '../vehicle/vehicleWording';
-import { ResultTag } from './ResultTag';
+import { spacing } from '../../theme';
+import { AppText, Row, StatusTag, Touchable, Wrap } from '../design-system';
+import { factText, figureText } from '../vehicle/vehicleWording';
 
-function valueBesideLimit(t, vehicle, { field, rule }) {
-  if (field === CERTIFICATE_FIELD) {
-    return [t(`vehicle.certificateStatus.${vehicle.certificateStatus}`), vehicle.certificateNo];
-  }
-  const limit =
-    rule.operator && t(`check.limits.${rule.operator}`, { limit: figureText(t, field, rule.value) });
-  return [figureWithCaveat(t, vehicle, field), limit];
+function valueText(t, { subject, badge, answer }, field) {
+  if (field !== CERTIFICATE_FIELD) return field && factText(t, subject, field);
+  const number = subject.certainty === 'noNumber' ? subject.plateNumber : answer.values.number;
+  return [t(`vehicle.certificateStatus.${badge.key}`), number].filter(Boolean).join(' · ');
 }
 
-export function RequirementRow({ requirement, vehicle, warning }) {
+const limitText = (t, { field, rule }) =>
+  field && rule?.operator && t(`check.limits.${rule.operator}`, { limit: figureText(t, field, rule.value) });
+
+export function RequirementRow({ requirement, assessment }) {
   const { t, textOf } = useContentText();
   const navigation = useNavigation();
-  const { rule, field, result, dependsOnType } = requirement;
+  const { rule, field, mark, caveat } = requirement;
+  const title = rule ? textOf(rule, 'title') : t('vehicle.fields.certificateStatus');
+  const value = valueText(t, assessment, field);
+  const tag = <StatusTag tone={mark.tone} label={t(`check.results.${mark.key}`)} />;
+  const openRule = rule ? () => navigation.push('Rule', { id: rule.id }) : undefined;
+
+  if (mark.key === 'pass') {
+    const Container = rule ? Touchable : View;
+    return (
+      <Container onPress={openRule} style={styles.compact}>
+        <AppText variant="secondary" style={styles.words}>
+          {title}
+          <AppText variant="caption" tone="muted">{`\n${value}`}</AppText>
+        </AppText>
+        <View>{tag}</View>
+      </Container>
+    );
+  }
   return (
-    <Row
-      title={rule ? textOf(rule, 'title') : t('vehicle.fields.certificateStatus')}
-      onPress={rule ? () => navigation.push('Rule', { id: rule.id }) : undefined}
-    >
+    <Row title={title} onPress={openRule}>
       <Wrap>
-        <ResultTag result={result} warning={field === CERTIFICATE_FIELD && warning} />
+        {tag}
         <AppText variant="secondary" tone="muted">
-          {valueBesideLimit(t, vehicle, requirement).filter(Boolean).join(' · ')}
+          {[value, limitText(t, requirement)].filter(Boolean).join(' · ')}
         </AppText>
       </Wrap>
-      {dependsOnType && <AppText variant="secondary">{t('check.dependsOnType')}</AppText>}
+      {caveat && <AppText variant="secondary">{t(`check.caveats.${caveat}`)}</AppText>}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  compact: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+  },
+  words: { flex: 1 },
+});

@@ -1,13 +1,18 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { modelBadge } from '../../domain/answer/tones';
+import { useAssessment } from '../../hooks/useAssessment';
 import { StatusTag } from '../design-system';
 
-const STATUS_TONES = { valid: 'success', expired: 'error', none: 'error', unknown: 'warning' };
-
-/** A model's certificate says nothing of a unit that we are unsure is that model, so a warning takes the green. */
-export const CertificateTag = memo(function CertificateTag({ status, warning }) {
+function Badge({ badge }) {
   const { t } = useTranslation();
-  if (warning && status === 'valid') return <StatusTag tone="warning" label={t('vehicle.listedButUnsure')} />;
-  return <StatusTag tone={STATUS_TONES[status]} label={t(`vehicle.certificateStatus.${status}`)} />;
-});
+  return <StatusTag tone={badge.tone} label={t(`vehicle.certificateStatus.${badge.key}`)} />;
+}
+
+function ScannedBadge({ vehicle, label }) {
+  return <Badge badge={useAssessment({ vehicleId: vehicle.id, label }).badge} />;
+}
+
+/** A model's certificate status, or that of the unit whose `label` was scanned. */
+export const CertificateTag = ({ vehicle, label }) =>
+  label ? <ScannedBadge vehicle={vehicle} label={label} /> : <Badge badge={modelBadge(vehicle)} />;

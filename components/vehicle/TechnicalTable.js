@@ -1,25 +1,27 @@
 import { useTranslation } from 'react-i18next';
 
+import { VEHICLE_FIELDS } from '../../domain/vehicleFields';
 import { DetailRow, RowGroup } from '../design-system';
-import { figureCaveat, figureText, TECHNICAL_FIELDS } from './vehicleWording';
+import { factNote, figureText } from './vehicleWording';
 
-export function TechnicalTable({ vehicle }) {
+const SHOWN_FACTS = [...VEHICLE_FIELDS.map(({ name }) => name), 'selfBalancing'];
+
+export function TechnicalTable({ subject }) {
   const { t } = useTranslation();
-  const values = { ...vehicle, category: vehicle.category && t(`vehicle.category.${vehicle.category}`) };
+  const { category } = subject.figures;
+  const row = (field, value, note) => (
+    <DetailRow
+      key={field}
+      label={t(`vehicle.fields.${field}`)}
+      value={figureText(t, field, value)}
+      valueTone={value === null ? 'muted' : undefined}
+      note={note}
+    />
+  );
   return (
     <RowGroup>
-      {[...TECHNICAL_FIELDS, 'selfBalancing', 'category'].map((field) => {
-        const caveat = figureCaveat(vehicle, field);
-        return (
-          <DetailRow
-            key={field}
-            label={t(`vehicle.fields.${field}`)}
-            value={figureText(t, field, values[field])}
-            valueTone={values[field] === null ? 'muted' : undefined}
-            note={caveat && t(`vehicle.${caveat}`)}
-          />
-        );
-      })}
+      {SHOWN_FACTS.map((field) => row(field, subject.facts[field]?.value ?? null, factNote(t, subject, field)))}
+      {row('category', category && t(`vehicle.category.${category}`))}
     </RowGroup>
   );
 }

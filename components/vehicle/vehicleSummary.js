@@ -1,34 +1,46 @@
-import { vehicleName } from '../../domain/catalog';
+import { CERTIFICATE_FIELD } from '../../domain/check/chooseRules';
+import { translatedText } from '../../domain/translations';
 import { foldedWords } from '../../utils/text';
-import {
-  figureWithCaveat,
-  otherNames,
-  statusSentence,
-  TECHNICAL_FIELDS,
-  verifiedText,
-} from './vehicleWording';
+import { factText, knownFacts, labelText, statusReason, vehicleSources } from './vehicleWording';
 
-/** The sheet as a plain text file, with every caveat that the screen shows. */
-export function vehicleSummary(t, vehicle, { warning, listDate }) {
-  const title = vehicleName(vehicle);
-  const line = (labelKey, value) => `${t(labelKey)}: ${value}`;
+/**
+ * A sheet or a check as a plain text file, with every caveat that the screen shows. It is given nothing of a saved
+ * vehicle but its facts, so no nickname or note can leave the device.
+ */
+export function vehicleSummary(assessment, { t, language, wording, names, label, dataAge, sourceName }) {
+  const { subject, stateMark, counts, requirements, day } = assessment;
+  const { vehicle, plateNumber } = subject;
+  const line = (labelKey, value) => value && `${t(labelKey)}: ${value}`;
+  const title = names?.title ?? t('vehicle.unlisted');
+  const failed = requirements
+    .filter(({ result, field }) => result === 'fail' && field !== CERTIFICATE_FIELD)
+    .map(({ rule }) => translatedText(rule, 'title', language));
+
   const paragraphs = [
-    [title, ...otherNames(t, vehicle)],
-    warning ? [t(`warnings.${warning}.title`), t(`warnings.${warning}.text`)] : [],
+    [title, names?.subtitle],
+    [wording.headline, wording.text, t('vehicle.answeredOn', { date: day })],
+    [dataAge?.title, dataAge?.text],
     [
-      line('vehicle.certificateNo', vehicle.certificateNo ?? t('common.noData')),
-      statusSentence(t, vehicle, listDate),
+      line('vehicle.onTheLabel', label && labelText(t, label)),
+      line('vehicle.unitNumber', plateNumber),
+      line('vehicle.modelNumber', vehicle?.certificateNo),
+      statusReason(t, assessment),
     ],
-    TECHNICAL_FIELDS.map((field) => line(`vehicle.fields.${field}`, figureWithCaveat(t, vehicle, field))),
     [
-      line('vehicle.source', `${vehicle.sourceRef} (${verifiedText(t, vehicle.verifiedAt)})`),
-      ...(vehicle.figuresSourceRef ? [line('vehicle.figuresSource', vehicle.figuresSourceRef)] : []),
+      t(`check.verdicts.${stateMark.key}`),
+      t('check.counts', counts),
+      line('check.notMet', failed.join('; ')),
+      t(`check.meanings.${assessment.state}`),
     ],
+    knownFacts(subject).map((field) => line(`vehicle.fields.${field}`, factText(t, subject, field))),
+    (vehicle ? vehicleSources(t, vehicle) : []).map(({ title: role, reference, note }) =>
+      [`${role}: ${sourceName(reference)}`, note].filter(Boolean).join(' · '),
+    ),
     [t('common.disclaimer'), t('about.independence')],
   ];
   const text = paragraphs
-    .filter((lines) => lines.length > 0)
-    .map((lines) => `${lines.join('\n')}\n`)
-    .join('\n');
-  return { title, text, fileName: `${['rodavia', ...foldedWords(vehicle.id)].join('-')}.txt` };
+    .map((lines) => lines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+  return { title, text: `${text}\n`, fileName: `${['rodavia', ...foldedWords(vehicle?.id ?? '')].join('-')}.txt` };
 }

@@ -1,42 +1,67 @@
-import { isCertified } from '../../domain/catalog';
+import { figureSource } from '../../domain/catalog';
+import { FACT_NAMES, VEHICLE_FIELDS, vehicleField } from '../../domain/vehicleFields';
 
-const UNITS = { maxSpeedKmh: '\u00a0km/h', powerW: '\u00a0W', massKg: '\u00a0kg', wheelInch: '″' };
-const GUARANTEED_BY_CERTIFICATE = ['hasLights', 'hasBell', 'hasReflectors'];
-
-export const TECHNICAL_FIELDS = [...Object.keys(UNITS), 'brakes', ...GUARANTEED_BY_CERTIFICATE, 'battery'];
+const TRUST_NOTES = { certificate: 'requiredForCertification', comparator: 'unofficial' };
 
 export function figureText(t, field, value) {
-  if (typeof value === 'number') return t('common.number', { value }) + (UNITS[field] ?? '');
   if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
-  return typeof value === 'string' ? value : t('common.noData');
+  if (typeof value !== 'number') return value ?? t('common.noData');
+  const unit = vehicleField(field)?.unit ?? '';
+  return t('common.number', { value }) + (/^\w/.test(unit) ? `\u00a0${unit}` : unit);
 }
 
-/** Why a figure needs a word beside it: 'requiredForCertification', 'unofficial' or null. */
-export function figureCaveat(vehicle, field) {
-  if ((vehicle[field] ?? null) === null || !TECHNICAL_FIELDS.includes(field)) return null;
-  const isGuaranteed = isCertified(vehicle) && GUARANTEED_BY_CERTIFICATE.includes(field);
-  if (isGuaranteed && vehicle[field]) return 'requiredForCertification';
-  return vehicle.figuresTrust === 'comparator' ? 'unofficial' : null;
+/** Where a fact comes from, when that needs saying; or null. */
+export function factNote(t, { facts, vehicle }, field) {
+  const fact = facts[field];
+  if (!fact) return null;
+  if (fact.source === 'catalog') return TRUST_NOTES[fact.trust] ? t(`vehicle.${TRUST_NOTES[fact.trust]}`) : null;
+  const source = t(`vehicle.factSources.${fact.source}`);
+  const listed = vehicle?.[field] ?? fact.value;
+  return listed === fact.value ? source : t('vehicle.differs', { source, listed: figureText(t, field, listed) });
 }
 
-export function figureWithCaveat(t, vehicle, field) {
-  const caveat = figureCaveat(vehicle, field);
-  const text = figureText(t, field, vehicle[field]);
-  return caveat ? `${text} (${t(`vehicle.${caveat}`)})` : text;
+export function factText(t, subject, field) {
+  const text = figureText(t, field, subject.facts[field]?.value);
+  const note = factNote(t, subject, field);
+  return note ? `${text} (${note})` : text;
 }
+
+export const knownFacts = ({ facts }) => FACT_NAMES.filter((name) => facts[name]);
 
 export const listName = (t, date) => (date ? t('vehicle.datedList', { date }) : t('vehicle.undatedList'));
 
-export const statusSentence = (t, { certificateStatus }, listDate) =>
-  t(`vehicle.statusSentences.${certificateStatus}`, { list: listName(t, listDate) });
+/** Why the unit has its certificate status. Only an answer that does not warn says that it is certified. */
+export function statusReason(t, { subject, answer, badge }) {
+  const isUnitsOwn = badge.key === 'none' && subject.certainty === 'noNumber';
+  const ownReason = subject.plateNumber ? 'zCode' : 'noNumber';
+  return t(`vehicle.statusReasons.${isUnitsOwn ? ownReason : badge.key}`, {
+    list: listName(t, answer.values.listDate),
+    number: subject.plateNumber,
+  });
+}
+
+/** What a scanned label named, in a line. It is empty if the label named nothing. */
+export const labelText = (t, { name, plateNumber, refused }) =>
+  [name, plateNumber, refused && t('vehicle.refused')].filter(Boolean).join(' · ');
 
 export const verifiedText = (t, date) =>
   date ? t('common.verifiedOn', { date }) : t('common.undatedSource');
 
-const aliasText = (t, { name, confirmed }) =>
-  t(confirmed ? 'vehicle.soldAs' : 'vehicle.possiblySoldAs', { name });
-
-export const otherNames = (t, { version, aliases }) => [
-  ...(version ? [t('vehicle.version', { version })] : []),
-  ...aliases.map((alias) => aliasText(t, alias)),
-];
+/** A catalog row's source, then each source of its figures, as `{ title, reference, note }`. */
+export function vehicleSources(t, vehicle) {
+  const ofFigures = new Map();
+  for (const { name, guaranteed } of VEHICLE_FIELDS) {
+    const { sourceRef, trust } = figureSource(vehicle, name);
+    if (vehicle[name] === null || !sourceRef || (guaranteed && vehicle.certificateNo)) continue;
+    if (!ofFigures.has(sourceRef)) ofFigures.set(sourceRef, { trust, fields: [] });
+    ofFigures.get(sourceRef).fields.push(t(`vehicle.fields.${name}`).toLowerCase());
+  }
+  return [
+    { title: t('vehicle.source'), reference: vehicle.sourceRef, note: verifiedText(t, vehicle.verifiedAt) },
+    ...[...ofFigures].map(([reference, { trust, fields }]) => ({
+      title: ofFigures.size > 1 ? t('vehicle.sourceOf', { fields: fields.join(', ') }) : t('vehicle.figuresSource'),
+      reference,
+      note: trust && t(`vehicle.trust.${trust}`),
+    })),
+  ];
+}

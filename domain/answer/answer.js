@@ -1,4 +1,6 @@
 import { certifiedListDate, findById, vehicleName } from '../catalog.js';
+import { isForUncertified } from '../check/chooseRules.js';
+import { hasEnded, isUpcoming } from '../check/legalDay.js';
 import { limitsOf } from './limits.js';
 import { situationOf, SITUATIONS } from './situations.js';
 
@@ -10,6 +12,7 @@ import { situationOf, SITUATIONS } from './situations.js';
  * @property {import('./situations.js').Question | null} question What would settle a conditional answer.
  * @property {string[]} fines The infractions that riding it today would be, on account of what it is.
  * @property {{ id: string, from: string } | null} comingFine
+ * @property {string[]} ruleIds Its reasons.
  * @property {object} values What its sentence mentions.
  */
 
@@ -19,13 +22,20 @@ const FINED_LATER = ['allowance', 'lastDay'];
 /** `{number}` and the like, in a sentence of the `answers` table. */
 export const PLACEHOLDER = /\{(\w+)\}/g;
 
+/** Content with no sentence for the situation may still have a dated rule for scooters without a certificate. */
+function reasons(sentence, { restrictions }, { rules }, day) {
+  if (!sentence) return restrictions.filter((rule) => isForUncertified(rule) && !isUpcoming(rule, day));
+  return sentence.ruleIds.map((id) => findById(rules, id)).filter((rule) => rule && !hasEnded(rule, day));
+}
+
 /** @returns {Answer} */
-export function answerFor(subject, state, content, day) {
+export function answerFor({ subject, state, conditions }, content, day) {
   const limits = limitsOf(content);
   const { deadline, lastDay, banDay, cutOff } = limits;
   const situation = situationOf(subject, { state, limits, day });
   const { code, tone, question } = SITUATIONS[situation];
-  const fine = findById(content.answers, situation)?.infractionId;
+  const sentence = findById(content.answers, situation);
+  const fine = sentence?.infractionId;
   const model = subject.numberOwner ?? subject.vehicle;
   const number = subject.plateNumber ?? model?.certificateNo ?? null;
   return {
@@ -35,6 +45,7 @@ export function answerFor(subject, state, content, day) {
     question: question === 'plateMatches' && !number ? null : question,
     fines: fine && FINED_TODAY.includes(code) ? [fine] : [],
     comingFine: fine && FINED_LATER.includes(code) ? { id: fine, from: banDay } : null,
+    ruleIds: reasons(sentence, conditions, content, day).map(({ id }) => id),
     values: {
       number,
       model: model && vehicleName(model),

@@ -16,7 +16,7 @@ import { resultMark, unitBadge } from './tones.js';
  * @property {import('./tones.js').Mark} stateMark
  * @property {{ pass: number, fail: number, unknown: number }} counts
  * @property {import('../check/evaluateRules.js').Requirement[]} requirements Each with its `mark`; passes last.
- * @property {{ untested: object[], permitted: object[], prohibited: object[], restrictions: object[] }} conditions
+ * @property {import('../check/chooseRules.js').Conditions} conditions
  * @property {import('../check/relatedInfractions.js').RelatedInfraction[]} infractions
  * @property {import('./steps.js').Insurance} insurance
  * @property {object[]} steps
@@ -46,9 +46,9 @@ export function assess(clues, content, day) {
   const counts = countResults(requirements);
   const state = overallState(counts);
 
-  const answer = answerFor(subject, state, content, day);
   const insurance = insuranceFor(subject, content);
   const conditions = chooseConditions(withoutOtherInsurance(rules, steps, insurance), subject, day);
+  const answer = answerFor({ subject, state, conditions }, content, day);
 
   return {
     day,

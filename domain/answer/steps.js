@@ -6,6 +6,8 @@ import { limitsOf } from './limits.js';
  * @property {boolean} isNearLimit Its mass without the battery might give the other kind.
  */
 
+export const INSURANCE_KINDS = ['light', 'motor', 'either'];
+
 function insuranceKind({ figures, facts, brokenSpeedLimit }, { insuranceMassKg, insuranceSpeedKmh }) {
   const massKg = facts.massKg?.value ?? null;
   if (brokenSpeedLimit) return 'motor';

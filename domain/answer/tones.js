@@ -15,7 +15,7 @@ const BADGE_TONES = {
 
 export const BADGE_KEYS = Object.keys(BADGE_TONES);
 
-export const STANDING_TONES = { applies: 'error', appliesIfSo: 'warning', followsFailure: 'muted' };
+export const STANDING_TONES = { applies: 'error', appliesIfSo: 'warning', followsFailure: 'warning' };
 
 /** A pass is not green under an answer that warns. @returns {Mark} */
 export function resultMark(result, answerTone) {

@@ -25,42 +25,54 @@ const countsInState = (rule, day) =>
  * @property {object | null} certificate
  * @property {object[]} figures Those for the type that the vehicle is taken to be.
  * @property {object[][]} alternatives Those for each other type that it might be.
- * @property {object[]} unsupported Those that this version cannot read, so cannot rule out for any vehicle.
+ * @property {object[]} unsupported Those that this version cannot test, and cannot rule out either.
  */
 
 /** @returns {ChosenRequirements} */
 export function chooseRequirements(rules, vehicle, day) {
   const inForce = rules.filter((rule) => countsInState(rule, day) && !hasEnded(rule, day));
   const supported = inForce.filter((rule) => !isUnsupported(rule));
-  const [figures, ...alternatives] = possibleTypes(vehicle).map((type) =>
+  const types = possibleTypes(vehicle);
+  const [figures, ...alternatives] = types.map((type) =>
     supported.filter((rule) => rule.field !== CERTIFICATE_FIELD && appliesToType(rule, type)),
   );
   return {
     certificate: supported.find((rule) => rule.field === CERTIFICATE_FIELD) ?? null,
     figures,
     alternatives,
-    unsupported: inForce.filter(isUnsupported),
+    unsupported: inForce.filter((rule) => isUnsupported(rule) && types.some((type) => appliesToType(rule, type))),
   };
 }
 
 function concerns({ figures, notVmpBecause }) {
   const [assumedType] = possibleTypes(figures);
   if (!notVmpBecause) {
-    return (rule) =>
-      isUnsupported(rule) || (appliesToType(rule, assumedType) && !(isCertified(figures) && isForUncertified(rule)));
+    return (rule) => appliesToType(rule, assumedType) && !(isCertified(figures) && isForUncertified(rule));
   }
-  // Of all the rules for VMPs, only the one that leaves faster machines out concerns them.
+  // Of all the rules about VMPs, only the one that leaves faster machines out concerns them.
   return (rule) =>
-    notVmpBecause === 'speed' && !isUnsupported(rule) && isForUncertified(rule) && rule.appliesTo?.categories?.includes('other');
+    notVmpBecause === 'speed' && isForUncertified(rule) && rule.appliesTo?.categories?.includes('other');
 }
 
-/** The rules that Check lists without testing them, by section. */
+/**
+ * @typedef {object} Conditions The rules that Check lists without testing them.
+ * @property {object[]} permitted
+ * @property {object[]} prohibited
+ * @property {object[]} restrictions
+ * @property {object[]} untested Requirements with no field, or not yet in force.
+ * @property {object[]} unsupported Those of which this version cannot tell when they apply.
+ */
+
+/** @returns {Conditions} */
 export function chooseConditions(rules, subject, day) {
   const listed = rules.filter((rule) => !hasEnded(rule, day) && !countsInState(rule, day));
-  const sections = { untested: [], permitted: [], prohibited: [], restriction: [] };
-  for (const rule of listed.filter(concerns(subject))) {
-    sections[isRequirement(rule) || isUnsupported(rule) ? 'untested' : rule.kind].push(rule);
-  }
-  const { restriction: restrictions, ...others } = sections;
-  return { ...others, restrictions };
+  const applicable = listed.filter((rule) => !isUnsupported(rule)).filter(concerns(subject));
+  const ofKind = (kind) => applicable.filter((rule) => rule.kind === kind);
+  return {
+    permitted: ofKind('permitted'),
+    prohibited: ofKind('prohibited'),
+    restrictions: ofKind('restriction'),
+    untested: ofKind('requirement'),
+    unsupported: listed.filter(isUnsupported),
+  };
 }

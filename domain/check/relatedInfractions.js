@@ -3,7 +3,7 @@ import { CERTIFICATE_FIELD } from './chooseRules.js';
 /**
  * @typedef {object} RelatedInfraction
  * @property {object} infraction
- * @property {'applies' | 'appliesIfSo' | 'coming' | 'followsFailure' | null} standing
+ * @property {'applies' | 'appliesIfSo' | 'followsFailure' | null} standing
  * @property {string} [startsOn] The day of one that is coming.
  */
 
@@ -27,7 +27,7 @@ export function relatedInfractions(infractions, { subject, answer, requirements,
   const { permitted, prohibited, restrictions, untested } = conditions;
 
   add(({ id }) => answer.fines.includes(id), answer.question ? 'appliesIfSo' : 'applies');
-  add(({ id }) => id === answer.comingFine?.id, 'coming', { startsOn: answer.comingFine?.from });
+  add(({ id }) => id === answer.comingFine?.id, null, { startsOn: answer.comingFine?.from });
 
   if (!subject.notVmpBecause) {
     // Only the answer can say whether the lack of a certificate is fined today.
