@@ -8,12 +8,19 @@
     es:
       name: Patinetes DGT, copia no oficial de la lista de la DGT
 
-- id: makers-pages
+- id: xiaomi-pages
   address: github.com/koko004/patinetesdgt/blob/5697b9acc5b846e4fa1ed066b63399c507759dd9/scraper
-  name: The maker’s page, as saved by Patinetes DGT
+  name: Xiaomi’s page, as saved by Patinetes DGT
   translations:
     es:
-      name: La página del fabricante, guardada por Patinetes DGT
+      name: La página de Xiaomi, guardada por Patinetes DGT
+
+- id: cecotec-pages
+  address: github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/scraper
+  name: Cecotec’s page, as saved by Patinetes DGT
+  translations:
+    es:
+      name: La página de Cecotec, guardada por Patinetes DGT
 
 - id: recurre-tu-multa
   address: github.com/danielsanchezverdasco-art/recurretumulta
@@ -38,10 +45,10 @@
 
 - id: aom-diputacio
   address: github.com/AOMDiputacio/gatsby-starter-netlify-cms
-  name: AOM Diputació’s product pages
+  name: An unofficial database of reviewed scooters
   translations:
     es:
-      name: Fichas de producto de AOM Diputació
+      name: Base de datos no oficial de patinetes analizados
 
 - id: patinetes
   address: github.com/crherrera2011-star/patinetes
@@ -52,10 +59,10 @@
 
 - id: voltride
   address: github.com/rikobn10-cyber/voltride
-  name: Voltride’s product pages
+  name: Voltride’s model data
   translations:
     es:
-      name: Fichas de producto de Voltride
+      name: Datos de modelos de Voltride
 
 - id: dgt
   address: dgt.es

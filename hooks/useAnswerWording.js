@@ -38,7 +38,9 @@ function valueText(t, name, value, today) {
 export function answerWording({ answer, day }, content, language) {
   const t = translator.getFixedT(language);
   const sentence = findById(content.answers, answer.situation);
-  const parts = sentence ? ['headline', 'text'].map((field) => translatedText(sentence, field, language)) : [];
+  const parts = sentence
+    ? ['headline', 'text'].map((field) => translatedText(sentence, field, language))
+    : [];
   const hasGap = [...parts.join().matchAll(PLACEHOLDER)].some(
     ([, name]) => !['string', 'number'].includes(typeof answer.values[name]),
   );

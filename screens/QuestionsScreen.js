@@ -76,7 +76,12 @@ function QuestionsForm({ given, fields, known, isBrief, saveFailed, onSave, navi
       />
       {hasNumber && <NumberQuestion control={control} />}
       {cutOff && (
-        <ChoiceQuestion control={control} name="soldBeforeCutOff" values={{ cutOff }} known={facts.soldBeforeCutOff} />
+        <ChoiceQuestion
+          control={control}
+          name="soldBeforeCutOff"
+          values={{ cutOff }}
+          known={facts.soldBeforeCutOff}
+        />
       )}
       {ASKED_FIGURES.filter((field) => field.decisive || !isBrief).map((field) => (
         <FigureQuestion key={field.name} control={control} field={field} known={facts[field.name]} />

@@ -3,7 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { AnswerCard } from '../components/answer/AnswerCard';
 import { SaveAndShare } from '../components/answer/SaveAndShare';
-import { AppText, DetailRow, PillButton, RowGroup, ScrollPage, SectionHeader, Wrap } from '../components/design-system';
+import {
+  AppText,
+  DetailRow,
+  PillButton,
+  RowGroup,
+  ScrollPage,
+  SectionHeader,
+  Wrap,
+} from '../components/design-system';
 import { Disclaimer } from '../components/Disclaimer';
 import { RemovedByUpdate } from '../components/updates/RemovedByUpdate';
 import { CertificateTag } from '../components/vehicle/CertificateTag';
@@ -34,7 +42,11 @@ export default function VehicleSheetScreen({ route, navigation }) {
         onGive={(given) => openCheck({ ...clues, given })}
         onAsk={(fields) => navigation.navigate('Questions', { clues, fields })}
       />
-      <PillButton label={t('vehicle.check')} icon="shield-checkmark-outline" onPress={() => openCheck(clues)} />
+      <PillButton
+        label={t('vehicle.check')}
+        icon="shield-checkmark-outline"
+        onPress={() => openCheck(clues)}
+      />
       <SaveAndShare clues={clues} assessment={assessment} />
       <Disclaimer />
       <SectionHeader title={t('vehicle.identification')} />

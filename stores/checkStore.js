@@ -5,7 +5,11 @@ export const useCheckStore = create(() => ({ choice: null, choiceCount: 0, await
 
 /** `choice` is the clues of a scooter, or `{ myVehicleId }` for a saved one, which keeps its own. */
 export const chooseVehicleToCheck = (choice) =>
-  useCheckStore.setState(({ choiceCount }) => ({ choice, choiceCount: choiceCount + 1, awaitsDocument: false }));
+  useCheckStore.setState(({ choiceCount }) => ({
+    choice,
+    choiceCount: choiceCount + 1,
+    awaitsDocument: false,
+  }));
 
 export const amendChoice = (changes) =>
   useCheckStore.setState(({ choice }) => ({ choice: { ...choice, ...changes } }));

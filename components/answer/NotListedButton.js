@@ -15,5 +15,7 @@ export function NotListedButton({ label, onOpen, variant = 'outline' }) {
     onOpen?.();
     navigation.navigate('Questions', { clues: label ? { label } : {} });
   }
-  return <PillButton label={t('answer.notListed')} icon="help-circle-outline" variant={variant} onPress={open} />;
+  return (
+    <PillButton label={t('answer.notListed')} icon="help-circle-outline" variant={variant} onPress={open} />
+  );
 }

@@ -36,7 +36,12 @@ export function SaveAndShare({ clues, assessment }) {
             onPress={() => navigation.navigate('MyVehicleForm', { clues })}
           />
         )}
-        <TextButton label={t('vehicle.share')} icon="share-outline" disabled={sharing.isPending} onPress={share} />
+        <TextButton
+          label={t('vehicle.share')}
+          icon="share-outline"
+          disabled={sharing.isPending}
+          onPress={share}
+        />
       </Wrap>
       {sharing.isError && <Notice tone="error" text={t('vehicle.shareFailed')} />}
     </>

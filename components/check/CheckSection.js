@@ -9,7 +9,15 @@ const ROWS_PREVIEWED = 3;
 const ROWS_ADDED = 40;
 
 /** A titled group that mounts its first `preview` rows, and more each time that the user asks. */
-export function CheckSection({ name, note, rows, renderRow = (row) => row, preview = ROWS_PREVIEWED, children, ref }) {
+export function CheckSection({
+  name,
+  note,
+  rows,
+  renderRow = (row) => row,
+  preview = ROWS_PREVIEWED,
+  children,
+  ref,
+}) {
   const { t } = useTranslation();
   const [added, setAdded] = useState(0);
   const title = t(`check.sections.${name}`);

@@ -47,9 +47,19 @@ export function NationalSections({ assessment, requirementsRef }) {
         </CheckSection>
       )}
       {unsupported.length > 0 && (
-        <CheckSection name="unsupported" note={t('check.unsupported')} rows={unsupported} renderRow={ruleRow} />
+        <CheckSection
+          name="unsupported"
+          note={t('check.unsupported')}
+          rows={unsupported}
+          renderRow={ruleRow}
+        />
       )}
-      <CheckSection name="permitted" note={notVmpNote ?? failNote} rows={conditions.permitted} renderRow={ruleRow} />
+      <CheckSection
+        name="permitted"
+        note={notVmpNote ?? failNote}
+        rows={conditions.permitted}
+        renderRow={ruleRow}
+      />
       <CheckSection name="prohibited" note={notVmpNote} rows={conditions.prohibited} renderRow={ruleRow} />
       <CheckSection name="restrictions" rows={conditions.restrictions} renderRow={ruleRow} />
       <CheckSection name="infractions" rows={infractions} renderRow={infractionRow} />

@@ -11,7 +11,8 @@ export function StepsSection({ assessment, doneSteps, onChange }) {
   const { steps, insurance } = assessment;
   const duties = steps.filter((step) => !step.optional);
   const options = steps.filter((step) => step.optional);
-  const toggle = (id) => onChange(doneSteps.includes(id) ? doneSteps.filter((each) => each !== id) : [...doneSteps, id]);
+  const toggle = (id) =>
+    onChange(doneSteps.includes(id) ? doneSteps.filter((each) => each !== id) : [...doneSteps, id]);
 
   const stepRow = (step) => (
     <StepRow
@@ -33,7 +34,9 @@ export function StepsSection({ assessment, doneSteps, onChange }) {
           preview={STEPS_PREVIEWED}
         />
       )}
-      {options.length > 0 && <CheckSection name="options" rows={options} renderRow={stepRow} preview={STEPS_PREVIEWED} />}
+      {options.length > 0 && (
+        <CheckSection name="options" rows={options} renderRow={stepRow} preview={STEPS_PREVIEWED} />
+      )}
     </>
   );
 }

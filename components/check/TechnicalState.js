@@ -15,7 +15,9 @@ export function TechnicalState({ assessment, onPress }) {
       onPress={onPress}
     >
       <AppText variant="label">{t(`check.verdicts.${stateMark.key}`)}</AppText>
-      {subject.certificateStatus !== 'valid' && <AppText variant="caption">{statusReason(t, assessment)}</AppText>}
+      {subject.certificateStatus !== 'valid' && (
+        <AppText variant="caption">{statusReason(t, assessment)}</AppText>
+      )}
       <AppText variant="caption" tone="muted">
         {t('check.counts', counts)}
       </AppText>

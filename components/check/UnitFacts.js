@@ -46,7 +46,11 @@ export function UnitFacts({ clues, assessment }) {
           title={t('check.giveFacts')}
           onPress={() => navigation.navigate('Questions', {})}
         />
-        <Row leading={<Icon name="scan-outline" tone="primary" />} title={t('check.scanDataSheet')} onPress={scanDataSheet} />
+        <Row
+          leading={<Icon name="scan-outline" tone="primary" />}
+          title={t('check.scanDataSheet')}
+          onPress={scanDataSheet}
+        />
       </RowGroup>
     </CheckSection>
   );

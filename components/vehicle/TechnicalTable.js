@@ -20,7 +20,9 @@ export function TechnicalTable({ subject }) {
   );
   return (
     <RowGroup>
-      {SHOWN_FACTS.map((field) => row(field, subject.facts[field]?.value ?? null, factNote(t, subject, field)))}
+      {SHOWN_FACTS.map((field) =>
+        row(field, subject.facts[field]?.value ?? null, factNote(t, subject, field)),
+      )}
       {row('category', category && t(`vehicle.category.${category}`))}
     </RowGroup>
   );

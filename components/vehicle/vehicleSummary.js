@@ -42,5 +42,9 @@ export function vehicleSummary(assessment, { t, language, wording, names, label,
     .map((lines) => lines.filter(Boolean).join('\n'))
     .filter(Boolean)
     .join('\n\n');
-  return { title, text: `${text}\n`, fileName: `${['rodavia', ...foldedWords(vehicle?.id ?? '')].join('-')}.txt` };
+  return {
+    title,
+    text: `${text}\n`,
+    fileName: `${['rodavia', ...foldedWords(vehicle?.id ?? '')].join('-')}.txt`,
+  };
 }

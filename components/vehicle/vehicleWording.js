@@ -14,10 +14,13 @@ export function figureText(t, field, value) {
 export function factNote(t, { facts, vehicle }, field) {
   const fact = facts[field];
   if (!fact) return null;
-  if (fact.source === 'catalog') return TRUST_NOTES[fact.trust] ? t(`vehicle.${TRUST_NOTES[fact.trust]}`) : null;
+  if (fact.source === 'catalog')
+    return TRUST_NOTES[fact.trust] ? t(`vehicle.${TRUST_NOTES[fact.trust]}`) : null;
   const source = t(`vehicle.factSources.${fact.source}`);
   const listed = vehicle?.[field] ?? fact.value;
-  return listed === fact.value ? source : t('vehicle.differs', { source, listed: figureText(t, field, listed) });
+  return listed === fact.value
+    ? source
+    : t('vehicle.differs', { source, listed: figureText(t, field, listed) });
 }
 
 export function factText(t, subject, field) {
@@ -59,7 +62,10 @@ export function vehicleSources(t, vehicle) {
   return [
     { title: t('vehicle.source'), reference: vehicle.sourceRef, note: verifiedText(t, vehicle.verifiedAt) },
     ...[...ofFigures].map(([reference, { trust, fields }]) => ({
-      title: ofFigures.size > 1 ? t('vehicle.sourceOf', { fields: fields.join(', ') }) : t('vehicle.figuresSource'),
+      title:
+        ofFigures.size > 1
+          ? t('vehicle.sourceOf', { fields: fields.join(', ') })
+          : t('vehicle.figuresSource'),
       reference,
       note: trust && t(`vehicle.trust.${trust}`),
     })),

@@ -26,11 +26,13 @@ const SHOWN_ORDER = ['fail', 'unknown', 'pass'];
 
 function present(requirements, { facts, figures }, answer) {
   const isMassSetAside = facts.massKg !== null && figures.massKg === null;
-  return SHOWN_ORDER.flatMap((shown) => requirements.filter(({ result }) => result === shown)).map((each) => ({
-    ...each,
-    caveat: each.field === 'massKg' && isMassSetAside ? 'includesBattery' : each.caveat,
-    mark: resultMark(each.result, each.field === CERTIFICATE_FIELD ? answer.tone : null),
-  }));
+  return SHOWN_ORDER.flatMap((shown) => requirements.filter(({ result }) => result === shown)).map(
+    (each) => ({
+      ...each,
+      caveat: each.field === 'massKg' && isMassSetAside ? 'includesBattery' : each.caveat,
+      mark: resultMark(each.result, each.field === CERTIFICATE_FIELD ? answer.tone : null),
+    }),
+  );
 }
 
 /**

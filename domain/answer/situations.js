@@ -87,7 +87,8 @@ export function situationOf(subject, { state, limits, day }) {
   if (subject.notVmpBecause) return ofNotVmp(subject);
   if (OF_DOUBT[certainty]) return OF_DOUBT[certainty];
   if (certificateStatus === 'expired') return 'expired';
-  if (certificateStatus === 'valid') return state === 'fail' ? 'certified-but-fails' : OF_CERTIFIED[certainty];
+  if (certificateStatus === 'valid')
+    return state === 'fail' ? 'certified-but-fails' : OF_CERTIFIED[certainty];
   const uncertified = ofUncertified(facts.soldBeforeCutOff?.value, limits, day);
   return certificateStatus === 'none' ? uncertified : `${uncertified}-if-no-number`;
 }

@@ -12,7 +12,8 @@ function insuranceKind({ figures, facts, brokenSpeedLimit }, { insuranceMassKg, 
   const massKg = facts.massKg?.value ?? null;
   if (brokenSpeedLimit) return 'motor';
   // The law defines "under" and "over" the mass, and leaves out the mass itself.
-  if (massKg === null || !insuranceMassKg || !insuranceSpeedKmh || massKg === insuranceMassKg) return 'either';
+  if (massKg === null || !insuranceMassKg || !insuranceSpeedKmh || massKg === insuranceMassKg)
+    return 'either';
   const isSlow = figures.maxSpeedKmh !== null && figures.maxSpeedKmh <= insuranceSpeedKmh;
   return massKg < insuranceMassKg || isSlow ? 'light' : 'motor';
 }

@@ -40,7 +40,9 @@ export function chooseRequirements(rules, vehicle, day) {
     certificate: supported.find((rule) => rule.field === CERTIFICATE_FIELD) ?? null,
     figures,
     alternatives,
-    unsupported: inForce.filter((rule) => isUnsupported(rule) && types.some((type) => appliesToType(rule, type))),
+    unsupported: inForce.filter(
+      (rule) => isUnsupported(rule) && types.some((type) => appliesToType(rule, type)),
+    ),
   };
 }
 
