@@ -74,10 +74,12 @@ export const cameraColors = {
   found: '#5FCDC5',
 };
 
-/** The colours that the law gives the plate and the register label. */
+/** For the drawings of the plate and the register label. */
 export const markingColors = {
   plate: '#18181B',
   engraving: '#E4E4E7',
+  rivet: '#71717A',
+  sought: '#FDE68A',
   label: '#FFFFFF',
   labelBand: '#93C5FD',
   labelInk: '#000000',
