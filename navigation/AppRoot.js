@@ -37,7 +37,7 @@ export function AppRoot() {
   }
 
   if (!isReady) return null;
-  if (content === undefined) return <DatabaseErrorScreen error={error} onRetry={refetch} />;
+  if (content === undefined) return <DatabaseErrorScreen isRetrying={!error} onRetry={refetch} />;
   if (!acknowledged) return <WelcomeScreen onAcknowledge={acknowledge} />;
   return (
     <>

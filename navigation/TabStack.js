@@ -13,6 +13,7 @@ import MyVehicleFormScreen from '../screens/MyVehicleFormScreen';
 import MyVehiclesScreen from '../screens/MyVehiclesScreen';
 import NewsItemScreen from '../screens/NewsItemScreen';
 import NewsScreen from '../screens/NewsScreen';
+import QuestionsScreen from '../screens/QuestionsScreen';
 import RuleScreen from '../screens/RuleScreen';
 import VehicleSheetScreen from '../screens/VehicleSheetScreen';
 
@@ -22,6 +23,7 @@ const Stack = createNativeStackNavigator();
 const DETAIL_SCREENS = {
   VehicleSheet: VehicleSheetScreen,
   LabelReview: LabelReviewScreen,
+  Questions: QuestionsScreen,
   Rule: RuleScreen,
   Infraction: InfractionScreen,
   Guide: GuideScreen,

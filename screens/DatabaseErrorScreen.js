@@ -1,20 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { AppText, EmptyState, PillButton } from '../components/design-system';
+import { EmptyState, PillButton } from '../components/design-system';
 import { StandalonePage } from '../components/StandalonePage';
 
-export default function DatabaseErrorScreen({ error, onRetry }) {
+export default function DatabaseErrorScreen({ isRetrying, onRetry }) {
   const { t } = useTranslation();
   const hint = t(Platform.OS === 'web' ? 'startup.databaseHintInBrowser' : 'startup.databaseHint');
   return (
     <StandalonePage>
       <EmptyState icon="server-outline" title={t('startup.databaseFailed')} hint={hint}>
-        <PillButton label={t('common.retry')} busy={!error} onPress={onRetry} />
+        <PillButton label={t('common.retry')} busy={isRetrying} onPress={onRetry} />
       </EmptyState>
-      <AppText variant="caption" tone="muted" selectable>
-        {error?.message}
-      </AppText>
     </StandalonePage>
   );
 }

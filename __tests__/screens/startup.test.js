@@ -42,6 +42,7 @@ test('a database that cannot be opened is explained and left as it was', async (
   writeFileSync(file, damaged);
   phone.start();
   await see('Your data could not be opened');
+  expect(screen.queryByText(/not a database/)).toBeNull();
   expect(readFileSync(file, 'utf8')).toBe(damaged);
 
   rmSync(file);
