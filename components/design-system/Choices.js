@@ -21,11 +21,11 @@ export function Chip({
     : { backgroundColor: colors.surface, borderColor: colors.fieldBorder };
   return (
     <Touchable
-      role={role}
+      role={checked === undefined ? 'button' : 'checkbox'}
       aria-checked={checked}
       aria-label={label}
-      onPress={onPress}
       style={[styles.chip, look]}
+      {...touchableProps}
     >
       {(checked || icon) && <Icon name={icon ?? 'checkmark'} size={18} tone="primary" />}
       <AppText variant="label" tone={checked ? 'primary' : 'text'} style={styles.label}>

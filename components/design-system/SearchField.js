@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextBox } from './TextField';
 
-const MAX_QUERY_LENGTH = 120;
+const MAX_QUERY_LENGTH = 300;
 
 export function SearchField({ value, onChangeText, label, ...boxProps }) {
   const { t } = useTranslation();
