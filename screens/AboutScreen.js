@@ -9,7 +9,13 @@ const SECTIONS = {
   independenceTitle: ['independence'],
   contentTitle: ['content', 'catalogLimit'],
   privacyTitle: ['privacyRecords', 'privacyRequests', 'privacyLocation', 'privacyReader'],
-  creditsTitle: ['creditLaw', 'creditCatalog', 'creditMunicipalities', 'creditBoundaries'],
+  creditsTitle: [
+    'creditLaw',
+    'creditCatalog',
+    'creditMunicipalities',
+    'creditPopulations',
+    'creditBoundaries',
+  ],
 };
 
 const LINKS = {

@@ -4,20 +4,29 @@ const PLACES = {
 };
 
 export async function towns({ phone, words, stop }) {
-  const locate = async (place) => {
-    await phone.context.setGeolocation(PLACES[place]);
-    await phone.tap(words.place.useLocation);
+  const { place } = words;
+  const locate = async (where) => {
+    await phone.context.setGeolocation(PLACES[where]);
+    await phone.tap(place.useLocation);
   };
   await phone.tab(words.tabs.Check);
-  await phone.tap(words.place.useLocation);
-  await stop('check-empty', phone.text(words.place.outcomes.denied));
-  await phone.tap(words.place.chooseByHand);
-  await phone.field(words.place.field).fill('barce');
-  await stop('municipality-picker', phone.text(words.place.hasLocalRules));
-  await phone.text(words.place.hasLocalRules).click();
+  await phone.tap(place.useLocation);
+  await stop('location-denied', phone.text(place.outcomes.denied));
+  await phone.tap(place.chooseByHand);
+  await phone.field(place.field).fill('zzzz');
+  await stop('town-no-match', phone.heading(place.noMatch));
+  await phone.field(place.field).fill('barce');
+  await stop('town-picker', phone.text(place.hasLocalRules));
+  await phone.text(place.hasLocalRules).click();
+  await stop('town-chosen', phone.button(place.statuses.verified));
+  await phone.tap(place.statuses.verified);
+  await stop('town-rules', phone.heading(words.check.sections.municipal));
   await phone.context.grantPermissions(['geolocation']);
   await locate('approximate');
-  await stop('check-confirm-place', phone.text(words.place.outcomes.choose));
+  await stop('town-to-confirm', phone.text(place.outcomes.choose));
   await locate('atSea');
-  await stop('check-unverified', phone.text(words.place.unverified));
+  await stop('location-at-sea', phone.text(place.outcomes.noMatch));
+  await phone.tap(place.chooseByHand);
+  await phone.page.getByRole('dialog').getByText('Madrid').first().click();
+  await stop('town-unverified', phone.text(place.councilLinkHint));
 }
