@@ -8,13 +8,7 @@ import { ListGap } from './Layout';
 import { Touchable } from './Touchable';
 
 /** A button, or a checkbox when `checked` is given; `role` can make it a radio. */
-export function Chip({
-  label,
-  icon,
-  checked,
-  role = checked === undefined ? 'button' : 'checkbox',
-  onPress,
-}) {
+export function Chip({ label, icon, checked, ...touchableProps }) {
   const colors = useColors();
   const look = checked
     ? { backgroundColor: colors.tints.primary, borderColor: colors.primary }
