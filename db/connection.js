@@ -1,9 +1,16 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { OPTIONAL_TABLES } from '../domain/bundle/format.js';
 import { createSerialQueue } from '../utils/serialQueue.js';
 import { migrate } from './migrate.js';
 
 export const DATABASE_NAME = 'rodavia.db';
+
+// They all have one shape, so a new one needs no migration.
+const ADD_OPTIONAL_TABLES = OPTIONAL_TABLES.map(
+  (table) =>
+    `CREATE TABLE IF NOT EXISTS ${table} (id TEXT PRIMARY KEY NOT NULL, position INTEGER, data TEXT NOT NULL);`,
+).join('');
 
 const enqueue = createSerialQueue();
 
@@ -13,6 +20,7 @@ async function open() {
   const opened = await openDatabaseAsync(DATABASE_NAME);
   try {
     await migrate(opened);
+    await opened.execAsync(ADD_OPTIONAL_TABLES);
   } catch (error) {
     await opened.closeAsync();
     throw error;

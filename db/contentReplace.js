@@ -1,10 +1,12 @@
 import { CONTENT_TABLES, countRows, idField } from '../domain/bundle/format.js';
 import { withTransaction } from './connection.js';
+import { thisInstaller } from './content.js';
 import { municipalityTuples } from './municipalityTuples.js';
 import { FOLLOW_CATALOG } from './myVehicles.js';
 
 // A statement takes its rows as one JSON array. The UI runs while SQLite works on it, with no timer needed.
 const ROWS_PER_STATEMENT = 1000;
+const NO_CHANGES = { added: 0, changed: 0, removed: 0 };
 
 /** `runAsync`, keeping the cause: in the browser it reports any failure as "Error finalizing statement". */
 async function run(database, sql, ...values) {
@@ -38,11 +40,10 @@ function upsert(database, table, columns, tuples) {
   );
 }
 
-/** Leaves exactly `rows` in the table, and counts how they differ from those it had. */
-async function replaceTable(database, table, rows, onRowsDone) {
-  const key = idField(table);
+/** Writes `rows`, leaves only the rows of the revision, in its order, and counts what that changed. */
+async function reviseTable(database, table, rows, { ids, published }, onRowsDone) {
   const countStored = async () => (await database.getFirstAsync(`SELECT count(*) AS n FROM ${table}`)).n;
-  const runOnIds = (sql) => run(database, sql, JSON.stringify(rows.map((row) => row[key])));
+  const runOnIds = (sql) => run(database, sql, JSON.stringify(ids));
 
   const countBefore = await countStored();
   let written = 0;
@@ -55,40 +56,52 @@ async function replaceTable(database, table, rows, onRowsDone) {
     onRowsDone(batch.length);
   }
   const added = (await countStored()) - countBefore;
-  const removed = countBefore + added - rows.length;
+  const removed = countBefore + added - ids.length;
 
-  if (removed > 0)
-    await runOnIds(`DELETE FROM ${table} WHERE ${key} NOT IN (SELECT value FROM json_each(?))`);
+  if (removed > 0) {
+    await runOnIds(`DELETE FROM ${table} WHERE ${idField(table)} NOT IN (SELECT value FROM json_each(?))`);
+  }
   if (table !== 'municipalities') {
     await runOnIds(`
       UPDATE ${table} SET position = listed.key FROM json_each(?) AS listed
       WHERE ${table}.id = listed.value AND position IS NOT listed.key`);
   }
+  await run(database, 'REPLACE INTO publishedTables (name, published) VALUES (?, ?)', table, published);
   return { added, changed: written - added, removed };
 }
 
+async function recordBundle(database, { version, publishedAt }, { etag, downloadedAt }, changes) {
+  // The same bundle installed again is no news: it keeps its date and its list of changes.
+  const sameBundle = 'UPDATE contentBundle SET installer = ? WHERE version = ? AND etag = ?';
+  if (await run(database, sameBundle, thisInstaller(), version, etag)) return;
+  await database.execAsync('DELETE FROM contentBundle');
+  await run(
+    database,
+    'INSERT INTO contentBundle (version, publishedAt, etag, downloadedAt, changes, installer) VALUES (?, ?, ?, ?, ?, ?)',
+    version,
+    publishedAt,
+    etag,
+    downloadedAt,
+    JSON.stringify(changes),
+    thisInstaller(),
+  );
+}
+
 /**
- * In one transaction: replaces the content with a validated bundle's, records the bundle, unlinks the saved
- * vehicles whose entry is gone and relinks those whose entry is back.
+ * In one transaction: revises the tables that differ, lets saved vehicles follow the catalog and records the
+ * bundle. `bundle` and `revisions` are what validation gives when it is told the installed tables.
  */
-export const replaceContent = (bundle, { etag, downloadedAt }, onProgress) =>
+export const replaceContent = ({ bundle, revisions }, receipt, onProgress) =>
   withTransaction(async (database) => {
     const total = countRows(bundle);
     let done = 0;
+    const onRowsDone = (count) => onProgress?.((done += count) / total);
     const changes = {};
     for (const table of CONTENT_TABLES) {
-      changes[table] = await replaceTable(database, table, bundle[table], (count) =>
-        onProgress?.((done += count) / total),
-      );
+      changes[table] = revisions[table]
+        ? await reviseTable(database, table, bundle[table], revisions[table], onRowsDone)
+        : NO_CHANGES;
     }
-    await database.execAsync(`${FOLLOW_CATALOG} DELETE FROM contentBundle;`);
-    await run(
-      database,
-      'INSERT INTO contentBundle (version, publishedAt, etag, downloadedAt, changes) VALUES (?, ?, ?, ?, ?)',
-      bundle.version,
-      bundle.publishedAt,
-      etag,
-      downloadedAt,
-      JSON.stringify(changes),
-    );
+    if (revisions.vehicles) await database.execAsync(FOLLOW_CATALOG);
+    await recordBundle(database, bundle, receipt, changes);
   });

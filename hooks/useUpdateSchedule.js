@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 
 import { msUntilCheck } from '../domain/updateSchedule.js';
 import { onReconnect } from '../services/network.js';
-import { resetBackOff, updateIfConnected, useUpdateStore } from '../stores/updateStore.js';
+import { noteInterruption, resetBackOff, updateIfConnected, useUpdateStore } from '../stores/updateStore.js';
 
 /** Keeps the content fresh while the app is in the foreground. Mount it once; it never causes a render. */
 export function useUpdateSchedule() {
@@ -22,6 +22,7 @@ export function useUpdateSchedule() {
     const stopFollowingStatus = useUpdateStore.subscribe(checkWhenDue);
     const stopFollowingNetwork = onReconnect(resetBackOff);
     const appStateChanges = AppState.addEventListener('change', (appState) => {
+      if (appState === 'background') noteInterruption();
       if (appState === 'active' && !useUpdateStore.getState().hasCatalog) resetBackOff();
       checkWhenDue();
     });

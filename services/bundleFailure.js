@@ -15,3 +15,6 @@ export function failureOf(error) {
   if (error instanceof UpdateError) return error.failure;
   return { code: NO_ROOM.test(error.message) ? 'storageFull' : 'storage' };
 }
+
+/** Whether the connection failed, which says nothing against the content or the server. */
+export const isCutOff = ({ code }) => code === 'timeout' || code === 'unreachable';

@@ -1,44 +1,57 @@
-import { randomUUID } from 'expo-crypto';
+import { installedBundle } from '../db/content.js';
+import { verifyManifest } from '../domain/bundle/release.js';
+import { parsePublicKeys } from '../domain/bundle/signature.js';
+import { downloadBundle, downloadManifest } from './bundleDownload.js';
+import { failureOf, UpdateError } from './bundleFailure.js';
+import { installRelease } from './bundleInstall.js';
+import { recallCheck, rememberCheck } from './bundleLastCheck.js';
+import { isOffline } from './network.js';
+import { settingsProblems } from './supabaseClient.js';
 
-import { replaceContent } from '../db/contentReplace.js';
-import { MANIFEST_OBJECT, MAX_BUNDLE_BYTES, MAX_MANIFEST_BYTES } from '../domain/bundle/format.js';
-import { bundlePath } from '../domain/bundle/objectPath.js';
-import { UpdateError } from './bundleFailure.js';
-import { readBundle, readManifest } from './bundleReader.js';
-import { downloadObject } from './bundleStorage.js';
+const MAY_BE_CACHED = ['damaged', 'invalid'];
 
-export async function fetchManifest() {
-  const bytes = await downloadObject(MANIFEST_OBJECT, {
-    cacheNonce: randomUUID(),
-    maxBytes: MAX_MANIFEST_BYTES,
-  });
-  if (!bytes) throw new UpdateError('damaged');
-  return readManifest(bytes);
+/** The keys that may sign content. A malformed one stops updates: it never means that none is needed. */
+function readTrustedKeys() {
+  const publicKeys = parsePublicKeys(process.env.EXPO_PUBLIC_CONTENT_PUBLIC_KEYS);
+  const settings = [...settingsProblems(), ...(publicKeys ? [] : ['EXPO_PUBLIC_CONTENT_PUBLIC_KEYS'])];
+  if (settings.length > 0) throw new UpdateError('settings', { settings });
+  return publicKeys;
 }
 
-/** The bytes of the manifest's bundle. Caches may serve them, unless `skipCaches` says that one is suspect. */
-export async function fetchBundle(manifest, { skipCaches }, report) {
-  const { url, etag, bytes: announced } = manifest;
-  const path = bundlePath(url);
-  if (!path) throw new UpdateError('invalid');
-  if (announced > MAX_BUNDLE_BYTES) throw new UpdateError('tooLarge');
+async function installIfNeeded(installed, { evenOffline, lastFailure, report }) {
+  const publicKeys = readTrustedKeys();
+  if (!evenOffline && (await isOffline())) throw new UpdateError('offline');
 
-  const onReceived = (length) => report('downloading', announced ? length / announced : null);
-  onReceived(0);
-  const bytes = await downloadObject(path, {
-    cacheNonce: skipCaches ? randomUUID() : etag,
-    maxBytes: announced ?? MAX_BUNDLE_BYTES,
-    onReceived,
-  });
-  if (!bytes) throw new UpdateError(announced === null ? 'tooLarge' : 'damaged');
-  return bytes;
+  const { manifest, fault } = verifyManifest(await downloadManifest(), publicKeys);
+  if (fault) throw new UpdateError(fault);
+  // An old manifest keeps its good signature, and says nothing of whether our content is still the newest.
+  if (installed && manifest.version < installed.version) throw new UpdateError('replayed');
+  if (installed?.isComplete && manifest.version === installed.version) {
+    return { outcome: 'upToDate', etag: installed.etag };
+  }
+
+  const skipCaches = MAY_BE_CACHED.includes(lastFailure?.code);
+  const body = await downloadBundle(manifest, { skipCaches }, (share) => report('downloading', share));
+  await installRelease({ manifest, body }, publicKeys, report);
+  return { outcome: 'updated', etag: manifest.etag };
 }
 
-/** From received bytes to commit. The database is not touched until every check has passed. */
-export async function installBundle(bytes, manifest, report) {
-  report('verifying', 0);
-  const bundle = await readBundle(bytes, manifest, (progress) => report('verifying', progress));
-  report('applying', 0);
-  const receipt = { etag: manifest.etag, downloadedAt: new Date().toISOString() };
-  await replaceContent(bundle, receipt, (progress) => report('applying', progress));
+/**
+ * One try at making the stored content the live one. It never rejects.
+ * @param options.onInstalledRead Gets `{ hasCatalog, lastCheckAt }` before the network is used.
+ * @param options.report Gets each phase and the share of it that is done, or null if that is unknown.
+ * @returns {Promise<{ outcome: 'updated' | 'upToDate', lastCheckAt: string } | { failure: object }>}
+ */
+export async function bringUpToDate({ onInstalledRead, ...options }) {
+  try {
+    const installed = await installedBundle();
+    onInstalledRead({ hasCatalog: installed !== null, lastCheckAt: await recallCheck(installed) });
+    const { outcome, etag } = await installIfNeeded(installed, options);
+    const lastCheckAt = new Date().toISOString();
+    await rememberCheck(etag, lastCheckAt);
+    return { outcome, lastCheckAt };
+  } catch (error) {
+    const failure = failureOf(error);
+    return { failure: failure.code === 'unreachable' && (await isOffline()) ? { code: 'offline' } : failure };
+  }
 }

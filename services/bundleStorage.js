@@ -11,44 +11,77 @@ const SAYS_NOT_FOUND = /"statusCode":\s*"404"/;
 export const objectUrl = (path, cacheNonce) =>
   supabaseClient()?.storage.from(CONTENT_BUCKET).getPublicUrl(path, { cacheNonce }).data.publicUrl ?? null;
 
-async function readBody(response, maxBytes, onReceived) {
-  const reader = response.body.getReader();
-  const chunks = [];
-  let length = 0;
-  for (let read = await reader.read(); !read.done; read = await reader.read()) {
-    chunks.push({ chunk: read.value, offset: length });
-    length += read.value.length;
-    if (length > maxBytes) return null;
-    onReceived?.(length);
+/** What has arrived of an object, in one request or several. */
+export class ReceivedBytes {
+  chunks = [];
+  length = 0;
+  /** Whether the server, asked for the rest, sent the object from its start. */
+  wasRestarted = false;
+
+  add(chunk) {
+    this.chunks.push({ chunk, offset: this.length });
+    this.length += chunk.length;
   }
-  const bytes = new Uint8Array(length);
-  for (const { chunk, offset } of chunks) bytes.set(chunk, offset);
-  return bytes;
+
+  restart() {
+    this.chunks = [];
+    this.length = 0;
+    this.wasRestarted = true;
+  }
+
+  join() {
+    const bytes = new Uint8Array(this.length);
+    for (const { chunk, offset } of this.chunks) bytes.set(chunk, offset);
+    return bytes;
+  }
 }
 
-/** Storage answers 400 for a missing object or bucket, with the real status in the body. */
-async function isNotFound(response) {
-  if (response.status !== 400) return response.status === 404;
-  const body = await readBody(response, MAX_REFUSAL_BYTES);
-  return body !== null && SAYS_NOT_FOUND.test(new TextDecoder().decode(body));
+async function readBody(response, received, { maxBytes, onReceived, signal }) {
+  const reader = response.body.getReader();
+  while (received.length <= maxBytes) {
+    const { done, value } = await reader.read();
+    // A native read can answer after the deadline, when the next request is already adding its own bytes.
+    if (done || signal.aborted) return;
+    received.add(value);
+    onReceived?.();
+  }
 }
+
+async function refusalOf(response, signal) {
+  const { status } = response;
+  if (status === 404) return new UpdateError('notPublished');
+  // The object ends before the size that its manifest gives.
+  if (status === 416) return new UpdateError('damaged');
+  if (status === 400) {
+    // Storage answers 400 for a missing object or bucket, with the real status in the body.
+    const body = new ReceivedBytes();
+    await readBody(response, body, { maxBytes: MAX_REFUSAL_BYTES, signal });
+    if (SAYS_NOT_FOUND.test(new TextDecoder().decode(body.join()))) return new UpdateError('notPublished');
+  }
+  return new UpdateError('server', { status });
+}
+
+// A range of a compressed answer counts compressed bytes, and `fetch` only ever shows the plain ones. Browsers
+// ask for no compression by themselves, and send this `Range` with no preflight; Expo's `fetch` must be told.
+const restFrom = (offset) => ({ Range: `bytes=${offset}-`, 'Accept-Encoding': 'identity' });
 
 /**
- * An object's bytes, or null as soon as there are more than `maxBytes`. The SDK's `download` gives a Blob,
- * which React Native cannot read, so this fetches the SDK's address.
+ * One request for what `received` still lacks of an object. It stops once there are more than `maxBytes`.
+ * The SDK's `download` gives a Blob, which React Native cannot read, so this fetches the SDK's address.
  */
-export async function downloadObject(path, { cacheNonce, maxBytes, onReceived }) {
+export async function requestObject(url, received, { maxBytes, onReceived }) {
   const request = new AbortController();
+  const { signal } = request;
+  const isContinued = received.length > 0;
   try {
-    return await withDeadline(REQUEST_DEADLINE_MS, async () => {
-      const response = await fetch(objectUrl(path, cacheNonce), {
-        signal: request.signal,
-        credentials: 'omit',
-        redirect: 'error',
-      });
-      if (response.status === 200) return readBody(response, maxBytes, onReceived);
-      if (await isNotFound(response)) throw new UpdateError('notPublished');
-      throw new UpdateError('server', { status: response.status });
+    await withDeadline(REQUEST_DEADLINE_MS, async () => {
+      const headers = isContinued ? restFrom(received.length) : {};
+      const response = await fetch(url, { headers, signal, credentials: 'omit', redirect: 'error' });
+      if (signal.aborted) return;
+      const isTheRest = isContinued && response.status === 206;
+      if (!isTheRest && response.status !== 200) throw await refusalOf(response, signal);
+      if (isContinued && !isTheRest) received.restart();
+      await readBody(response, received, { maxBytes, onReceived, signal });
     });
   } catch (error) {
     if (error instanceof UpdateError) throw error;

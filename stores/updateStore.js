@@ -1,14 +1,11 @@
 import { create } from 'zustand';
 
-import { installedBundle } from '../db/content.js';
-import { failureOf, UpdateError } from '../services/bundleFailure.js';
-import { recallCheck, rememberCheck } from '../services/bundleLastCheck.js';
-import { fetchBundle, fetchManifest, installBundle } from '../services/bundleService.js';
-import { isOffline } from '../services/network.js';
-import { settingsProblems } from '../services/supabaseClient.js';
+import { isCutOff } from '../services/bundleFailure.js';
+import { bringUpToDate } from '../services/bundleService.js';
 import { queryClient } from './queryClient.js';
 
-const PROGRESS_STEPS = 10;
+// Each step is a render. Only a download can be slow enough to need many.
+const PROGRESS_STEPS = { downloading: 100, verifying: 10, applying: 10 };
 
 export const useUpdateStore = create(() => ({
   phase: 'idle',
@@ -25,54 +22,37 @@ export const useUpdateStore = create(() => ({
 const { getState, setState } = useUpdateStore;
 
 let running = null;
+let wasInterrupted = false;
 
 function report(phase, share) {
-  const progress = share === null ? null : Math.floor(share * PROGRESS_STEPS) / PROGRESS_STEPS;
+  const steps = PROGRESS_STEPS[phase];
+  const progress = share === null ? null : Math.floor(share * steps) / steps;
   const shown = getState();
   if (phase !== shown.phase || progress !== shown.progress) setState({ phase, progress });
 }
 
-async function bringUpToDate({ evenOffline }) {
-  const installed = await installedBundle();
-  setState({
-    hasCatalog: installed !== null,
-    lastCheckAt: getState().lastCheckAt ?? (await recallCheck(installed)),
-  });
+const onInstalledRead = ({ hasCatalog, lastCheckAt }) =>
+  setState({ hasCatalog, lastCheckAt: getState().lastCheckAt ?? lastCheckAt });
 
-  const settings = settingsProblems();
-  if (settings.length > 0) throw new UpdateError('settings', { settings });
-  if (!evenOffline && (await isOffline())) throw new UpdateError('offline');
-
-  const manifest = await fetchManifest();
-  if (installed && manifest.version <= installed.version)
-    return { outcome: 'upToDate', etag: installed.etag };
-
-  const skipCaches = ['damaged', 'invalid'].includes(getState().failure?.code);
-  await installBundle(await fetchBundle(manifest, { skipCaches }, report), manifest, report);
+/** The state that one try leaves. */
+async function attempt(evenOffline) {
+  const lastFailure = getState().failure;
+  const { failure, ...success } = await bringUpToDate({ evenOffline, lastFailure, onInstalledRead, report });
+  // The system cuts the connections of an app in the background. That try does not count.
+  if (failure && wasInterrupted && isCutOff(failure)) return { lastTryAt: null };
+  if (failure) return { failure, failedTries: getState().failedTries + 1, lastTryAt: Date.now() };
   // Awaited, so that no screen says "updated" over the old content.
-  await queryClient.invalidateQueries();
-  return { outcome: 'updated', etag: manifest.etag };
-}
-
-async function attempt(options) {
-  try {
-    const { outcome, etag } = await bringUpToDate(options);
-    const lastCheckAt = new Date().toISOString();
-    await rememberCheck(etag, lastCheckAt);
-    return { outcome, lastCheckAt, failure: null, failedTries: 0, hasCatalog: true };
-  } catch (error) {
-    let failure = failureOf(error);
-    if (failure.code === 'unreachable' && (await isOffline())) failure = { code: 'offline' };
-    return { failure, failedTries: getState().failedTries + 1 };
-  }
+  if (success.outcome === 'updated') await queryClient.invalidateQueries();
+  return { ...success, failure: null, failedTries: 0, hasCatalog: true, lastTryAt: Date.now() };
 }
 
 /** One update at a time: a second caller joins the first. Never rejects, as the result is in the store. */
-function startUpdate(options) {
+function startUpdate({ evenOffline }) {
   if (running) return running;
-  running = attempt(options).then((result) => {
+  wasInterrupted = false;
+  running = attempt(evenOffline).then((result) => {
     running = null;
-    setState({ ...result, phase: 'idle', progress: null, lastTryAt: Date.now() });
+    setState({ ...result, phase: 'idle', progress: null });
   });
   setState({ phase: 'checking', outcome: null });
   return running;
@@ -84,3 +64,8 @@ export const updateIfConnected = () => startUpdate({ evenOffline: false });
 export const updateNow = () => startUpdate({ evenOffline: true });
 
 export const resetBackOff = () => setState({ failedTries: 0 });
+
+/** Tells a running update that the app has left the foreground. */
+export function noteInterruption() {
+  wasInterrupted = true;
+}

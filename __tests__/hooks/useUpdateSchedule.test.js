@@ -117,6 +117,61 @@ test('an empty catalog does not wait out its back-off on a return to the app', a
   expect(await moveTo('active')).toBe(2);
 });
 
+test('a cold start with no network keeps the content and its last check, and updates once connected', async () => {
+  await setConnected(false);
+  expect(await launch()).toBe(0);
+  expect(status()).toMatchObject({ failure: { code: 'offline' }, lastCheckAt: expect.any(String) });
+  await scenario.expectWhollyOld();
+
+  await setConnected(false);
+  await setConnected(true);
+  await scenario.expectWhollyNew();
+});
+
+describe('the app goes to the background during an update', () => {
+  async function leaveDuring(object) {
+    const held = new Promise((resolve) => {
+      scenario.intercept(object, (response, forward) => resolve({ response, forward }));
+    });
+    launch();
+    const request = await held;
+    scenario.project.intercept = null;
+    return { ...request, ended: moveTo('background') };
+  }
+
+  test('and the system lets it finish', async () => {
+    const { forward, ended } = await leaveDuring('bundle');
+    forward();
+    expect(await ended).toBe(1);
+    await scenario.expectWhollyNew();
+  });
+
+  test.each([
+    ['drops', 'manifest', (response) => response.destroy()],
+    ['drops', 'bundle', (response) => response.destroy()],
+    ['freezes', 'bundle', () => jest.advanceTimersByTime(HOUR)],
+  ])(
+    'and the system %s the %s: no failure is shown, and it goes on upon return',
+    async (_how, object, cut) => {
+      const { response, ended } = await leaveDuring(object);
+      cut(response);
+      expect(await ended).toBe(1);
+      expect(status().failure).toBeNull();
+      await scenario.expectWhollyOld();
+
+      expect(await moveTo('active')).toBe(2);
+      await scenario.expectWhollyNew();
+    },
+  );
+
+  test('and the server refuses: that is still a failure', async () => {
+    const { response, ended } = await leaveDuring('bundle');
+    refuse(response);
+    await ended;
+    expect(status().failure).toEqual({ code: 'server', status: 500 });
+  });
+});
+
 test('a reconnection after a good check asks for nothing', async () => {
   await launch();
   await setConnected(false);

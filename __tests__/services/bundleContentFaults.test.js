@@ -19,6 +19,9 @@ test.each([
   ['a duplicate id', { vehicles: [madeUpVehicle(), madeUpVehicle({ certificateNo: 'Q9005' })] }],
   ['a duplicate certificate', { vehicles: [madeUpVehicle(), madeUpVehicle({ id: 'twin' })] }],
   ['a dangling reference', { infractions: [madeUpInfraction({ relatedRuleIds: ['gone'] })] }],
+  ['an installed row, twice', { vehicles: [OLD.vehicles[0], OLD.vehicles[0]] }],
+  ["an installed row's id", { vehicles: [...OLD.vehicles, madeUpVehicle({ certificateNo: null })] }],
+  ['no rule for an installed infraction', { rules: [OLD.rules[1]], infractions: OLD.infractions }],
   ['an incoherent rule', { rules: [madeUpRule({ value: null })] }],
   ['an empty catalog', { vehicles: [] }],
   ['no rules', { rules: [], infractions: [] }],
@@ -27,7 +30,7 @@ test.each([
   await scenario.project.publish({ ...NEW, ...changes });
   sqliteHooks.beforeStatement = jest.fn();
   await updateNow();
-  expect(sqliteHooks.beforeStatement.mock.calls).toEqual([[expect.stringMatching(/^SELECT/)]]);
+  expect(sqliteHooks.beforeStatement.mock.calls).toEqual(Array(2).fill([expect.stringMatching(/^SELECT/)]));
   await scenario.expectHarmless({ code: 'invalid' });
 });
 
@@ -62,14 +65,14 @@ test('a manifest that is just null is invalid', async () => {
 });
 
 test.each([
-  ['an older', OLD.version - 1],
-  ['the installed', OLD.version],
-])('%s version is not downloaded', async (_age, version) => {
+  ['an older', OLD.version - 1, null, { code: 'replayed' }],
+  ['the installed', OLD.version, 'upToDate', null],
+])('%s version is not downloaded', async (_age, version, outcome, failure) => {
   await scenario.project.publish({ ...NEW, version });
   await updateNow();
-  expect(status().outcome).toBe('upToDate');
+  expect(status().outcome).toBe(outcome);
   expect(scenario.bundleRequests()).toEqual([]);
-  await scenario.expectHarmless(null);
+  await scenario.expectHarmless(failure);
 });
 
 test.each(['/storage/v1/object/public/content/bundle-6.json', '/files/bundle-6.json?from=a/b'])(

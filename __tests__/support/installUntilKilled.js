@@ -11,7 +11,7 @@ nativeSqlite.defaultDatabaseDirectory = databaseDirectory;
 
 register('./nodeModuleHooks.js', import.meta.url);
 const { withDatabase } = await import('../../db/connection.js');
-const { installBundle } = await import('../../services/bundleService.js');
+const { installRelease } = await import('../../services/bundleInstall.js');
 
 // With so small a cache, uncommitted pages reach the database file, as a large update's do.
 await withDatabase((database) => database.execAsync('PRAGMA cache_size = 10'));
@@ -22,5 +22,10 @@ sqliteHooks.beforeStatement = async (sql) => {
   await sleep(60_000);
 };
 
-const bytes = readFileSync(bundleFile);
-await installBundle(bytes, { version: JSON.parse(bytes).version, etag: 'killed', bytes: null }, () => {});
+const body = readFileSync(bundleFile);
+const { version, publishedAt } = JSON.parse(body);
+await installRelease(
+  { manifest: { version, publishedAt, etag: 'killed', url: bundleFile }, body },
+  [],
+  () => {},
+);

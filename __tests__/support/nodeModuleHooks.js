@@ -8,6 +8,7 @@ const STAND_INS = {
     export function unregisterDatabaseForDevToolsAsync() {}`),
   'react-native': asModule(`export const Platform = { OS: 'android' };`),
   'expo-asset': asModule('export const Asset = null;'),
+  'expo-constants': asModule('export default {};'),
   'expo-crypto': asModule(`
     import { createHash } from 'node:crypto';
     export { randomUUID } from 'node:crypto';

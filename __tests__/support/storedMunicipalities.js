@@ -7,7 +7,7 @@ export function storeMunicipalities(rows) {
   const municipalities = rows.map(([ineCode, name, province, otherFields]) =>
     madeUpMunicipality({ ineCode, name, province, ...otherFields }),
   );
-  return replaceContent(validateBundle(madeUpBundle({ municipalities })).bundle, {
+  return replaceContent(validateBundle(madeUpBundle({ municipalities }), { installed: {} }), {
     etag: 'test',
     downloadedAt: '2027-01-07T09:00:00Z',
   });

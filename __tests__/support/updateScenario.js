@@ -40,7 +40,7 @@ const dump = (tables) =>
   withDatabase((database) =>
     Promise.all(tables.map((table) => database.getAllAsync(`SELECT * FROM ${table} ORDER BY 1`))),
   );
-const dumpContent = () => dump([...CONTENT_TABLES, 'contentBundle']);
+const dumpContent = () => dump([...CONTENT_TABLES, 'contentBundle', 'publishedTables']);
 const dumpUserRecords = () => dump(['myVehicles', 'checkRecords', 'recentQueries']);
 
 export const saveLinkedVehicle = (id, vehicleId) =>
@@ -73,8 +73,11 @@ async function addUserRecords() {
   );
 }
 
-/** Starts each test of the file with the old bundle and some user records installed, and the new one live. */
-export function setUpUpdateScenario() {
+/**
+ * Starts each test of the file with the old bundle and some user records installed, and the new one live.
+ * The app asks for no signature unless it is given `publicKeys`.
+ */
+export function setUpUpdateScenario({ publicKeys = '' } = {}) {
   let oldContent;
   let userRecords;
 
@@ -82,7 +85,7 @@ export function setUpUpdateScenario() {
     jest.useRealTimers();
     scenario.project.intercept = null;
     sqliteHooks.beforeStatement = null;
-    Object.assign(process.env, scenario.project.settings);
+    Object.assign(process.env, scenario.project.settings, { EXPO_PUBLIC_CONTENT_PUBLIC_KEYS: publicKeys });
   }
 
   const scenario = {

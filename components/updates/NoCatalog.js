@@ -4,12 +4,24 @@ import { useUpdateStatus } from '../../hooks/useUpdateStatus';
 import { EmptyState, LoadingState, ScrollPage } from '../design-system';
 import { failureReason } from './failureReason';
 import { UpdateButton } from './UpdateButton';
+import { UpdateProgress } from './UpdateProgress';
 
 /** Takes the place of any screen that needs content before the first download has succeeded. */
 export function NoCatalog() {
   const { t } = useTranslation();
   const { phase, failure } = useUpdateStatus();
-  if (phase !== 'idle' && !failure) return <LoadingState label={t('updates.firstDownload')} />;
+  // A failure stays in view while a retry only knocks at the server, so that the screen does not flicker.
+  const isUnderWay = phase !== 'idle' && !(failure && phase === 'checking');
+  if (isUnderWay) {
+    const hasArrived = phase === 'verifying' || phase === 'applying';
+    return (
+      <ScrollPage>
+        <LoadingState label={t(hasArrived ? `updates.phases.${phase}` : 'updates.firstDownload')}>
+          <UpdateProgress />
+        </LoadingState>
+      </ScrollPage>
+    );
+  }
   return (
     <ScrollPage>
       <EmptyState

@@ -10,5 +10,5 @@ export const manifestSchema = v.object({
   sha256: orNull(v.pipe(v.string(), v.regex(/^[0-9a-f]{64}$/))),
   bytes: orNull(count),
   schemaVersion: orNull(versionNumber),
-  signature: orNull(text),
+  signature: v.fallback(orNull(text), null),
 });
