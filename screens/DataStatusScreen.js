@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText, DetailRow, Notice, RowGroup, ScrollPage, SectionHeader } from '../components/design-system';
+import { CatalogChangeNotices } from '../components/saved/CatalogChangeNotices';
+import { DataAgeNotice } from '../components/updates/DataAgeNotice';
 import { NoCatalog } from '../components/updates/NoCatalog';
-import { UnlinkedVehiclesNotice } from '../components/updates/UnlinkedVehiclesNotice';
 import { UpdateButton } from '../components/updates/UpdateButton';
 import { UpdateFailureNotice } from '../components/updates/UpdateFailureNotice';
 import { REQUIRED_TABLES } from '../domain/bundle/format';
@@ -39,7 +40,8 @@ export default function DataStatusScreen() {
         <Notice tone="success" title={t(`updates.outcomes.${outcome}`)} />
       )}
       <UpdateFailureNotice bundle={bundle} />
-      <UnlinkedVehiclesNotice />
+      <DataAgeNotice />
+      <CatalogChangeNotices />
       <SectionHeader title={t('updates.onDevice')} />
       <RowGroup>
         {REQUIRED_TABLES.map((table) => (

@@ -111,7 +111,7 @@ export function setUpUpdateScenario({ publicKeys = '' } = {}) {
       expect(await loadContent()).toMatchObject({ bundle: { version, publishedAt }, ...tables });
       expect(await dump(['municipalities'])).toMatchObject([municipalities.map(({ name }) => ({ name }))]);
       const [[goes, ...otherVehicles], ...otherRecords] = userRecords;
-      const unlinked = { ...goes, vehicleId: null, formerVehicleId: 'q9002', unlinkNoticePending: 1 };
+      const unlinked = { ...goes, vehicleId: null, formerVehicleId: 'q9002' };
       expect(await dumpUserRecords()).toEqual([[unlinked, ...otherVehicles], ...otherRecords]);
     },
 

@@ -21,7 +21,10 @@ const isPublicKey = (key) =>
 /** The keys of a comma-separated setting: none if it is unset or blank, and null if any is malformed. */
 export function parsePublicKeys(setting = '') {
   if (setting.trim() === '') return [];
-  const keys = setting.split(/[\s,]+/).filter(Boolean);
+  const keys = setting
+    .toLowerCase()
+    .split(/[\s,]+/)
+    .filter(Boolean);
   return keys.length > 0 && keys.every(isPublicKey) ? keys : null;
 }
 

@@ -24,8 +24,11 @@ export const ruleSchema = v.object({
   translations: translationsOf('title', 'gist', 'keywords', 'body', 'legalRef'),
 });
 
-const knownConditions = orNull(v.objectWithRest(CONDITIONS, v.null()));
 const isNewWord = (word, known) => v.is(text, word) && !known.includes(word);
+
+const areKnownConditions = (appliesTo) =>
+  v.is(ruleSchema.entries.appliesTo, appliesTo) &&
+  Object.entries(appliesTo ?? {}).every(([name, value]) => value === null || Object.hasOwn(CONDITIONS, name));
 
 /** Whether a published rule has a kind, a comparison or a condition that this version does not know. */
 export const isUnsupported = (rule) =>
@@ -34,7 +37,7 @@ export const isUnsupported = (rule) =>
     isNewWord(rule.kind, KINDS) ||
     isNewWord(rule.operator, OPERATORS) ||
     (rule.operator === 'eq' && !v.is(ruleSchema.entries.value, rule.value)) ||
-    !v.is(knownConditions, rule.appliesTo));
+    !areKnownConditions(rule.appliesTo));
 
 const ifUnderstood = (schema) => v.fallback(schema, null);
 const understoodConditions = Object.entries(CONDITIONS).map(([name, schema]) => [name, ifUnderstood(schema)]);
