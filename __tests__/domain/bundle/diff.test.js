@@ -1,4 +1,5 @@
 import { diffContent } from '../../../domain/bundle/diff.js';
+import { OPTIONAL_TABLES } from '../../../domain/bundle/format.js';
 import { validateBundle } from '../../../domain/bundle/validate.js';
 import { madeUpBundle, madeUpMunicipality, madeUpVehicle } from '../../support/madeUpContent.js';
 
@@ -15,6 +16,7 @@ test('lists the ids added, changed and removed in each table', () => {
     municipalities: [madeUpMunicipality({ verified: true })],
   });
   expect(diffContent(validated(), after)).toEqual({
+    ...Object.fromEntries(OPTIONAL_TABLES.map((table) => [table, NOTHING])),
     vehicles: { added: ['new'], changed: ['q9001'], removed: ['q9003'] },
     rules: NOTHING,
     infractions: NOTHING,
