@@ -5,7 +5,11 @@ import { Linking } from 'react-native';
 import { madeUpBundle, madeUpMunicipality } from '../support/madeUpContent';
 import { openTab, see, setUpPhone, tap } from '../support/renderApp';
 
-jest.mock('expo-location');
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
 
 const NOTICE = 'No verified local information for this municipality; national rules apply as shown';
 const LOCAL_RULES = 'Made-up rules of Barcelona.';
