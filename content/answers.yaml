@@ -183,14 +183,12 @@
   infractionId: no-certificate
   headline: It may not be ridden on public roads
   text: >-
-    It has no certificate and was not on sale before {cutOff}, so it has no allowance. The fine is €200, as
-    reported.
+    It has no certificate or allowance: it was not on sale before {cutOff}. The fine is €200, as reported.
   translations:
     es:
       headline: No puede circular por la vía pública
       text: >-
-        Sin certificado, solo hay moratoria si se vendía antes del {cutOff}, y este no. Multa de 200 €, según
-        lo publicado.
+        No tiene certificado ni moratoria: no se vendía antes del {cutOff}. Multa de 200 €, según lo publicado.
 
 - id: sold-too-late-if-no-number
   ruleIds: [ certificate, no-certificate-allowance ]
@@ -299,5 +297,4 @@
     es:
       headline: Si no tiene certificado, hasta el {lastDay}
       text: >-
-        Puede circular, inscrito y etiquetado, si se vendía antes del {cutOff}. Después, multa de 200 €, según
-        lo publicado.
+        Puede circular si está inscrito y es anterior al {cutOff}. Después, multa de 200 €, según lo publicado.

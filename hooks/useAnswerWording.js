@@ -47,7 +47,9 @@ export function answerWording({ answer, day }, content, language) {
   if (!sentence || hasGap) return plainWording(t, answer, content, language);
 
   const [headline, text] = parts.map((part) =>
-    part.replace(PLACEHOLDER, (_, name) => valueText(t, name, answer.values[name], day)),
+    part
+      .replace(PLACEHOLDER, (_, name) => valueText(t, name, answer.values[name], day))
+      .replaceAll(' €', '\u00a0€'),
   );
   return { headline, text };
 }

@@ -8,18 +8,20 @@ import { AppText, Icon, TONE_ICONS } from '../design-system';
 export function AnswerSummary({ clues }) {
   const assessment = useAssessment(clues);
   const wording = useAnswerWording(assessment);
-  if (!assessment) return null;
-  const { tone } = assessment.answer;
+  return assessment && <AnswerWords tone={assessment.answer.tone} {...wording} />;
+}
+
+export function AnswerWords({ tone, headline, text }) {
   return (
     <View style={styles.summary}>
       <View style={styles.headline}>
         <Icon name={TONE_ICONS[tone]} size={18} tone={tone} />
         <AppText variant="label" tone={tone} style={styles.words}>
-          {wording.headline}
+          {headline}
         </AppText>
       </View>
       <AppText variant="caption" tone="muted">
-        {wording.text}
+        {text}
       </AppText>
     </View>
   );

@@ -33,8 +33,8 @@ export function vehicleSummary(assessment, { t, language, wording, names, label,
       t(`check.meanings.${assessment.state}`),
     ],
     knownFacts(subject).map((field) => line(`vehicle.fields.${field}`, factText(t, subject, field))),
-    (vehicle ? vehicleSources(t, vehicle) : []).map(({ title: role, reference, note }) =>
-      [`${role}: ${sourceName(reference)}`, note].filter(Boolean).join(' · '),
+    (vehicle ? vehicleSources(t, vehicle) : []).map(
+      ({ title: role, reference, note }) => `${role}: ${sourceName(reference)}${note ? ` (${note})` : ''}`,
     ),
     [t('common.disclaimer'), t('about.independence')],
   ];

@@ -8,20 +8,23 @@ export function documentProblem({ plateNumber, vehicle }, label) {
   return label.refused || FACT_NAMES.some((name) => name in label) ? null : 'noFigures';
 }
 
-/** The clues' `label` and `given` with a document's facts, which replace those typed before. It lifts no doubt. */
-export function withDocument({ label: earlier, given = {} }, label) {
-  const keepsIdentity = ['mismatch', 'confirmed'].includes(earlier?.identity);
+/** Papers describe the model, so they cannot show that this unit is slower than it was said to be. */
+const replaces = (label, name, value) => name in label && !(name === 'maxSpeedKmh' && label[name] < value);
+
+/** The clues' `label` and `given` with a document's facts in place of earlier ones. It lifts no doubt. */
+export function withDocument({ label: earlier = {}, given = {} }, label) {
+  const kept = (facts, isReplaced) =>
+    Object.fromEntries(Object.entries(facts).filter((fact) => !isReplaced(...fact)));
+  const keepsIdentity = ['mismatch', 'confirmed'].includes(earlier.identity);
   return {
     label: {
-      ...earlier,
       ...label,
+      ...kept(earlier, (name, value) => replaces(label, name, value)),
       ...(keepsIdentity && { identity: earlier.identity, name: earlier.name }),
-      ...(earlier?.refused && { refused: true }),
+      ...(earlier.refused && { refused: true }),
       // The kind tells whether the mass includes the battery, so it stays with the mass.
-      ...(earlier?.massKg && !label.massKg && { kind: earlier.kind }),
+      ...(earlier.massKg && !label.massKg && { kind: earlier.kind }),
     },
-    given: Object.fromEntries(
-      Object.entries(given).filter(([name]) => !(FACT_NAMES.includes(name) && name in label)),
-    ),
+    given: kept(given, (name, value) => FACT_NAMES.includes(name) && replaces(label, name, value)),
   };
 }

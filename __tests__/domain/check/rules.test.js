@@ -1,8 +1,9 @@
 import * as fc from 'fast-check';
 
-import { checkVehicle } from '../../../domain/check/checkVehicle.js';
+import { assess } from '../../../domain/answer/assess.js';
+import { validateBundle } from '../../../domain/bundle/validate.js';
 import { legalDay } from '../../../domain/check/legalDay.js';
-import { madeUpInfraction, madeUpRule, madeUpVehicle } from '../../support/madeUpContent.js';
+import { madeUpBundle, madeUpInfraction, madeUpRule, madeUpVehicle } from '../../support/madeUpContent.js';
 
 const limit = (id, field, operator, value, more) => madeUpRule({ id, field, operator, value, ...more });
 const condition = (id, kind, more) => limit(id, null, null, null, { kind, ...more });
@@ -36,11 +37,17 @@ const LAW = {
     fine('no-stand', 'stand'),
     fine('on-pavement', 'pavement'),
     fine('too-fast', 'speed'),
+    fine('no-brakes', 'brakes'),
     fine('uncertified', 'allowance', 'ban'),
   ],
 };
 
-const check = (changes, day = '2027-01-07') => checkVehicle(madeUpVehicle(changes), LAW, day);
+function contentWith(changes, moreRules = []) {
+  const vehicles = [madeUpVehicle(changes)];
+  return validateBundle(madeUpBundle({ ...LAW, vehicles, rules: [...LAW.rules, ...moreRules] })).bundle;
+}
+const check = (changes, day = '2027-01-07', moreRules = []) =>
+  assess({ vehicleId: 'q9001' }, contentWith(changes, moreRules), day);
 const ids = (rules) => rules.map((rule) => rule.id);
 const resultOf = ({ requirements }, id) => requirements.find(({ rule }) => rule?.id === id)?.result;
 
@@ -73,7 +80,7 @@ test('a failure outweighs an unknown', () => {
 });
 
 test('a future rule is listed but not tested until its day, and an ended one is gone', () => {
-  expect(ids(check().untested)).toEqual(['future', 'stand']);
+  expect(ids(check().conditions.untested)).toEqual(['future', 'stand']);
   expect(check({}, '2027-10-01').state).toBe('fail');
   expect(check({}, '2027-01-06').state).toBe('fail');
 });
@@ -86,23 +93,28 @@ test.each([
 ])('at %s, any status but valid fails with the reason "%s"', (moment, expected) => {
   const day = legalDay(new Date(moment));
   for (const certificateStatus of ['none', 'expired', 'unknown']) {
-    const { state, certificateReasons } = check({ certificateStatus }, day);
-    expect([state, ids(certificateReasons)]).toEqual(['fail', [expected]]);
+    const { state, answer } = check({ certificateStatus }, day);
+    expect([state, answer.ruleIds]).toEqual(['fail', [expected]]);
   }
-  expect(check({}, day)).toMatchObject({ state: 'pass', certificateReasons: [], restrictions: [] });
+  expect(check({}, day)).toMatchObject({
+    state: 'pass',
+    answer: { ruleIds: [] },
+    conditions: { restrictions: [] },
+  });
 });
 
 test.each(['other', 'A', null])(
   'a machine over 25 km/h, of category %s, has no allowance or permission',
   (category) => {
-    const { certificateReasons, permitted } = check({ certificateStatus: 'none', maxSpeedKmh: 45, category });
-    expect([ids(certificateReasons), permitted]).toEqual([['never'], []]);
+    const { answer, conditions } = check({ certificateStatus: 'none', maxSpeedKmh: 45, category });
+    expect([answer.code, answer.ruleIds, conditions.permitted]).toEqual(['notVmp', ['never'], []]);
   },
 );
 
 test('infractions of failed rules come first, and those of passed ones are left out', () => {
   const order = (changes) => check(changes).infractions.map(({ infraction }) => infraction.id);
-  expect(order({ maxSpeedKmh: 30 })).toEqual(['too-fast', 'on-pavement', 'no-stand']);
+  expect(order({ brakes: 1 })).toEqual(['no-brakes', 'on-pavement', 'no-stand']);
+  expect(order({ maxSpeedKmh: 30 })).toEqual(['too-fast']);
   expect(order({})).toEqual(['on-pavement', 'no-stand']);
   expect(order({ certificateStatus: 'none' })).toContain('uncertified');
 });
@@ -123,4 +135,71 @@ test('a check passes exactly when the certificate is valid and every figure is k
     expect(check(vehicle).state === 'pass').toBe(!Object.values(vehicle).includes(null) && isSound);
   };
   fc.assert(fc.property(figures, holds), { seed: 20270122, numRuns: 500 });
+});
+
+test('failed requirements come first, then unknown ones', () => {
+  const results = check({ hasBell: false, massKg: null }).requirements.map(({ result }) => result);
+  expect(results.slice(0, 3)).toEqual(['fail', 'unknown', 'pass']);
+});
+
+test.each(['2027-01-07', '2027-01-23'])(
+  'content with no deadline asserts no allowance or fine on %s',
+  (day) => {
+    const { answer, infractions, insurance, steps } = check({ certificateStatus: 'none' }, day);
+    expect(answer).toMatchObject({ code: 'undated', fines: [], comingFine: null });
+    expect(infractions.filter(({ standing }) => standing)).toEqual([]);
+    expect([insurance, steps]).toEqual([{ kind: 'either', isNearLimit: false }, []]);
+  },
+);
+
+describe('a rule from a later version', () => {
+  const checkWith = (changes) => check({}, '2027-01-07', [madeUpRule({ id: 'new', value: 10, ...changes })]);
+  const inOneTown = { appliesTo: { municipalities: ['08019'] } };
+
+  test.each([
+    ['condition', inOneTown],
+    ['condition and no field', { ...inOneTown, field: null, operator: null, value: null }],
+    ['condition on the certificate', { ...inOneTown, field: 'certificateStatus', operator: null }],
+    ['operator', { operator: 'between' }],
+    ['kind', { kind: 'advice' }],
+    ['field', { field: 'widthMm' }],
+    ['field that every object has', { field: 'constructor' }],
+  ])('with an unknown %s is untested, and keeps the state from pass', (_name, changes) => {
+    const { state, answer, requirements } = checkWith(changes);
+    expect([state, answer.code]).toEqual(['unknown', 'certified']);
+    expect(requirements[0]).toMatchObject({ rule: { id: 'new' }, caveat: 'unsupported' });
+  });
+
+  test.each(['permitted', 'prohibited', 'restriction'])('of kind %s is listed apart', (kind) => {
+    const { state, conditions } = checkWith({ kind, field: null, operator: null, ...inOneTown });
+    const { unsupported, ...others } = conditions;
+    expect([state, ids(unsupported)]).toEqual(['pass', ['new']]);
+    expect(ids(Object.values(others).flat())).not.toContain('new');
+  });
+
+  test.each([
+    { appliesTo: { categories: ['B'] } },
+    { effectiveFrom: '2028-01-01' },
+    { effectiveUntil: '2026-01-01' },
+  ])('is skipped when %j rules it out', (changes) =>
+    expect(checkWith({ operator: 'between', ...changes }).state).toBe('pass'),
+  );
+});
+
+test('ten times the rules take ten times the work, not a hundred', () => {
+  function readsOf(count) {
+    const ordinary = { appliesTo: { categories: ['A'] } };
+    const failing = Array.from({ length: count }, (_, n) => limit(`r${n}`, 'powerW', 'lte', 1, ordinary));
+    const content = contentWith({ category: null }, failing);
+    let reads = 0;
+    const counted = (row) => new Proxy(row, { get: (target, key) => ++reads && target[key] });
+    const infractions = failing.map(({ id }) => counted(fine(id, id)));
+    assess(
+      { vehicleId: 'q9001' },
+      { ...content, rules: content.rules.map(counted), infractions },
+      '2027-01-07',
+    );
+    return reads;
+  }
+  expect(readsOf(5000)).toBeLessThanOrEqual(10 * readsOf(500));
 });
