@@ -14,7 +14,7 @@
 
     We read no operator's own conditions, and some reports date from 2023. A network that is missing here may ban scooters too. Ask the operator before you travel.
   sourceText: Press reports and guides, named in each network's entry
-  keywords: metro, underground, subway, tube, bus, coach, tram, transit, travel, city bus
+  keywords: metro, bus, coach, tram, transit, travel, city bus
   translations:
     es:
       title: "Transporte público: consulta a cada red"

@@ -13,6 +13,7 @@
   dgtCodes: [ VEH 22 B-2 5A ]
   immobilisation: no
   title: Riding without a certificate
+  gist: €200, as reported; for older scooters, once their allowance ends
   description: >-
     Riding a scooter that needs a circulation certificate and has none. For scooters marketed before 22
     January 2024, it is reported to apply once their allowance ends, on 22 or 23 January 2027.
@@ -26,6 +27,7 @@
   translations:
     es:
       title: Circular sin certificado
+      gist: 200 €, según lo publicado; a los antiguos, al acabar su moratoria
       description: >-
         Circular con un patinete que necesita certificado de circulación y no lo tiene. Según lo publicado, a
         los comercializados antes del 22 de enero de 2024 se les aplica al acabar su moratoria, el 22 o el 23

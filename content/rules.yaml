@@ -21,7 +21,7 @@
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2.a
   keywords: >-
     certified, certification, DGT approved, approval, type approval, homologated, homologation, road legal,
-    certificate number, DGT list, legal, compliant
+    certificate number, DGT list, compliant
   translations:
     es:
       title: Certificado de circulación
@@ -39,7 +39,7 @@
       legalRef: Reglamento General de Vehículos (Real Decreto 2822/1998), artículo 22 bis.2.a
       keywords: >-
         homologación, homologado, homologar, certificación, certificar, certificado DGT, número de
-        certificado, lista DGT, modelo autorizado, legal, homologat, certificat
+        certificado, lista DGT, modelo autorizado, homologat, certificat
 
 - id: top-speed
   kind: requirement
@@ -622,8 +622,8 @@
         Reglamento General de Circulación (Real Decreto 1428/2003), artículos 155.1 y 155.2, y catálogo de
         señales verticales, apartado 2.10
       keywords: >-
-        dónde, carril bici, carril bus, calzada, ciudad, vía urbana, casco urbano, bicicleta, bidegorri,
-        ciclocarril, calle, por dónde, acera bici
+        dónde, carril bici, carril bus, calzada, ciudad, vía urbana, bidegorri, ciclocarril, calle, por dónde,
+        acera bici
 
 - id: cycle-ways-outside-town
   kind: permitted
@@ -818,7 +818,7 @@
   keywords: >-
     two people, two riders, two persons, two up, second person, pillion, tandem, friend, someone else, my
     child, my kid, my son, my daughter, baby, 2 people, girlfriend, boyfriend, partner, wife, husband, give a
-    lift, double
+    lift, double, toddler
   translations:
     es:
       title: Llevar pasajero
@@ -848,7 +848,7 @@
   legalRef: General Traffic Regulations (Royal Decree 1428/2003), articles 155.3 and 151.3
   keywords: >-
     minimum age, age limit, how old, years old, minors, children, kids, teenager, 12 years, 13 years, 14
-    years, 16 years, teen, young, 10 years, 11 years
+    years, 16 years, teen, young, 10 years, 11 years, age, legal age
   translations:
     es:
       title: Conducir con menos de 15 años
@@ -863,7 +863,7 @@
       legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículos 155.3 y 151.3
       keywords: >-
         edad, edad mínima, cuántos años, menores, niños, adolescente, 12 años, 13 años, 14 años, 16 años,
-        joven, chaval, 10 años, 11 años, edat
+        joven, chaval, 10 años, 11 años, edat, edad legal
 
 - id: phone
   kind: prohibited
@@ -1098,7 +1098,7 @@
         Seguridad Vial (Real Decreto Legislativo 6/2015), artículo 47
       keywords: >-
         casco, casco homologado, casco de bici, casco integral, protección, cabeza, guantes, calzado,
-        chanclas, casc
+        chanclas, casc, casco de bicicleta
 
 - id: no-certificate-allowance
   kind: restriction

@@ -1,37 +1,28 @@
-import { Notice } from '../components/design-system';
-import { LawDetail } from '../components/law/LawDetail';
-import { RuleRow, SeverityTag } from '../components/law/LawRows';
+import { ScrollPage } from '../components/design-system';
+import { Disclaimer } from '../components/Disclaimer';
+import { FineFacts } from '../components/law/FineFacts';
+import { LawText, LegalBasis } from '../components/law/LawDetail';
+import { LawTags } from '../components/law/LawTags';
+import { RelatedRules } from '../components/law/RelatedRules';
 import { RemovedByUpdate } from '../components/updates/RemovedByUpdate';
 import { findById } from '../domain/catalog';
-import { hasEnded } from '../domain/check/legalDay';
+import { futureStartOf } from '../domain/law/entries';
 import { useContent } from '../hooks/useContent';
-import { useContentText } from '../hooks/useContentText';
 import { useLegalDay } from '../hooks/useLegalDay';
 
 export default function InfractionScreen({ route }) {
-  const { t, textOf } = useContentText();
-  const { rules, infractions } = useContent();
   const day = useLegalDay();
-  const infraction = findById(infractions, route.params.id);
+  const infraction = findById(useContent().infractions, route.params.id);
   if (!infraction) return <RemovedByUpdate />;
-
-  const relatedRows = rules
-    .filter((rule) => infraction.relatedRuleIds.includes(rule.id) && !hasEnded(rule, day))
-    .map((rule) => <RuleRow key={rule.id} rule={rule} day={day} />);
   return (
-    <LawDetail
-      row={infraction}
-      textField="description"
-      relatedTitle={t('law.relatedRules')}
-      relatedRows={relatedRows}
-    >
-      <SeverityTag severity={infraction.severity} />
-      <Notice
-        tone="muted"
-        icon="cash-outline"
-        title={t('law.fine')}
-        text={textOf(infraction, 'fineRangeText')}
-      />
-    </LawDetail>
+    <ScrollPage>
+      <LawText row={infraction} field="description">
+        <LawTags severity={infraction.severity} startsOn={futureStartOf(infraction, day)} />
+        <FineFacts infraction={infraction} />
+      </LawText>
+      <LegalBasis row={infraction} />
+      <Disclaimer />
+      <RelatedRules ids={infraction.relatedRuleIds} />
+    </ScrollPage>
   );
 }

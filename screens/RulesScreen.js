@@ -1,7 +1,15 @@
 import { useState } from 'react';
 
-import { EmptyState, ListPage, PinnedBar, SearchField, Segments } from '../components/design-system';
-import { InfractionRow, RuleRow } from '../components/law/LawRows';
+import {
+  Announcement,
+  AppText,
+  EmptyState,
+  PillButton,
+  PinnedBar,
+  SearchField,
+  Segments,
+} from '../components/design-system';
+import { LawList } from '../components/law/LawList';
 import { NoCatalog } from '../components/updates/NoCatalog';
 import { hasEnded } from '../domain/check/legalDay';
 import { LAW_SEGMENTS, lawEntries, segmentOf } from '../domain/law/entries';
@@ -10,39 +18,76 @@ import { useContent } from '../hooks/useContent';
 import { useContentText } from '../hooks/useContentText';
 import { useLegalDay } from '../hooks/useLegalDay';
 
+function NothingListed({ isSearching, matchesElsewhere, onSearchAll }) {
+  const { t } = useContentText();
+  if (!isSearching)
+    return <EmptyState icon="book-outline" title={t('law.emptyList')} hint={t('law.emptyListHint')} />;
+  if (!matchesElsewhere)
+    return <EmptyState icon="book-outline" title={t('law.noMatch')} hint={t('law.noMatchHint')} />;
+  return (
+    <EmptyState icon="book-outline" title={t('law.noMatchInList')}>
+      <PillButton label={t('law.searchAll')} onPress={onSearchAll} />
+    </EmptyState>
+  );
+}
+
 export default function RulesScreen() {
   const { t, language } = useContentText();
   const content = useContent();
   const day = useLegalDay();
-  const [segment, setSegment] = useState(LAW_SEGMENTS[0]);
+  const [lastSegment, setLastSegment] = useState(LAW_SEGMENTS[0]);
   const [query, setQuery] = useState('');
+  // Typing searches all three segments. Choosing one then narrows the results to it.
+  const [isNarrowed, setIsNarrowed] = useState(false);
   if (!content) return <NoCatalog />;
 
-  const entries = query.trim()
-    ? searchLaw(content, query, language)
-    : lawEntries(content).filter((entry) => segmentOf(entry) === segment);
+  const isSearching = query.trim() !== '';
+  const segment = isSearching && !isNarrowed ? null : lastSegment;
+  const found = isSearching ? searchLaw(content, query, language) : lawEntries(content);
+  const standing = found.filter(({ row }) => !hasEnded(row, day));
+  const entries = standing.filter((entry) => !segment || segmentOf(entry) === segment);
+  const count = t(segment ? 'law.resultsInList' : 'law.results', { count: entries.length });
+
+  function type(text) {
+    setQuery(text);
+    setIsNarrowed(false);
+  }
+
+  function choose(chosen) {
+    setLastSegment(chosen);
+    setIsNarrowed(true);
+  }
+
   return (
     <>
       <PinnedBar>
+        <SearchField label={t('law.field')} value={query} onChangeText={type} />
         <Segments
           options={LAW_SEGMENTS.map((value) => ({ value, label: t(`law.segments.${value}`) }))}
           value={segment}
-          onChange={setSegment}
+          onChange={choose}
         />
-        <SearchField label={t('law.field')} value={query} onChangeText={setQuery} />
       </PinnedBar>
-      <ListPage
-        data={entries.filter(({ row }) => !hasEnded(row, day))}
-        restartKey={segment + query}
-        renderItem={({ item }) =>
-          item.table === 'infractions' ? (
-            <InfractionRow infraction={item.row} standalone />
-          ) : (
-            <RuleRow rule={item.row} day={day} standalone />
-          )
+      {isSearching && <Announcement message={count} />}
+      <LawList
+        entries={entries}
+        grouped={!isSearching}
+        showKind={segment === null || segment === 'conditions'}
+        day={day}
+        restartKey={`${segment}/${query}`}
+        ListHeaderComponent={
+          isSearching && entries.length > 0 ? (
+            <AppText variant="secondary" tone="muted">
+              {count}
+            </AppText>
+          ) : null
         }
         ListEmptyComponent={
-          <EmptyState icon="book-outline" title={t('law.noMatch')} hint={t('law.noMatchHint')} />
+          <NothingListed
+            isSearching={isSearching}
+            matchesElsewhere={standing.length > 0}
+            onSearchAll={() => setIsNarrowed(false)}
+          />
         }
       />
     </>

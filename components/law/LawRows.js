@@ -1,66 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 
-import { isUpcoming } from '../../domain/check/legalDay';
+import { futureStartOf } from '../../domain/law/entries';
 import { useContentText } from '../../hooks/useContentText';
-import { Row, StatusTag, Wrap } from '../design-system';
+import { Row, StatusTag } from '../design-system';
+import { LawTags } from './LawTags';
 
-const KIND_TAGS = {
-  requirement: { tone: 'info', icon: 'construct' },
-  permitted: { tone: 'success' },
-  prohibited: { tone: 'error', icon: 'ban' },
-  restriction: { tone: 'warning' },
-};
-const SEVERITY_TONES = { minor: 'info', serious: 'warning', very_serious: 'error' };
-
-export function RuleTags({ rule, day, showKind = true }) {
-  const { t } = useContentText();
-  if (!showKind && !isUpcoming(rule, day)) return null;
-  return (
-    <Wrap>
-      {showKind && <StatusTag {...KIND_TAGS[rule.kind]} label={t(`law.kinds.${rule.kind}`)} />}
-      {isUpcoming(rule, day) && (
-        <StatusTag tone="muted" icon="time-outline" label={t('law.startsOn', { date: rule.effectiveFrom })} />
-      )}
-    </Wrap>
-  );
-}
-
-/** The law gives the insurance infractions no class, so they get no badge. */
-export function SeverityTag({ severity }) {
-  const { t } = useContentText();
-  return severity && <StatusTag tone={SEVERITY_TONES[severity]} label={t(`law.severities.${severity}`)} />;
-}
-
-export const RuleRow = memo(function RuleRow({ rule, day, standalone = false }) {
+/** A `standalone` row, as in the Rules lists, also gives the gist. `children` are further tags. */
+export function RuleRow({ rule, day, standalone, showKind, children }) {
   const { textOf } = useContentText();
   const navigation = useNavigation();
   return (
     <Row
       standalone={standalone}
       title={textOf(rule, 'title')}
-      subtitle={standalone ? textOf(rule, 'legalRef') : null}
+      subtitle={standalone && (textOf(rule, 'gist') ?? textOf(rule, 'legalRef'))}
       onPress={() => navigation.push('Rule', { id: rule.id })}
     >
-      <RuleTags rule={rule} day={day} showKind={standalone && rule.kind !== 'requirement'} />
+      <LawTags kind={showKind && rule.kind} startsOn={futureStartOf(rule, day)} untested={rule.unsupported}>
+        {children}
+      </LawTags>
     </Row>
   );
-});
+}
 
-export const InfractionRow = memo(function InfractionRow({ infraction, followsFailure, standalone }) {
+/** `startsOn` is the day from which a fine that is still to come applies. `children` are further tags. */
+export function InfractionRow({ infraction, followsFailure, startsOn, standalone, showKind, children }) {
   const { t, textOf } = useContentText();
   const navigation = useNavigation();
   return (
     <Row
       standalone={standalone}
       title={textOf(infraction, 'title')}
-      subtitle={textOf(infraction, 'fineRangeText')}
+      subtitle={textOf(infraction, 'gist') ?? textOf(infraction, 'fineRangeText')}
       onPress={() => navigation.push('Infraction', { id: infraction.id })}
     >
-      <Wrap>
-        <SeverityTag severity={infraction.severity} />
-        {followsFailure && <StatusTag tone="muted" icon="link" label={t('check.followsFailure')} />}
-      </Wrap>
+      <LawTags kind={showKind && 'infraction'} severity={infraction.severity} startsOn={startsOn}>
+        {followsFailure && <StatusTag tone="muted" icon="link" label={t('law.followsFailure')} />}
+        {children}
+      </LawTags>
     </Row>
   );
-});
+}
+
+export function GuideRow({ guide, standalone, showKind }) {
+  const { textOf } = useContentText();
+  const navigation = useNavigation();
+  return (
+    <Row
+      standalone={standalone}
+      title={textOf(guide, 'title')}
+      subtitle={textOf(guide, 'gist')}
+      onPress={() => navigation.push('Guide', { id: guide.id })}
+    >
+      <LawTags kind={showKind && 'guide'} />
+    </Row>
+  );
+}

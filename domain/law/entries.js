@@ -1,4 +1,5 @@
 import { oncePer } from '../../utils/oncePer.js';
+import { isUpcoming } from '../check/legalDay.js';
 
 /**
  * One thing that the Rules tab lists.
@@ -19,3 +20,5 @@ export function segmentOf({ table, row }) {
   if (table === 'infractions') return 'infractions';
   return row.kind === 'requirement' ? 'regulations' : 'conditions';
 }
+
+export const futureStartOf = (row, day) => (isUpcoming(row, day) ? row.effectiveFrom : null);

@@ -22,6 +22,7 @@ const NEGATION = 'no';
 const SPELLINGS = {
   [NEGATION]: 'sin carecer carece careciendo not without missing lacking dont',
   art: 'arts articulo articulos article articles',
+  metro: 'subway underground tube',
   km: 'kmh kph',
   kg: 'kilo kilos',
   watts: 'w',
@@ -37,6 +38,7 @@ const USUAL_SPELLING = new Map(
 
 const THOUSANDS_MARK = /(\d)[.,](?=\d{3}(?!\d))/g;
 const LEADING_ZEROS = /\b0+(?=\d)/g;
+const PART_OF_ARTICLE = /\b(apartados?|letras?|sections?|letters?)\b/g;
 const LETTERS_OR_DIGITS = /[a-z]+|\d+/g;
 const VERB_ENDING = /(acion(es)?|amientos?|ations?|ando|iendo|[ai]d[ao]s?|[aei]r(l[ao]|[mst]e)?|ing|ed)$/;
 const PLURAL_OR_GENDER = /(ies|y|[aeos]+)$/;
@@ -52,7 +54,11 @@ export const startsFiller = (word) => [...FILLERS].some((filler) => filler.start
 /** The words that carry a text's meaning, in order. `art. 76.h`, `76h` and `76 H)` all end in `76`, `h`. */
 export function meaningfulWords(text) {
   const written =
-    fold(text).replace(THOUSANDS_MARK, '$1').replace(LEADING_ZEROS, '').match(LETTERS_OR_DIGITS) ?? [];
+    fold(text)
+      .replace(THOUSANDS_MARK, '$1')
+      .replace(LEADING_ZEROS, '')
+      .replace(PART_OF_ARTICLE, '')
+      .match(LETTERS_OR_DIGITS) ?? [];
   return written
     .filter((word, at) => (isLetter(word) ? at > 0 && isNumber(written[at - 1]) : !FILLERS.has(word)))
     .map((word) => USUAL_SPELLING.get(word) ?? word);

@@ -1,16 +1,31 @@
 export async function rules({ phone, words, stop, back }) {
+  const { law } = words;
+  const search = (text) => phone.field(law.field).fill(text);
+  async function visit(name, sample) {
+    await phone.row(sample).first().click();
+    await stop(name, phone.button(words.common.back));
+    await back();
+  }
+
   await phone.tab(words.tabs.Rules);
   for (const [segment, sample] of Object.entries({
     regulations: '25 km/h',
-    conditions: /152\.1/,
+    conditions: '2027',
     infractions: '200',
   })) {
-    await phone.tab(words.law.segments[segment]);
-    await stop(segment, phone.row(sample).first());
-    await phone.row(sample).first().click();
-    await stop(`${segment}-detail`, phone.button(words.common.back));
-    await back();
+    await phone.tab(law.segments[segment]);
+    await stop(segment, phone.heading(law.topics.certificate));
+    await visit(`${segment}-detail`, sample);
   }
-  await phone.field(words.law.field).fill('zzzz');
-  await stop('rules-no-match', phone.heading(words.law.noMatch));
+
+  await search('sin seguro');
+  await stop('rules-results', phone.row('300').first());
+  await visit('fine-with-range', '300');
+  await search('Renfe');
+  await visit('guide', 'Renfe');
+  await phone.tab(law.segments.infractions);
+  await stop('rules-match-elsewhere', phone.button(law.searchAll));
+  await search('zzzz');
+  await stop('rules-no-match', phone.heading(law.noMatch));
+  await search('');
 }
