@@ -3,10 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Markdown from 'react-native-markdown-display';
 
 import { useColors } from '../context/AppearanceContext';
+import { httpsHost } from '../domain/sources';
 import { spacing, typography } from '../theme';
 import { oncePer } from '../utils/oncePer';
 import { AppText } from './design-system';
-import { httpsHost, openWebLink } from './WebLink';
+import { openWebLink } from './WebLink';
 
 // A list takes two levels. The renderer recurses, and the parser sets no limit on emphasis within emphasis.
 const MOST_LEVELS = 12;

@@ -817,8 +817,8 @@
     Decree 1428/2003), article 9.1
   keywords: >-
     two people, two riders, two persons, two up, second person, pillion, tandem, friend, someone else, my
-    child, my kid, my son, my daughter, baby, 2 people, girlfriend, boyfriend, partner, wife, husband, give a
-    lift, double, toddler
+    child, my kid, my daughter, baby, 2 people, girlfriend, boyfriend, partner, wife, husband, give a lift,
+    double, toddler
   translations:
     es:
       title: Llevar pasajero

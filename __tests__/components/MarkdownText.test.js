@@ -2,6 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { MarkdownText } from '../../components/MarkdownText';
+import { typography } from '../../theme';
 
 beforeEach(() => Linking.openURL.mockReset().mockResolvedValue());
 
@@ -28,4 +29,27 @@ test('an image is never loaded, even inside a link', () => {
   );
   expect(screen.getAllByText(/^A (sign|map)$/)).toHaveLength(2);
   expect(JSON.stringify(screen.toJSON())).not.toContain('.png');
+});
+
+test.each([1, 2, 3, 4, 5, 6])('a heading of level %d is a heading, no smaller than the text', (level) => {
+  render(<MarkdownText text={`${'#'.repeat(level)} Parking`} />);
+  expect(screen.getByRole('heading', { name: 'Parking' })).toBeOnTheScreen();
+  expect(screen.getByText('Parking')).toHaveStyle(level > 2 ? typography.strong : typography.section);
+});
+
+test('lists three deep keep their formatting', () => {
+  render(<MarkdownText text={'- one\n  - two\n    - ***three***'} />);
+  expect(screen.getByText('three')).toHaveStyle({ fontStyle: 'italic' });
+});
+
+test.each([
+  ['quotations', '> ', ''],
+  ['lists', '- ', ''],
+  ['bold', '**', '**'],
+  ['emphasis', '*a ', ' a*'],
+  ['struck text', '~~a ', ' a~~'],
+  ['images', '![', '](a)'],
+])('%s nested thousands deep is shown as written', (_kind, opening, closing) => {
+  render(<MarkdownText text={`${opening.repeat(5000)}the point${closing.repeat(5000)}`} />);
+  expect(screen.getByText(/the point/)).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { futureStartOf } from '../../domain/law/entries';
 import { useContentText } from '../../hooks/useContentText';
-import { Row, StatusTag } from '../design-system';
+import { Row } from '../design-system';
 import { LawTags } from './LawTags';
 
 /** A `standalone` row, as in the Rules lists, also gives the gist. `children` are further tags. */
@@ -24,8 +24,8 @@ export function RuleRow({ rule, day, standalone, showKind, children }) {
 }
 
 /** `startsOn` is the day from which a fine that is still to come applies. `children` are further tags. */
-export function InfractionRow({ infraction, followsFailure, startsOn, standalone, showKind, children }) {
-  const { t, textOf } = useContentText();
+export function InfractionRow({ infraction, startsOn, standalone, showKind, children }) {
+  const { textOf } = useContentText();
   const navigation = useNavigation();
   return (
     <Row
@@ -35,7 +35,6 @@ export function InfractionRow({ infraction, followsFailure, startsOn, standalone
       onPress={() => navigation.push('Infraction', { id: infraction.id })}
     >
       <LawTags kind={showKind && 'infraction'} severity={infraction.severity} startsOn={startsOn}>
-        {followsFailure && <StatusTag tone="muted" icon="link" label={t('law.followsFailure')} />}
         {children}
       </LawTags>
     </Row>
