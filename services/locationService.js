@@ -13,7 +13,7 @@ import { isOffline } from './network.js';
 import { supabaseClient } from './supabaseClient.js';
 
 const FIX_DEADLINE_MS = 15_000;
-const ANSWER_DEADLINE_MS = 10_000;
+const REPLY_DEADLINE_MS = 10_000;
 const APPROXIMATE_METRES = 1000;
 const STALE_FIX_MS = 120_000;
 const FIX_OPTIONS = {
@@ -24,7 +24,7 @@ const FIX_OPTIONS = {
   maximumAge: 0,
 };
 
-const answerSchema = v.object({
+const replySchema = v.object({
   municipalities: v.array(v.object({ ineCode: v.string(), name: v.string(), province: v.string() })),
   certain: v.boolean(),
 });
@@ -46,14 +46,14 @@ async function readFix() {
 }
 
 async function resolveFix(client, { position, approximate }) {
-  const { data, error } = await withDeadline(ANSWER_DEADLINE_MS, (signal) =>
+  const { data, error } = await withDeadline(REPLY_DEADLINE_MS, (signal) =>
     client.functions.invoke('resolve-municipality', { body: position, signal }),
   );
   if (error) throw error;
-  const answer = v.parse(answerSchema, data);
-  const municipalities = (await Promise.all(answer.municipalities.map(matchMunicipality))).filter(Boolean);
+  const reply = v.parse(replySchema, data);
+  const municipalities = (await Promise.all(reply.municipalities.map(matchMunicipality))).filter(Boolean);
   if (municipalities.length === 0) return without('noMatch');
-  return { outcome: answer.certain && !approximate ? 'found' : 'choose', municipalities };
+  return { outcome: reply.certain && !approximate ? 'found' : 'choose', municipalities };
 }
 
 /**

@@ -1,10 +1,14 @@
 import axe from 'axe-core';
 
-import { tour } from '../../dev/browser/tour.js';
+import { stringsOf, tour } from '../../dev/browser/tour.js';
 import { expect, test } from './fixtures.js';
 
 const TOUR_TIMEOUT_MS = 600_000;
 const CONTROLS = 'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
+// A key with no string shows as itself, and a missing value as its placeholder.
+const UNTRANSLATED = new RegExp(
+  `\\b(${Object.keys(stringsOf('en')).join('|')})\\.[a-z]\\w+|{{?\\w+}|undefined|NaN`,
+);
 // What the tour scans, searches for and saves.
 const PRIVATE_TEXT = /Cecotec|A-?1055|CE2575|Quesada|NAVEE|xiaomi|zzzz|barce|Rocinante|Trastero/i;
 
@@ -51,6 +55,7 @@ for (const [language, colorScheme, width] of [
       const serious = violations
         .filter(({ impact }) => ['serious', 'critical'].includes(impact))
         .map(({ id, nodes }) => `${id}: ${nodes[0].html}`);
+      expect.soft(await page.locator('body').innerText(), screen).not.toMatch(UNTRANSLATED);
       expect.soft(serious, screen).toEqual([]);
       expect.soft(await page.locator(CONTROLS).and(reachable).evaluateAll(tooSmall), screen).toEqual([]);
       expect.soft(await page.evaluate(() => document.documentElement.scrollWidth), screen).toBe(width);

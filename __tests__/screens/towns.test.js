@@ -34,7 +34,7 @@ beforeEach(async () => {
 });
 
 async function locateAt(latitude, longitude, accuracy) {
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
   Location.getCurrentPositionAsync.mockResolvedValue({
     coords: { latitude, longitude, accuracy },
     timestamp: Date.now(),
@@ -57,6 +57,7 @@ test("an unverified town shows the exact notice, and then its council's link", a
   await tap(/Choose a municipality/);
   await tap(/Madrid/);
   await see(NOTICE);
+  Linking.openURL.mockResolvedValue();
   await tap(/The council's page or by-law/, 'link');
   expect(Linking.openURL).toHaveBeenLastCalledWith('https://example.org/by-law');
 });

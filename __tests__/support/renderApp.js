@@ -3,6 +3,7 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { AppState } from 'react-native';
 
 import App from '../../App';
+import { translator } from '../../i18n';
 import { useCheckStore } from '../../stores/checkStore';
 import { usePlaceStore } from '../../stores/placeStore';
 import { usePreferencesStore } from '../../stores/preferencesStore';
@@ -16,6 +17,10 @@ import { reinstall } from './updateScenario';
 
 configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction(act);
+
+const missingKeys = [];
+translator.options.saveMissing = true;
+translator.on('missingKey', (_languages, _namespace, key) => missingKeys.push(key));
 
 const appStateListeners = new Set();
 
@@ -72,6 +77,7 @@ export function setUpPhone() {
       return { remove: () => appStateListeners.delete(listener) };
     });
   });
+  afterEach(() => expect(missingKeys.splice(0)).toEqual([]));
   afterAll(async () => {
     await phone.project.stop();
     queryClient.clear();

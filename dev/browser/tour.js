@@ -1,5 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
+import { breakdowns } from './tour/breakdowns.js';
 import { camera } from './tour/camera.js';
 import { check } from './tour/check.js';
 import { firstLaunch } from './tour/firstLaunch.js';
@@ -10,9 +11,9 @@ import { savedVehicles } from './tour/savedVehicles.js';
 import { search } from './tour/search.js';
 import { towns } from './tour/towns.js';
 
-const LEGS = [firstLaunch, search, camera, review, check, towns, rules, savedVehicles, more];
+const LEGS = [firstLaunch, breakdowns, search, camera, review, check, towns, rules, savedVehicles, more];
 
-const stringsOf = (language) =>
+export const stringsOf = (language) =>
   Object.assign(
     ...readdirSync(`i18n/${language}`)
       .filter((file) => file.endsWith('.json'))
