@@ -98,6 +98,5 @@ const styles = StyleSheet.create({
     paddingRight: spacing.sm,
     paddingVertical: 10,
   },
-  // On a phone the field grows with its text, and a whole document would push its matches out of sight.
-  multiline: { maxHeight: 180, minHeight: 112, textAlignVertical: 'top' },
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
 });
