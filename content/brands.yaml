@@ -311,6 +311,7 @@
 
 - id: urban-glide
   name: Urban Glide
+  optionalWords: [Ride]
 
 - id: vankus
   name: Vankus
@@ -344,6 +345,7 @@
 
 - id: xtreme-motorsport
   name: Xtreme Motorsport
+  spellings: [Xtreme]
 
 - id: yadea
   name: Yadea

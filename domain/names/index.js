@@ -1,2 +1,2 @@
-export { namesOf } from './vehicleNames.js';
+export { brandNamesOf, namesOf } from './vehicleNames.js';
 export { isFiller, isVariant, nameWords, printedForms, tellsSistersApart } from './words.js';

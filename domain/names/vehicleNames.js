@@ -12,13 +12,16 @@ import { isFiller, nameWords, withoutMarketSuffix } from './words.js';
  * @property {boolean} confirmed False for an alias that is only reported.
  * @property {boolean} isFactoryCode "051501E", which nobody calls it.
  *
- * @typedef {object} VehicleNames
+ * @typedef {object} BrandNames
  * @property {string} badge The brand on the scooter: Ducati, where the list says PLATUM.
  * @property {string} family Shared by badges that stand for each other, such as Segway and Ninebot.
  * @property {string[]} brands Every brand name that is right for it, the badge first.
+ * @property {string[]} listed The brands that the list gives.
+ * @property {string[]} optionalWords What this family's names may gain or lose: `bongo`.
+ *
+ * @typedef {BrandNames & object} VehicleNames
  * @property {ModelName[]} models Each names the vehicle by itself. The listed one is first.
  * @property {ModelName[]} versions Each may follow a model: "LIMITED", "21AH".
- * @property {string[]} optionalWords What this family's names may gain or lose: `bongo`.
  */
 
 const ALTERNATIVES = / \/ |, | y /;
@@ -27,7 +30,7 @@ const FACTORY_CODE =
 const MAX_BRAND_WORDS = 3;
 
 const spellingsOf = (brand) => [brand.name, ...brand.spellings];
-const familyOf = (brand) => brand.family ?? compact(brand.name);
+
 const unique = (items) => [...new Set(items)];
 
 const brandsBySpelling = oncePer(
@@ -49,19 +52,47 @@ function withoutBrand(name, brandKeys) {
   return name.split(' ').slice(count).join(' ');
 }
 
-/** The brands that the list names, the badge, and the rest of the badge's family. */
-function brandsOf(vehicle, brands) {
-  const known = brandsBySpelling(brands);
-  const listed = vehicle.brand
+const listedBrands = (cell, brands) =>
+  cell
     .split(', ')
-    .map((name) => known.get(compact(name)) ?? { name, spellings: [], badges: [], optionalWords: [] });
-  const starts = startsOf(vehicle.model);
-  const startsTheModel = (brand) =>
-    [...spellingsOf(brand), ...brand.lines].some((name) => starts.includes(compact(name)));
-  const badge =
-    brands.find((brand) => listed[0].badges.includes(brand.id) && startsTheModel(brand)) ?? listed[0];
+    .map(
+      (name) =>
+        brandsBySpelling(brands).get(compact(name)) ?? { name, spellings: [], badges: [], optionalWords: [] },
+    );
+
+function toBrandNames(badge, listed, brands) {
   const family = badge.family ? brands.filter((brand) => brand.family === badge.family) : [];
-  return unique([badge, ...listed, ...family]);
+  const own = [badge, ...listed, ...family];
+  return {
+    badge: badge.name,
+    family: badge.family ?? compact(badge.name),
+    listed: listed.map(({ name }) => name),
+    brands: unique(own.flatMap(spellingsOf)),
+    optionalWords: unique(own.flatMap((brand) => brand.optionalWords.map(compact))),
+  };
+}
+
+/** For a brand as the list spells it: its `own` names, and each badge's, with how that badge's models start. */
+function namesByBadge(cell, brands) {
+  const listed = listedBrands(cell, brands);
+  const badges = listed[0].badges.flatMap((id) => brands.find((brand) => brand.id === id) ?? []);
+  return {
+    own: toBrandNames(listed[0], listed, brands),
+    badges: badges.map((badge) => ({
+      starts: [...spellingsOf(badge), ...badge.lines].map(compact),
+      names: toBrandNames(badge, listed, brands),
+    })),
+  };
+}
+
+const knownCells = oncePer(() => new Map());
+
+/** @returns {BrandNames} The same object for every vehicle of one listed brand and badge. */
+export function brandNamesOf({ brand, model }, brands) {
+  const cells = knownCells(brands);
+  if (!cells.has(brand)) cells.set(brand, namesByBadge(brand, brands));
+  const { own, badges } = cells.get(brand);
+  return badges.find(({ starts }) => startsOf(model).some((start) => starts.includes(start)))?.names ?? own;
 }
 
 /**
@@ -69,10 +100,9 @@ function brandsOf(vehicle, brands) {
  * @returns {VehicleNames}
  */
 export function namesOf(vehicle, brands) {
-  const own = brandsOf(vehicle, brands);
-  const brandNames = unique(own.flatMap(spellingsOf));
-  const brandKeys = brandNames.map(compact);
-  const optionalWords = unique(own.flatMap((brand) => brand.optionalWords.map(compact)));
+  const brandNames = brandNamesOf(vehicle, brands);
+  const brandKeys = brandNames.brands.map(compact);
+  const { optionalWords } = brandNames;
 
   function toName(printed, source, confirmed = true) {
     const text = withoutMarketSuffix(repaired(withoutBrand(printed, brandKeys)));
@@ -101,9 +131,7 @@ export function namesOf(vehicle, brands) {
   const namesItAlone = ({ key }) => listed.every((model) => key.startsWith(model.key));
   const aliases = vehicle.aliases.map(({ name, confirmed }) => toName(name, 'alias', confirmed));
   return {
-    badge: own[0].name,
-    family: familyOf(own[0]),
-    brands: brandNames,
+    ...brandNames,
     models: [
       ...listed,
       ...versions.filter(namesItAlone),
@@ -111,6 +139,5 @@ export function namesOf(vehicle, brands) {
       ...aliases.filter(({ key }) => key),
     ],
     versions: versions.filter((version) => !namesItAlone(version)),
-    optionalWords,
   };
 }

@@ -6,7 +6,7 @@ const wordSet = (words) => new Set(words.split(' '));
 const FILLER = wordSet('electric electrico scooter escooter kickscooter ekickscooter patinete mi by');
 const MARKET_SUFFIXES = wordSet('es eu de gl');
 const VARIANTS = wordSet(
-  'pro max plus lite mini ultra dual duo evo sport master turbo limited ltd elite essential go air gt gtr lr se xl xxl',
+  'pro max plus lite mini ultra dual duo evo sport master turbo limited ltd special elite essential go air gt gtr lr se xl xxl',
 );
 
 const ORDINALS = { first: 1, primera: 1, second: 2, segunda: 2, third: 3, tercera: 3 };
