@@ -2,7 +2,7 @@ import { buildScanIndex } from '../domain/scan';
 import { oncePer } from '../utils/oncePer';
 import { useContent } from './useContent';
 
-const scanIndexOf = oncePer(buildScanIndex);
+const scanIndexOf = oncePer(({ vehicles, brands }) => buildScanIndex(vehicles, brands));
 
-/** Built once for each version of the catalog, the first time that the scanner needs it. */
-export const useScanIndex = () => scanIndexOf(useContent().vehicles);
+/** Built once for each version of the content, the first time that the scanner needs it. */
+export const useScanIndex = () => scanIndexOf(useContent());

@@ -1,4 +1,4 @@
-export { addFrame, NO_EVIDENCE } from './evidence.js';
-export { MAX_SCAN_TEXT_LENGTH } from './reading.js';
-export { buildScanIndex } from './scanIndex.js';
-export { readTypedText } from './typedText.js';
+export { labelFor, NOTICE_CODES } from './decide/decide.js';
+export { addFrame, isSameLabel, NO_EVIDENCE } from './evidence.js';
+export { matchFrame, MAX_SCAN_TEXT_LENGTH, readTypedText } from './frame.js';
+export { buildScanIndex } from './match/scanIndex.js';

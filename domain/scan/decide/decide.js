@@ -1,0 +1,175 @@
+// Stage 3: the ranked vehicles, and whether the first is certain.
+import { distance } from 'fastest-levenshtein';
+
+import { overlap } from '../page.js';
+import { isNamed, rankCandidates } from './candidates.js';
+import { figuresOf, joinPlaces, mostRead, nameAsRead } from './facts.js';
+
+/**
+ * @typedef {object} Match
+ * @property {string} vehicleId
+ * @property {number} score
+ * @property {keyof import('./candidates.js').SCORES} reason
+ * @property {import('../page.js').Place[]} highlights
+ * @property {import('./facts.js').LabelFacts} label
+ *
+ * @typedef {object} Reading What the review shows.
+ * @property {string} text May hold a person's name: never store it, share it or put it in a route.
+ * @property {boolean} confident The first match is identified by its certificate.
+ * @property {Match[]} matches
+ * @property {{ code: (typeof NOTICE_CODES)[number], value?: string | number }[]} notices
+ * @property {import('./facts.js').LabelFacts} facts As they bear on a vehicle that is not among the matches.
+ * @property {string} [registerNumber]
+ * @property {string} searchText
+ */
+
+export const NOTICE_CODES = [
+  'tooFast',
+  'refused',
+  'numberDisagrees',
+  'uncertifiedLabel',
+  'singleUnitCertificate',
+  'unlistedNumber',
+  'registerLabelOnly',
+  'tooLong',
+];
+
+const MAX_MATCHES = 10;
+/** No certificate covers a faster vehicle. */
+const MAX_CERTIFIED_KMH = 25;
+const UNLISTED_NOTICES = {
+  uncertified: 'uncertifiedLabel',
+  singleUnit: 'singleUnitCertificate',
+  model: 'unlistedNumber',
+};
+
+/** Z codes, single units' numbers, and well-formed numbers that the catalog lacks. */
+function unlistedNumbers(index, { label, names }) {
+  return label.numbers.filter((sighting) => {
+    const { number, kind, firm, exact, expected } = sighting;
+    const isAModel = names.named.some(({ model }) => model.hits.some((hit) => overlap(hit, sighting) > 2));
+    if (!firm || index.byNumber.has(number) || isAModel) return false;
+    if (index.laboratories.has(number[0])) return exact || kind === 'singleUnit';
+    return kind === 'uncertified'
+      ? exact || expected
+      : exact && (expected || kind === 'singleUnit' || label.page.shape.length === number.length);
+  });
+}
+
+function isBacked(candidate, isVouchedFor) {
+  const { stance, isFirm, sightings, reason } = candidate;
+  const isReadTwice = sightings.length > 1;
+  if (stance === 'silent') return (isReadTwice && reason === 'numberExact') || isVouchedFor(candidate);
+  return stance === 'agrees' || (stance === 'backs' && (isFirm || isReadTwice));
+}
+
+/** Whether the label holds another number with as good a title to be its certificate. */
+function isContested([first, ...others], unlisted) {
+  const { sightings, stance, reason, name } = first;
+  const isRival = (other) =>
+    other.sightings.length >= sightings.length &&
+    (isNamed(other) === isNamed(first) || other.sightings.some(({ exact, expected }) => exact && expected)) &&
+    (other.reason === 'numberExact' || reason !== 'numberExact');
+  const isUnlistedRival = ({ kind, expected, number }) =>
+    kind === 'singleUnit' || stance !== 'agrees' || (expected && distance(number, name.entry.number) > 1);
+  return (
+    others.some(isRival) ||
+    unlisted.some(({ kind }) => kind === 'uncertified') ||
+    unlisted.filter((other) => !sightings.includes(other) && isUnlistedRival(other)).length >=
+      sightings.length
+  );
+}
+
+/** The frame to show: the one that holds most of what the first candidate rests on. */
+function clearestFrame(frames, first) {
+  const worth = ({ label, names }) =>
+    100 *
+      Number(
+        label.numbers.some((sighting) =>
+          first?.sightings.length ? first.sightings.includes(sighting) : sighting.firm,
+        ),
+      ) +
+    Math.max(0, ...names.named.map(({ fit, brands }) => fit + brands.length));
+  return frames.reduce((best, next) => (worth(next) >= worth(best) ? next : best));
+}
+
+function highlightsIn({ label, names }, { name, sightings }) {
+  const { brands, model, hits } = names.nameOf(name.entry);
+  const numbers = label.numbers.filter((sighting) => sightings.includes(sighting));
+  const versions = hits.filter(({ term }) => term.length > 1 && name.entry.versions.includes(term));
+  return joinPlaces(label.page.text, [...numbers, ...brands, ...model.hits, ...versions], /^$/);
+}
+
+const withoutUnread = (fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
+
+/**
+ * A reading is confident when its number is backed and nothing on the label contradicts it.
+ * `isVouchedFor(candidate)` says that its number needs no backing.
+ * @returns {Reading}
+ */
+export function decide(index, frames, isVouchedFor = () => false) {
+  const labels = frames.map(({ label }) => label);
+  const candidates = rankCandidates(index, frames);
+  const numbered = candidates[0]?.stance ? candidates[0] : null;
+  const unlisted = frames.flatMap((frame) => unlistedNumbers(index, frame));
+  const figures = figuresOf(labels);
+
+  const disagrees = numbered?.stance === 'disagrees';
+  const isTooFast = figures.maxSpeedKmh > MAX_CERTIFIED_KMH;
+  const mayBeRefused = labels.some(({ result }) => result && result.value !== 'granted');
+  const confident =
+    Boolean(numbered) &&
+    isBacked(numbered, isVouchedFor) &&
+    !isContested(candidates, unlisted) &&
+    !isTooFast &&
+    !mayBeRefused;
+
+  const [mostReadUnlisted] = mostRead(unlisted.map(({ number }) => number));
+  const stray = confident
+    ? undefined
+    : (unlisted.find(({ kind }) => kind === 'uncertified') ??
+      unlisted.find(({ number }) => number === mostReadUnlisted));
+  const plateNumber = stray?.number ?? numbered?.name.entry.number;
+  const [registerNumber] = mostRead(labels.flatMap((label) => label.registerNumber?.value ?? []));
+  const notices = [
+    isTooFast && { code: 'tooFast', value: figures.maxSpeedKmh },
+    figures.refused && { code: 'refused' },
+    disagrees && { code: 'numberDisagrees', value: numbered.name.entry.number },
+    stray && { code: UNLISTED_NOTICES[stray.kind], value: stray.number },
+    registerNumber && !plateNumber && { code: 'registerLabelOnly', value: registerNumber },
+  ].filter(Boolean);
+
+  const shown = clearestFrame(frames, candidates[0]);
+  const printed = candidates
+    .filter((candidate) => !disagrees || candidate !== numbered)
+    .map(({ name }) => shown.names.nameOf(name.entry))
+    .find(({ reason }) => reason);
+  const name = nameAsRead(shown.label, printed);
+
+  function identityOf(candidate) {
+    if (disagrees || (confident && candidate !== numbered)) return 'mismatch';
+    if (confident) return 'confirmed';
+    return candidate?.reason.startsWith('number') ? 'numberUnconfirmed' : 'nameOnly';
+  }
+  const facts = withoutUnread({ ...figures, plateNumber, name });
+  return {
+    text: shown.label.page.text,
+    confident,
+    matches: candidates.slice(0, MAX_MATCHES).map((candidate) => ({
+      vehicleId: candidate.name.entry.id,
+      score: candidate.score,
+      reason: candidate.reason,
+      highlights: highlightsIn(shown, candidate),
+      label: { identity: identityOf(candidate), ...facts },
+    })),
+    notices,
+    facts: { identity: identityOf(null), ...facts },
+    registerNumber,
+    searchText: (confident ? plateNumber : (name ?? plateNumber)) ?? '',
+  };
+}
+
+/** @returns {import('./facts.js').LabelFacts} What the label says of this vehicle, or of an unlisted one (null). */
+export const labelFor = ({ matches, facts }, vehicleId) =>
+  matches.find((match) => match.vehicleId === vehicleId)?.label ?? facts;

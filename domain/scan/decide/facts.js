@@ -1,0 +1,81 @@
+import { isVariant } from '../../names/index.js';
+import { isCode } from '../match/nameHits.js';
+import { overlap, textAt } from '../page.js';
+import { isCaptioned, wordsBeside, wordsInstead } from './strangeWords.js';
+
+/**
+ * @typedef {object} LabelFacts What a label said of the unit, as plain JSON. A field that was not read is absent.
+ *   It never holds a person's name or the label's text, so it may be stored and shared.
+ * @property {'confirmed' | 'numberUnconfirmed' | 'nameOnly' | 'mismatch'} identity How it bears on one vehicle.
+ * @property {import('../read/readLabel.js').Label['kind']} kind
+ * @property {string} [plateNumber] Listed or not: `B1041`, `B1999`, `Z0000`.
+ * @property {string} [name] Brand and model, as read.
+ * @property {true} [refused]
+ * @property {number} [maxSpeedKmh]
+ * @property {number} [massKg]
+ * @property {number} [powerW]
+ * @property {number} [year]
+ * @property {boolean} [selfBalancing]
+ */
+
+const MAX_NAME_LENGTH = 60;
+
+/** The values that most frames read: more than one where they tie. */
+export function mostRead(values) {
+  const count = (value) => values.filter((other) => other === value).length;
+  const most = Math.max(...values.map(count));
+  return [...new Set(values)].filter((value) => count(value) === most);
+}
+
+/** Sorts places, and joins those that have nothing between them but what `bridge` matches. */
+export function joinPlaces(text, places, bridge) {
+  const joined = [];
+  for (const { start, end } of [...places].sort((left, right) => left.start - right.start)) {
+    const last = joined.at(-1);
+    if (last && bridge.test(text.slice(last.end, start))) last.end = Math.max(last.end, end);
+    else joined.push({ start, end });
+  }
+  return joined;
+}
+
+/** Unknown words may be a person's name, so they are kept only where the label shows them to be a product's. */
+function unknownNameWords(label, name) {
+  if (label.namesAPerson) return [];
+  const words = [...wordsInstead(label, name), ...wordsBeside(label, name)];
+  if (label.kind === 'plate' || label.isTyped || words.length === 1) return words;
+  const isProduct = (phrase) =>
+    isCaptioned(label, phrase) ||
+    words.some((word) => overlap(word, phrase) && (isVariant(word.value) || isCode(word.value)));
+  return joinPlaces(label.page.text, words, /^[ .-]*$/).filter(isProduct);
+}
+
+/** The brand and model as printed. `name` is the catalog's name that fits the label best, if any does. */
+export function nameAsRead(label, name) {
+  const { text } = label.page;
+  const known = name
+    ? [...name.brands, ...name.model.hits, ...name.hits.filter(({ term }) => term.length > 2)]
+    : [];
+  const places = joinPlaces(
+    text,
+    [...known, ...unknownNameWords(label, name)],
+    /^[ .,()-]*(?:(?:electric|scooter) ?)*$/i,
+  );
+  const parts = new Set(places.map((place) => textAt(text, place).replace(/\([^)]*$/, '$&)')));
+  return [...parts].join(' ').slice(0, MAX_NAME_LENGTH).trim() || undefined;
+}
+
+/** The kind and the figures that the frames of one label agree on. */
+export function figuresOf(labels) {
+  const read = (field) => mostRead(labels.flatMap((label) => label[field]?.value ?? []));
+  const agreed = (field) => (read(field).length === 1 ? read(field)[0] : undefined);
+  return {
+    kind: mostRead(labels.map(({ kind }) => kind).filter((kind) => kind !== 'other'))[0] ?? 'other',
+    refused: labels.some(({ result }) => result?.value === 'refused') || undefined,
+    // A tie must not clear a scooter that may be too fast.
+    maxSpeedKmh: read('maxSpeedKmh').sort((left, right) => right - left)[0],
+    massKg: agreed('massKg'),
+    powerW: agreed('powerW'),
+    year: agreed('year'),
+    selfBalancing: agreed('selfBalancing'),
+  };
+}

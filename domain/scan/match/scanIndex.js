@@ -1,0 +1,110 @@
+import { compact } from '../../../utils/text.js';
+import { isVariant, namesOf, nameWords, printedForms } from '../../names/index.js';
+import { buildLexicon } from '../lexicon.js';
+
+/**
+ * @typedef {object} Entry A vehicle's names as terms: folded, and with no spaces.
+ * @property {string} id
+ * @property {string | null} number
+ * @property {{ entries: Entry[], lexicon: Map }} family
+ * @property {string[]} brands
+ * @property {string[]} listedBrands
+ * @property {(import('../../names/vehicleNames.js').ModelName & { spellings: string[] })[]} models
+ * @property {string[]} versions
+ * @property {Set<string>} terms All that its own label may print, whole or word by word.
+ */
+
+/** Models are named after these, and so are all sorts of goods. */
+const EVERYDAY_WORDS = new Set(
+  'eco one urban city smart special advance advanced safety connected suspension model light fresh popular space compact'.split(
+    ' ',
+  ),
+);
+const MIN_DISTINCTIVE_LENGTH = 4;
+const MAX_SPELLINGS = 16;
+
+function spellingsOf({ words, telling }) {
+  const spell = ([first, ...others]) =>
+    others.reduce(
+      (starts, word) =>
+        starts.flatMap((start) => printedForms(word).map((form) => start + form)).slice(0, MAX_SPELLINGS),
+      [first],
+    );
+  // Shops put a zero before Cecotec's four-digit references.
+  return [...spell(telling), ...(/^\d{4}$/.test(words.join('')) ? [`0${words[0]}`] : [])];
+}
+
+const isDistinctive = (words) =>
+  words.filter((word) => !isVariant(word) && !EVERYDAY_WORDS.has(word) && /[a-z]/.test(word)).join('')
+    .length >= MIN_DISTINCTIVE_LENGTH;
+
+/** The terms that point to a vehicle even where its brand is not read. */
+const distinctiveTerms = ({ models }) =>
+  models.flatMap(({ telling, spellings }) => [
+    ...(isDistinctive(telling) ? spellings : []),
+    ...telling.filter((word) => isDistinctive([word])),
+  ]);
+
+function toEntry(vehicle, names, family) {
+  const models = names.models.map((model) => ({ ...model, spellings: spellingsOf(model) }));
+  const versions = names.versions.flatMap(spellingsOf);
+  const words = [...names.models, ...names.versions].flatMap((name) => name.words.flatMap(printedForms));
+  return {
+    id: vehicle.id,
+    number: vehicle.certificateNo && compact(vehicle.certificateNo).toUpperCase(),
+    family,
+    brands: names.brands.map(compact).filter(Boolean),
+    listedBrands: vehicle.brand.split(', ').map(compact),
+    models,
+    versions,
+    terms: new Set([
+      ...models.flatMap(({ spellings }) => spellings),
+      ...versions,
+      ...words,
+      ...nameWords(vehicle.model),
+      ...names.optionalWords,
+    ]),
+  };
+}
+
+function fileUnder(entries, keysOf) {
+  const filed = new Map();
+  for (const entry of entries) {
+    for (const key of new Set(keysOf(entry))) {
+      if (!filed.has(key)) filed.set(key, []);
+      filed.get(key).push(entry);
+    }
+  }
+  return filed;
+}
+
+/** Prepares a catalog for matching. Build it once for each bundle version. */
+export function buildScanIndex(vehicles, brands) {
+  const families = new Map();
+  const entries = vehicles.map((vehicle) => {
+    const names = namesOf(vehicle, brands);
+    if (!families.has(names.family)) families.set(names.family, { entries: [] });
+    const entry = toEntry(vehicle, names, families.get(names.family));
+    entry.family.entries.push(entry);
+    return entry;
+  });
+  for (const family of families.values()) {
+    family.lexicon = buildLexicon(family.entries.flatMap(({ terms }) => [...terms]));
+  }
+  const byNumber = fileUnder(entries, ({ number }) => (number ? [number] : []));
+  const byBrand = fileUnder(entries, (entry) => entry.brands);
+  const distinctive = new Set(entries.flatMap(distinctiveTerms));
+  const byModel = fileUnder(entries, (entry) => [
+    ...distinctiveTerms(entry),
+    ...entry.models.map(({ key }) => key).filter((key) => key.length > 2),
+  ]);
+  return {
+    byNumber,
+    byBrand,
+    byModel,
+    distinctive,
+    brandLexicon: buildLexicon(byBrand.keys()),
+    modelLexicon: buildLexicon(byModel.keys()),
+    laboratories: new Set([...byNumber.keys()].map((number) => number[0])),
+  };
+}

@@ -1,0 +1,157 @@
+// Stage 1: what the text says, with no knowledge of the catalog. Each step strikes out what it explains.
+import { lineAround, placeOf, strikeOut, textAt, toPage } from '../page.js';
+import { findCaptions, isLinkWord, mentions } from './captions.js';
+import { findQuantity, findSelfBalancing, findSpeeds, findYear } from './figures.js';
+import { findCertificateSightings, findRegisterNumber } from './numbers.js';
+
+/**
+ * @typedef {import('../page.js').Place} Place
+ * @typedef {Place & { value: * }} Field
+ *
+ * @typedef {object} Label A field that was not read is undefined.
+ * @property {import('../page.js').Page} page
+ * @property {'plate' | 'dataSheet' | 'certificate' | 'registerLabel' | 'other'} kind
+ * @property {import('./numbers.js').Sighting[]} numbers
+ * @property {{ value: string, places: Place[] }} [registerNumber]
+ * @property {Field[]} serials
+ * @property {Place} [brand] What follows its caption. The official plate has none, so there it is in `rest`.
+ * @property {Place} [model] Likewise.
+ * @property {Field} [maxSpeedKmh]
+ * @property {Field} [year]
+ * @property {Field} [massKg]
+ * @property {Field} [powerW]
+ * @property {Field} [selfBalancing]
+ * @property {Field} [result] `granted`, `refused`, or `unclear` where a form prints both.
+ * @property {Place[]} explained Captions and figures, which no name is part of.
+ * @property {Place[]} otherFields The captions of anything but the name.
+ * @property {Place[]} asides Text about a person, the maker or a part, which does not name the vehicle.
+ * @property {string} rest The folded text with all of the above struck out: the words left unexplained.
+ * @property {boolean} namesAPerson
+ * @property {boolean} isAboutScooters
+ * @property {boolean} isWorn Much of it was misread, so an odd word may be too.
+ */
+
+const SERIAL = /\b(?=[a-z]{0,6}\d(?:[a-z/-]{0,2}\d){6})[a-z0-9/-]+/g;
+const MEASUREMENT = /\b(?:\d+(?:[.,]\d+)? ?(?:kg|k?wh?|v|m?ah|[ckm]m|hz)|ipx?\d+)\b/g;
+const SPECK = /(?<!\S)(?:[a-z]|[A-Za-z][a-z]|[^\w\s:/|+€·-]+)(?!\S)|[[\]{}<>=_$«»¿]/g;
+const FLAWS_OF_A_WORN_LABEL = 2;
+const SHORT_WORD = /^(?:de|la|el|en|un|of|in|by|no|y|mi|go|kg)$/i;
+const HAS_WORD = /[a-z0-9]{2}/;
+
+/** @returns {Field[]} The words of `rest`, without those that only join others. */
+export const wordsOf = (rest) =>
+  [...rest.matchAll(/[a-z0-9]+|\+/g)]
+    .filter(([word]) => !isLinkWord(word))
+    .map((match) => ({ ...placeOf(match), value: match[0] }));
+
+/** The rest of a caption's line, or the next line where the caption ends its own. */
+function textAfter({ folded }, { end }) {
+  const next = folded.slice(end).search(HAS_WORD);
+  return { start: end, end: lineAround(folded, end + Math.max(0, next)).end };
+}
+
+/** On the back of a data sheet, "Marca" and "Masa" recur under headings such as "Batería". */
+function partHeading({ folded }, captions, fields) {
+  const isHeading = ({ field, start, value }) =>
+    fields.includes(field) &&
+    start === lineAround(folded, start).start &&
+    !HAS_WORD.test(textAt(folded, value));
+  return captions.find(isHeading)?.start ?? folded.length;
+}
+
+function findAsides(page, captions) {
+  const partsStart = partHeading(page, captions, ['part', 'motor']);
+  return captions.flatMap((caption, at) => {
+    const { field, start, value } = caption;
+    if (
+      ['maker', 'part', 'motor'].includes(field) ||
+      (['brand', 'model'].includes(field) && start > partsStart)
+    )
+      return value;
+    if (field !== 'person') return [];
+    // A surname may look like a caption, so only the certificate's ends a person's name.
+    const place = textAfter(page, caption);
+    const next = captions.slice(at + 1).find((other) => other.field === 'certificate');
+    return { ...place, end: Math.min(place.end, next?.start ?? Infinity) };
+  });
+}
+
+function findResult(captions) {
+  const caption =
+    captions.find(({ field }) => field === 'refused') ?? captions.find(({ field }) => field === 'granted');
+  if (!caption) return undefined;
+  const value = caption.field === 'refused' && mentions(captions, 'granted') ? 'unclear' : caption.field;
+  return { start: caption.start, end: caption.end, value };
+}
+
+function kindOf(captions, { registerNumber, numbers, maxSpeedKmh }) {
+  if (mentions(captions, 'dataSheet')) return 'dataSheet';
+  if (mentions(captions, 'result') || (mentions(captions, 'person') && mentions(captions, 'certificate')))
+    return 'certificate';
+  if (registerNumber) return 'registerLabel';
+  return mentions(captions, 'certificate') || (maxSpeedKmh && numbers.length > 0) ? 'plate' : 'other';
+}
+
+/** Dirt that was read as characters, and captions that were misread. */
+function countFlaws(text, captions) {
+  const specks = (text.match(SPECK) ?? []).filter((speck) => !SHORT_WORD.test(speck));
+  return specks.length + captions.flatMap(({ words }) => words).filter(({ edits }) => edits > 0).length;
+}
+
+/** @returns {Label} */
+export function readLabel(text) {
+  const page = toPage(text);
+  const captions = findCaptions(page);
+  const captionsAbove = (...parts) => {
+    const heading = partHeading(page, captions, parts);
+    return captions.filter(({ start }) => start < heading);
+  };
+  const asides = findAsides(page, captions);
+  const speeds = findSpeeds(page, captions);
+
+  let rest = strikeOut(page.folded, [...captions, ...speeds]);
+  const registerNumber = findRegisterNumber(
+    rest,
+    captions,
+    speeds.some(({ value }) => value),
+  );
+  rest = strikeOut(rest, registerNumber?.places ?? []);
+  const numbers = findCertificateSightings(page, rest, captions, Boolean(registerNumber));
+  rest = strikeOut(rest, [...numbers.filter(({ exact, expected }) => exact || expected), ...asides]);
+  const year = findYear(rest);
+  const serials = [...rest.matchAll(SERIAL)].map((match) => ({ ...placeOf(match), value: match[0] }));
+  rest = strikeOut(rest, [
+    ...serials,
+    ...[...rest.matchAll(MEASUREMENT)].map(placeOf),
+    ...(year ? [year] : []),
+  ]);
+
+  const valueOf = (field) =>
+    captions.find(({ fields, value }) => fields.includes(field) && /\w/.test(textAt(rest, value)))?.value;
+  const [maxSpeedKmh] = speeds.filter(({ value }) => value).sort((left, right) => right.value - left.value);
+  return {
+    page,
+    kind: kindOf(captions, { registerNumber, numbers, maxSpeedKmh }),
+    numbers,
+    registerNumber,
+    serials,
+    brand: valueOf('brand'),
+    model: valueOf('model'),
+    maxSpeedKmh,
+    year,
+    massKg: findQuantity(page, captionsAbove('part', 'motor'), 'mass'),
+    powerW: findQuantity(page, captionsAbove('part'), 'power'),
+    selfBalancing: findSelfBalancing(page, captions),
+    result: findResult(captions),
+    explained: [...captions.flatMap(({ words }) => words), ...speeds, ...(year ? [year] : [])],
+    otherFields: captions.filter(({ field }) => !['brand', 'model', 'scooter'].includes(field)),
+    asides,
+    rest,
+    namesAPerson: mentions(captions, 'person'),
+    isAboutScooters:
+      Boolean(maxSpeedKmh) ||
+      mentions(captions, 'scooter') ||
+      numbers.some(({ firm, exact }) => firm && exact),
+    isWorn: countFlaws(text, captions) >= FLAWS_OF_A_WORN_LABEL,
+  };
+}
