@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { readTypedText } from '../domain/scan';
 import { useScanIndex } from './useScanIndex';
@@ -9,11 +9,8 @@ export function useEditableReading(cameraReading) {
   const [indexWhenScanned] = useState(index);
   const [draft, setDraft] = useState({ text: cameraReading?.text ?? '', scanned: cameraReading });
   const { text, scanned } = useDeferredValue(draft);
-  const reading = useMemo(
-    () =>
-      text === scanned?.text && index === indexWhenScanned ? scanned : readTypedText(index, text, scanned),
-    [index, indexWhenScanned, scanned, text],
-  );
+  const reading =
+    text === scanned?.text && index === indexWhenScanned ? scanned : readTypedText(index, text, scanned);
   // Once the field has been emptied, all that follows was typed by hand.
   const setText = (typed) =>
     setDraft((before) => ({ text: typed, scanned: typed === '' ? null : before.scanned }));

@@ -1,13 +1,15 @@
 import { ScrollPage } from '../components/design-system';
 import { PlateGuide } from '../components/scan/PlateGuide';
 import { ReadingEditor } from '../components/scan/ReadingEditor';
+import { ReadingReview } from '../components/scan/ReadingReview';
+import { useReviewStore } from '../stores/reviewStore';
 
-export default function LabelReviewScreen({ route }) {
-  const { reading } = route.params;
+export default function LabelReviewScreen() {
+  const scanned = useReviewStore(({ reading }) => reading);
   return (
     <ScrollPage>
-      <ReadingEditor scanned={reading} autoFocus={!reading} />
-      {!reading && <PlateGuide />}
+      {scanned ? <ReadingReview scanned={scanned} /> : <ReadingEditor autoFocus />}
+      {!scanned && <PlateGuide />}
     </ScrollPage>
   );
 }

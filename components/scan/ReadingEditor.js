@@ -1,32 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
 import { useEditableReading } from '../../hooks/useEditableReading';
-import { TextField } from '../design-system';
 import { ReadingResults } from './ReadingResults';
+import { ReadingTextField } from './ReadingTextField';
 
-/** What was `scanned`, or an empty field to type in, with its matches ranked again on every keystroke. */
-export function ReadingEditor({ scanned = null, autoFocus }) {
+/** One line to type a plate in, with its matches straight under it. */
+export function ReadingEditor({ autoFocus }) {
   const { t } = useTranslation();
-  const { text, setText, reading } = useEditableReading(scanned);
+  const { text, setText, reading } = useEditableReading(null);
+  const hasText = reading.text.trim() !== '';
   return (
     <>
-      <TextField
-        label={t(scanned ? 'review.scannedText' : 'review.typedText')}
-        hint={t(scanned ? 'review.scannedHint' : 'review.typedHint')}
-        variant="codeInput"
+      <ReadingTextField
+        label={t('review.typedText')}
+        hint={hasText ? undefined : t('review.typedHint')}
         value={text}
         onChangeText={setText}
-        multiline={Boolean(scanned)}
         autoFocus={autoFocus}
-        autoCapitalize="characters"
-        // Documents carry owners' names, which the keyboard must not learn.
-        autoComplete="off"
-        autoCorrect={false}
-        spellCheck={false}
       />
-      {(scanned || reading.text.trim() !== '' || reading.notices.length > 0) && (
-        <ReadingResults reading={reading} />
-      )}
+      {hasText && <ReadingResults reading={reading} isTyped />}
     </>
   );
 }

@@ -1,76 +1,73 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { certifiedListDate, findById, vehicleName } from '../../domain/catalog';
-import { MAX_SCAN_TEXT_LENGTH } from '../../domain/scan';
+import { certifiedListDate, findById } from '../../domain/catalog';
 import { useContent } from '../../hooks/useContent';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { useVehicleNames } from '../../hooks/useVehicleNames';
 import { searchScannedText } from '../../stores/searchStore';
-import { Announcement, AppText, EmptyState, Notice, PillButton, SectionHeader } from '../design-system';
-import { VehicleRow } from '../vehicle/VehicleRow';
+import { AnswerSummary } from '../answer/AnswerSummary';
+import { NotListedButton } from '../answer/NotListedButton';
+import { Announcement, AppText, Notice, PillButton, Row, SectionHeader, TextButton } from '../design-system';
 import { listName } from '../vehicle/vehicleWording';
-import { HighlightedText } from './HighlightedText';
+import { ReadingMatches } from './ReadingMatches';
 
-function MatchRow({ match, vehicle, text }) {
+/** These say enough for an answer, even where no model is found. */
+const ANSWERED_NOTICES = ['uncertifiedLabel', 'tooFast'];
+
+function NotFound({ reading: { notices, facts } }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { score, reason, warning, highlights } = match;
   return (
-    <VehicleRow
-      vehicle={vehicle}
-      warning={warning}
-      onPick={() => navigation.navigate('VehicleSheet', { id: vehicle.id, warning })}
-    >
-      <AppText variant="secondary">
-        <AppText variant="label">{t('review.score', { score })}</AppText> · {t(`review.reasons.${reason}`)}
-      </AppText>
-      <HighlightedText text={text} highlights={highlights} />
-    </VehicleRow>
+    <Row standalone>
+      {notices.some(({ code }) => ANSWERED_NOTICES.includes(code)) ? (
+        <AnswerSummary clues={{ label: facts }} />
+      ) : (
+        <>
+          <AppText variant="strong" role="heading" aria-level={2}>
+            {t('review.notFound')}
+          </AppText>
+          <AppText variant="secondary" tone="muted">
+            {t('review.notFoundHint')}
+          </AppText>
+        </>
+      )}
+    </Row>
   );
 }
 
-function NotFound({ searchText }) {
+/** Warnings, matches and the ways onward. Under a field that `isTyped` in, there is no room for a heading. */
+export function ReadingResults({ reading, isTyped }) {
   const { t } = useTranslation();
+  const { vehicles } = useContent();
+  const namesOf = useVehicleNames();
   const openTab = useOpenTab();
+  const { confident, matches, notices, facts, searchText } = reading;
+  const isFound = matches.length > 0;
+
+  const list = listName(t, certifiedListDate(vehicles));
+  const warnings = notices.map(({ code, value }) => ({
+    title: t(`review.notices.${code}.title`, { value, list }),
+    text: t(`review.notices.${code}.text`, { value }),
+  }));
+  const best = isFound && namesOf(findById(vehicles, matches[0].vehicleId)).title;
+  const outcome = t(confident ? 'review.announceSure' : 'review.announce', { count: matches.length, best });
+  const SearchButton = isFound ? TextButton : PillButton;
+
   function search() {
     searchScannedText(searchText);
     openTab('Search');
   }
   return (
-    <EmptyState icon="search-outline" title={t('review.notFound')} hint={t('review.notFoundHint')}>
-      <PillButton label={t('review.openSearch')} icon="search" onPress={search} />
-    </EmptyState>
-  );
-}
-
-export function ReadingResults({ reading }) {
-  const { t } = useTranslation();
-  const { vehicles } = useContent();
-  const { text, confident, matches, notices, searchText } = reading;
-  const list = listName(t, certifiedListDate(vehicles));
-  const noticeWords = notices.map(({ code, value }) => ({
-    title: t(`review.notices.${code}.title`, { value, list }),
-    text: t(`review.notices.${code}.text`, { limit: MAX_SCAN_TEXT_LENGTH }),
-  }));
-  const best = matches[0] && vehicleName(findById(vehicles, matches[0].vehicleId));
-  const outcome = t(confident ? 'review.announceSure' : 'review.announce', { count: matches.length, best });
-  const identified = matches.slice(0, confident ? 1 : 0);
-  const possible = matches.slice(identified.length);
-  const renderMatch = (match) => (
-    <MatchRow key={match.vehicleId} match={match} vehicle={findById(vehicles, match.vehicleId)} text={text} />
-  );
-
-  return (
     <>
-      <Announcement message={[...noticeWords.map(({ title }) => title), outcome].join('. ')} />
-      {noticeWords.map((words) => (
+      <Announcement message={[...warnings.map(({ title }) => title), outcome].join('. ')} />
+      {warnings.map((words) => (
         <Notice key={words.title} tone="warning" {...words} />
       ))}
-      {matches.length === 0 && <NotFound searchText={searchText} />}
-      {confident && <SectionHeader title={t('review.identified')} />}
-      {identified.map(renderMatch)}
-      {possible.length > 0 && <SectionHeader title={t(confident ? 'review.similar' : 'review.possible')} />}
-      {possible.map(renderMatch)}
+      {isFound && !isTyped && (
+        <SectionHeader title={t(confident ? 'review.identified' : 'review.possible')} />
+      )}
+      {isFound ? <ReadingMatches reading={reading} /> : <NotFound reading={reading} />}
+      <SearchButton label={t('review.openSearch')} icon="search" onPress={search} />
+      {!confident && <NotListedButton label={facts} />}
     </>
   );
 }

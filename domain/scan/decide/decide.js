@@ -18,7 +18,7 @@ import { figuresOf, joinPlaces, mostRead, nameAsRead } from './facts.js';
  * @property {boolean} confident The first match is identified by its certificate.
  * @property {Match[]} matches
  * @property {{ code: (typeof NOTICE_CODES)[number], value?: string | number }[]} notices
- * @property {import('./facts.js').LabelFacts} facts As they bear on a vehicle that is not among the matches.
+ * @property {import('./facts.js').LabelFacts} facts For when no catalog vehicle is chosen.
  * @property {string} [registerNumber]
  * @property {string} searchText
  */
@@ -148,8 +148,16 @@ export function decide(index, frames, isVouchedFor = () => false) {
   const name = nameAsRead(shown.label, printed);
 
   function identityOf(candidate) {
-    if (disagrees || (confident && candidate !== numbered)) return 'mismatch';
+    if (disagrees || (confident && candidate && candidate !== numbered)) return 'mismatch';
     if (confident) return 'confirmed';
+    // A data sheet's figures must not be taken for a sister model's.
+    if (
+      figures.kind === 'dataSheet' &&
+      candidate &&
+      !candidate.stance &&
+      shown.stanceOf(candidate.name.entry) === 'disagrees'
+    )
+      return 'mismatch';
     return candidate?.reason.startsWith('number') ? 'numberUnconfirmed' : 'nameOnly';
   }
   const facts = withoutUnread({ ...figures, plateNumber, name });
@@ -171,5 +179,8 @@ export function decide(index, frames, isVouchedFor = () => false) {
 }
 
 /** @returns {import('./facts.js').LabelFacts} What the label says of this vehicle, or of an unlisted one (null). */
-export const labelFor = ({ matches, facts }, vehicleId) =>
-  matches.find((match) => match.vehicleId === vehicleId)?.label ?? facts;
+export function labelFor({ matches, facts }, vehicleId) {
+  const match = matches.find((other) => other.vehicleId === vehicleId);
+  if (match) return match.label;
+  return vehicleId && facts.name ? { ...facts, identity: 'mismatch' } : facts;
+}

@@ -1,5 +1,5 @@
 import { buildLexicon, findTerms, resembles } from '../lexicon.js';
-import { lineEnd, overlap, shapeOf, textAt } from '../page.js';
+import { lineAround, overlap, shapeOf, textAt } from '../page.js';
 
 /**
  * The words that labels print besides their values, by the field that they announce. Words in a row make one
@@ -102,7 +102,10 @@ export function findCaptions(page) {
   return runs.map((run, at) => {
     const fields = run.map(({ term }) => FIELD_OF.get(term));
     const { end } = run.at(-1);
-    const value = { start: end, end: Math.min(lineEnd(folded, end), runs[at + 1]?.[0].start ?? Infinity) };
+    const value = {
+      start: end,
+      end: Math.min(lineAround(folded, end).end, runs[at + 1]?.[0].start ?? Infinity),
+    };
     return {
       field: FIELDS.find((field) => fields.includes(field)),
       fields,
