@@ -3,12 +3,19 @@ import { once } from 'node:events';
 import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { DevError } from './failure.js';
+import { LOCAL_KEYS } from './localKeys.js';
+
 // No hosted services, and no tsconfig.json on account of the Edge Function's one-line entry.
 const EXPO_SWITCHES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
+const WITHOUT_SECRETS = { SUPABASE_SECRET_KEY: undefined, CONTENT_SIGNING_KEY: undefined };
+
+/** For an app that talks to the emulator and trusts the local key, whatever .env says. */
+export const localAppSettings = (settings) => ({ ...LOCAL_KEYS, ...settings, EXPO_NO_DOTENV: '1' });
 
 /** Runs an Expo command and gives its exit code. */
 export async function runExpo(words, settings) {
-  const env = { ...process.env, ...settings, ...EXPO_SWITCHES };
+  const env = { ...process.env, ...settings, ...EXPO_SWITCHES, ...WITHOUT_SECRETS };
   const expo = spawn('npx', ['expo', ...words], {
     env,
     stdio: 'inherit',
@@ -34,5 +41,5 @@ export async function exportTestBuild(platforms, settings) {
     TMPDIR: cache,
     TEMP: cache,
   });
-  if (code !== 0) throw new Error(`expo export ended with code ${code}`);
+  if (code !== 0) throw new DevError(`expo export ended with code ${code}.`);
 }

@@ -1,30 +1,25 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 
 import { ensureChromium } from './browser/chromium.js';
-import { hasSupabaseCommand, publishRealContent, startEmulator } from './emulator.js';
+import { borrowEmulator, publishRealContent } from './emulator.js';
 import { exportTestBuild } from './expo.js';
+import { DevError, withPlainFailures } from './failure.js';
 
-function run(title, command) {
+async function run(title, command) {
   console.log(`\n== ${title}`);
-  const { status } = spawnSync(command, { shell: true, stdio: 'inherit' });
-  if (status !== 0) {
-    console.error(`\n${title} failed.`);
-    process.exit(status ?? 1);
-  }
+  const [code] = await once(spawn(command, { shell: true, stdio: 'inherit' }), 'exit');
+  if (code !== 0) throw new DevError(`${title} failed.`);
 }
 
-if (!hasSupabaseCommand()) {
-  console.error(
-    'The tests need the local Supabase emulator: install the Supabase CLI, so that `supabase` is on PATH.',
-  );
-  process.exit(1);
-}
-ensureChromium();
-const settings = startEmulator();
-publishRealContent(settings);
+await withPlainFailures(async () => {
+  const settings = await borrowEmulator();
+  ensureChromium();
+  publishRealContent(settings);
 
-run('Lint', 'npm run --silent lint');
-run('Jest', 'npx jest');
-console.log('\n== Export for Android, iOS and the browser');
-await exportTestBuild(['android', 'ios', 'web'], settings);
-run('Browser tests', 'npx playwright test');
+  await run('Lint', 'npm run --silent lint');
+  await run('Jest', 'npx jest');
+  console.log('\n== Export for Android, iOS and the browser');
+  await exportTestBuild(['android', 'ios', 'web'], settings);
+  await run('Browser tests', 'npx playwright test');
+});

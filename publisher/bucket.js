@@ -1,29 +1,13 @@
-import { loadProjectEnv } from '@expo/env';
 import { createClient } from '@supabase/supabase-js';
 import { randomUUID } from 'node:crypto';
 
-import { CLIENT_OPTIONS, findSettingsProblems } from '../domain/backendSettings.js';
+import { CLIENT_OPTIONS } from '../domain/backendSettings.js';
 import { CONTENT_BUCKET } from '../domain/bundle/format.js';
 import { EditorError } from './terminal.js';
 
 const REQUEST_TIMEOUT_MS = 60_000;
+const NAMES_PER_PAGE = 100;
 const CACHE_FOR_A_YEAR = '31536000';
-
-function readSettings() {
-  loadProjectEnv(process.cwd(), { silent: true });
-  const url = process.env.EXPO_PUBLIC_SUPABASE_URL?.trim();
-  const key = process.env.SUPABASE_SECRET_KEY?.trim();
-  if (findSettingsProblems({ url }).includes('EXPO_PUBLIC_SUPABASE_URL')) {
-    throw new EditorError("Set EXPO_PUBLIC_SUPABASE_URL to the project's URL, in .env or the environment.");
-  }
-  if (!/^(?!sb_publishable_)[\w.-]+$/.test(key ?? '')) {
-    throw new EditorError("Set SUPABASE_SECRET_KEY to the project's secret key, in .env or the environment.");
-  }
-  return { url, key };
-}
-
-const fetchInTime = (input, init) =>
-  fetch(input, { ...init, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
 
 function adviceFor({ message, statusCode }) {
   if (/bucket not found/i.test(message)) return 'Apply the migrations in supabase/ to the project first.';
@@ -31,10 +15,16 @@ function adviceFor({ message, statusCode }) {
   return 'It is safe to run the command again.';
 }
 
-/** The content bucket of the project that the settings name. */
-export function openBucket() {
-  const { url, key } = readSettings();
-  const client = createClient(url, key, { ...CLIENT_OPTIONS, global: { fetch: fetchInTime } });
+/** A project's content bucket. */
+export function openBucket({ url, secretKey }) {
+  let clockErrorMs = 0;
+  async function fetchInTime(input, init) {
+    const response = await fetch(input, { ...init, signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS) });
+    // No cache answers a POST, so its date is the server's own.
+    if (init.method === 'POST') clockErrorMs = Date.now() - Date.parse(response.headers.get('date')) || 0;
+    return response;
+  }
+  const client = createClient(url, secretKey, { ...CLIENT_OPTIONS, global: { fetch: fetchInTime } });
   const objects = client.storage.from(CONTENT_BUCKET);
 
   /** The call's data, or null when it ends in the status that the caller expects. */
@@ -48,6 +38,21 @@ export function openBucket() {
 
   return {
     url,
+    /** How far this computer's clock was ahead of the server's, when the bucket was last listed. */
+    clockErrorMs: () => clockErrorMs,
+    /** The names at the bucket's top level. */
+    async list() {
+      const names = [];
+      let page;
+      do {
+        page = await settle(
+          'list the bucket',
+          objects.list('', { limit: NAMES_PER_PAGE, offset: names.length }),
+        );
+        names.push(...page.map(({ name }) => name));
+      } while (page.length === NAMES_PER_PAGE);
+      return names;
+    },
     /** The object's bytes, past any cache, or null if there is none. */
     async read(name) {
       const blob = await settle(`read ${name}`, objects.download(name, { cacheNonce: randomUUID() }), '404');

@@ -3,7 +3,9 @@ import { Command, CommanderError, InvalidArgumentError } from 'commander';
 import { build } from './commands/build.js';
 import { check } from './commands/check.js';
 import { importList } from './commands/import.js';
-import { publish, rollback } from './commands/publish.js';
+import { keygen } from './commands/keygen.js';
+import { publish } from './commands/publish.js';
+import { rollback } from './commands/rollback.js';
 import { EditorError } from './terminal.js';
 
 const DGT_LIST_PAGE =
@@ -12,13 +14,14 @@ const EXIT_FAILED = 1;
 const EXIT_MISUSED = 2;
 
 const CLOSING_HELP = `
-publish and rollback read EXPO_PUBLIC_SUPABASE_URL and SUPABASE_SECRET_KEY from the environment or .env.
+Settings come from the environment or .env: EXPO_PUBLIC_SUPABASE_URL and SUPABASE_SECRET_KEY name the project,
+and CONTENT_SIGNING_KEY signs its releases.
 Exit codes: 0 done or nothing to do, ${EXIT_FAILED} refused or failed, ${EXIT_MISUSED} wrong usage.
 The guide is docs/editing-content.md.`;
 
 function versionNumber(text) {
-  if (!/^[1-9]\d{0,8}$/.test(text)) throw new InvalidArgumentError('Expected a version number, such as 3.');
-  return Number(text);
+  if (/^[1-9]\d*$/.test(text) && Number.isSafeInteger(Number(text))) return Number(text);
+  throw new InvalidArgumentError('Expected a version number, such as 3, below 2^53.');
 }
 
 const program = new Command('npm run content --')
@@ -41,7 +44,7 @@ const command = (usage, run, description) =>
 const publishingCommand = (...definition) =>
   command(...definition)
     .option('--dry-run', 'show the difference and publish nothing')
-    .option('-y, --yes', 'do not ask before removing many vehicles');
+    .option('-y, --yes', 'do not ask before publishing a loss');
 
 command('import <file>', importList, "merge DGT's list of certified models, saved as CSV, into the catalog")
   .option('--date <yyyy-mm-dd>', "the list's date, unless it is in the file's name")
@@ -57,7 +60,11 @@ command(
 command('build', build, 'write the manifest, bundle and photos to a folder, with no server')
   .requiredOption('--out <dir>', 'the folder to write to')
   .option('--bundle-version <number>', "the bundle's version", versionNumber, 1);
-publishingCommand('publish', publish, 'make the content folder live as the next version');
+command('keygen', keygen, 'make a pair of signing keys, and print them as lines for .env');
+publishingCommand('publish', publish, 'make the content folder live as the next version').option(
+  '--overwrite',
+  'undo published changes that this folder lacks',
+);
 publishingCommand('rollback', rollback, "publish an earlier version's content as a new version").argument(
   '<version>',
   'the version to go back to',

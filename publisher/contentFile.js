@@ -1,14 +1,31 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { isMap, isSeq, LineCounter, parseDocument, visit } from 'yaml';
+import { isAlias, isMap, isSeq, LineCounter, parseDocument, Scalar, visit } from 'yaml';
 
 import { OPTIONAL_TABLES } from '../domain/bundle/format.js';
+import { readUpTo } from './files.js';
 import { EditorError } from './terminal.js';
+
+const MAX_FILE_BYTES = 10_000_000;
+
+/** YAML's own signs, which would drop a part of an unquoted text without any error. */
+function swallowedText(node) {
+  const sign = (isAlias(node) && '*') || (node.anchor && '&') || (node.tag && '!');
+  if (sign) return `A text that starts with ${sign} needs quotes.`;
+  const isText = node.type === Scalar.PLAIN && (typeof node.value === 'string' || node.source === '');
+  return (
+    isText &&
+    node.comment &&
+    `"#${node.comment}" would be left out. Put the whole text in quotes, or the comment on a line of its own.`
+  );
+}
 
 /** One table's YAML file: its rows, its document (comments included), and where each field is written. */
 export function readContentFile(folder, table) {
   const file = path.join(folder, `${table}.yaml`);
-  const text = OPTIONAL_TABLES.includes(table) && !existsSync(file) ? '' : readFileSync(file, 'utf8');
+  const isAbsent = OPTIONAL_TABLES.includes(table) && !existsSync(file);
+  // The parser does not take a lone CR as a line's end.
+  const text = isAbsent ? '' : readUpTo(file, MAX_FILE_BYTES).toString().replace(/\r\n?/g, '\n');
   const lineCounter = new LineCounter();
   const document = parseDocument(text, { lineCounter, prettyErrors: false });
   const placeAt = (offset) => `${file}:${lineCounter.linePos(offset).line}`;
@@ -16,12 +33,15 @@ export function readContentFile(folder, table) {
     throw new EditorError(`${placeAt(offset)}: ${reason}`);
   };
 
-  if (text.includes('\uFFFD'))
-    refuse(text.indexOf('\uFFFD'), 'Unreadable character. Save the file as UTF-8.');
+  const unreadable = text.indexOf('\uFFFD');
+  if (unreadable >= 0) refuse(unreadable, 'Unreadable character. Save the file as UTF-8.');
   const [error] = document.errors;
   if (error) refuse(error.pos[0], `Not valid YAML. ${error.message}`);
   visit(document, {
-    Alias: (_key, { range }) => refuse(range[0], 'A text that starts with * needs quotes.'),
+    Node(_key, node) {
+      const reason = swallowedText(node);
+      if (reason) refuse(node.range[0], reason);
+    },
   });
   document.contents ??= document.createNode([]);
   if (!isSeq(document.contents)) refuse(0, 'Expected a list of rows, each starting with "- ".');

@@ -1,6 +1,7 @@
-import { existsSync, readdirSync, readFileSync, statSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 
+import { readUpTo } from './files.js';
 import { sha256 } from './release.js';
 import { EditorError } from './terminal.js';
 
@@ -13,8 +14,7 @@ function readPhoto(file, vehicleIds) {
   };
   const id = path.basename(file, '.jpg');
   if (!vehicleIds.has(id)) refuse("Name a photo after its vehicle's id, as in a1055.jpg.");
-  if (statSync(file).size > MAX_PHOTO_BYTES) refuse(`A photo may take up to ${MAX_PHOTO_BYTES / 1000} KB.`);
-  const body = readFileSync(file);
+  const body = readUpTo(file, MAX_PHOTO_BYTES);
   if (body.toString('hex', 0, 3) !== JPEG_SIGNATURE) refuse('This is not a JPEG picture.');
   // Named by its content, so that phones can cache it for good.
   return [id, { name: `photos/${id}-${sha256(body).slice(0, 12)}.jpg`, body }];

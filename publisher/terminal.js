@@ -10,6 +10,8 @@ export const progress = (message) => console.error(message);
 
 export const counted = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+export const alternatives = (words) => new Intl.ListFormat('en-GB', { type: 'disjunction' }).format(words);
+
 export const indented = (lines) => lines.map((line) => `  ${line}`).join('\n');
 
 export const shortened = (lines) =>

@@ -4,6 +4,8 @@ import path from 'node:path';
 import { MANIFEST_OBJECT } from '../../domain/bundle/format.js';
 import { compileContent } from '../compile.js';
 import { describeCounts, packRelease } from '../release.js';
+import { readSigner } from '../settings.js';
+import { signManifest } from '../signing.js';
 
 // Not the clock, so that the same content always builds the same bytes.
 const newestMoment = ({ vehicles, news }) =>
@@ -19,7 +21,7 @@ export function build({ content: folder, out, bundleVersion }) {
   const objects = [
     ...photos,
     { name: manifest.url, body },
-    { name: MANIFEST_OBJECT, body: JSON.stringify(manifest) },
+    { name: MANIFEST_OBJECT, body: JSON.stringify(signManifest(manifest, readSigner().privateKey)) },
   ];
   for (const object of objects) {
     const file = path.join(out, object.name);

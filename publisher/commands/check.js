@@ -1,12 +1,12 @@
-import { readFileSync, statSync } from 'node:fs';
-
+import { MAX_BUNDLE_BYTES } from '../../domain/bundle/format.js';
 import { compileContent } from '../compile.js';
-import { describeCounts, packRelease, refuseOversize, unpackBundle } from '../release.js';
+import { readUpTo } from '../files.js';
+import { describeCounts, packRelease, unpackBundle } from '../release.js';
 
 export function check(bundleFile, { content: folder }) {
   if (bundleFile) {
-    refuseOversize(bundleFile, statSync(bundleFile).size);
-    return `${bundleFile} is valid: ${describeCounts(unpackBundle(bundleFile, readFileSync(bundleFile)))}.`;
+    const bundle = unpackBundle(bundleFile, readUpTo(bundleFile, MAX_BUNDLE_BYTES));
+    return `${bundleFile} is valid: ${describeCounts(bundle)}.`;
   }
   const { content } = compileContent(folder);
   return `${folder} is valid: ${describeCounts(content)}, in ${packRelease(content).manifest.bytes} bytes.`;
