@@ -10,7 +10,7 @@ const LEFT_TO_ENV_FILE = { EXPO_PUBLIC_SUPABASE_KEY: undefined, EXPO_NO_DOTENV: 
 export function copyProject() {
   const root = mkdtempSync(path.join(tmpdir(), 'rodavia-config-'));
   const pathTo = (file) => path.join(root, file);
-  for (const entry of ['package.json', 'app.config.js', 'assets', 'plugins']) {
+  for (const entry of ['package.json', 'app.config.js', 'assets', 'plugins', 'domain', 'publisher']) {
     cpSync(entry, pathTo(entry), { recursive: true });
   }
   symlinkSync(path.resolve('node_modules'), pathTo('node_modules'), 'junction');

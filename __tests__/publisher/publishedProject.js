@@ -9,8 +9,10 @@ export let desk;
 
 export const deskWith = (vehicleCount) =>
   openDesk({ vehicles: writtenVehicles(vehicleCount) }, project.settings);
-export const stepOf = ({ method, url }) =>
-  `${method} ${/content\/([^?]+)/.exec(url)[1].replace(/-\w+\.jpg/, '')}`;
+export function stepOf({ method, url }) {
+  const object = /content\/([^?]+)/.exec(url)?.[1];
+  return object ? `${method} ${object.replace(/-\w+\.jpg/, '')}` : 'GET the list';
+}
 export const writes = () => project.requests.map(stepOf).filter((step) => !step.startsWith('GET'));
 
 export async function stored(name) {
@@ -19,9 +21,11 @@ export async function stored(name) {
   return Buffer.from(await data.arrayBuffer());
 }
 
+export const liveManifest = async () => JSON.parse(await stored('manifest.json'));
+
 /** What a phone would get, which must be whole. */
 export async function liveBundle() {
-  const manifest = JSON.parse(await stored('manifest.json'));
+  const manifest = await liveManifest();
   const body = await stored(manifest.url);
   const bundle = JSON.parse(body);
   expect(manifest).toMatchObject({

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { stringify } from 'yaml';
 
-import { madeUpInfraction, madeUpRule, madeUpVehicle } from './madeUpContent.js';
+import { madeUpBundle, madeUpInfraction, madeUpRule, madeUpVehicle } from './madeUpContent.js';
 
 const CLI = path.resolve('publisher/cli.js');
 
@@ -26,6 +26,9 @@ export const writtenVehicles = (count) =>
   Array.from({ length: count }, (_, index) => writtenVehicle(index + 1));
 
 export const writtenRule = (changes) => inSpanishToo(madeUpRule(changes), 'title', 'body', 'legalRef');
+
+export const writtenNews = (changes) =>
+  inSpanishToo({ ...madeUpBundle().news[0], ...changes }, 'title', 'body');
 
 const desks = [];
 afterAll(() => desks.forEach((folder) => rmSync(folder, { recursive: true })));

@@ -5,8 +5,11 @@ import { IMMOBILISATIONS } from '../../domain/bundle/tables/infractions.js';
 import { vehicleSchema } from '../../domain/bundle/tables/vehicles.js';
 import { findById } from '../../domain/catalog.js';
 import { CERTIFICATE_FIELD } from '../../domain/check/requirements.js';
+import { TOPICS } from '../../domain/law/topics.js';
 import { needed, oneOf } from './faults.js';
 import { vehicleFaults } from './vehicles.js';
+
+const LAW_TABLES = ['rules', 'infractions', 'guides'];
 
 const TABLE_FAULTS = {
   vehicles: vehicleFaults,
@@ -31,6 +34,7 @@ const TABLE_FAULTS = {
 export function* tableFaults(checked) {
   const { table, row, bundle } = checked;
   if (row.id && !/^[a-z0-9-]+$/.test(row.id)) yield ['id', 'Use lower-case letters, digits and hyphens'];
+  if (LAW_TABLES.includes(table)) yield* oneOf(row, 'topic', TOPICS);
   for (const id of row.relatedRuleIds ?? []) {
     if (!findById(bundle.rules, id)) yield ['relatedRuleIds', `No rule has the id "${id}"`];
   }
