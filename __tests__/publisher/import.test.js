@@ -32,7 +32,7 @@ it('adds and renames vehicles, keeping ids, figures, aliases and comments', asyn
     aliases: [{ name: 'Aire', confirmed: true }],
   });
   desk.edit({ vehicles: [known] });
-  desk.write(CATALOG, `# Above\n${desk.read(CATALOG).replace('Brisa 1', 'Brisa 1 # Beside')}`);
+  desk.write(CATALOG, `# Above\n${desk.read(CATALOG).replace('Brisa 1', '"Brisa 1" # Beside')}`);
 
   const result = await importList('list-2026-10-08.csv', [
     'Zorzal;Brisa Uno;Q9001',
@@ -52,7 +52,7 @@ it('adds and renames vehicles, keeping ids, figures, aliases and comments', asyn
       ...OCTOBER,
     },
   ]);
-  expect(desk.read(CATALOG)).toMatch(/^# Above\n[^]*Brisa Uno # Beside/);
+  expect(desk.read(CATALOG)).toMatch(/^# Above\n[^]*"Brisa Uno" # Beside/);
   expect(await desk.run('check')).toMatchObject(done('is valid'));
 });
 
