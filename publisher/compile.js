@@ -1,13 +1,14 @@
 import { CONTENT_TABLES } from '../domain/bundle/format.js';
 import { validateBundle } from '../domain/bundle/validate.js';
 import { compareKeys } from '../utils/text.js';
-import { contentProblems } from './checks/index.js';
+import { contentProblems, misnamedTowns } from './checks/index.js';
 import { readContentFile } from './contentFile.js';
+import { withLegalDates } from './legalDates.js';
 import { allMunicipalities } from './municipalityRows.js';
 import { readPhotos } from './photos.js';
 import { refuseProblems } from './problems.js';
 import { progress } from './terminal.js';
-import { momentOf, publishedVehicle } from './vehicleRows.js';
+import { momentOf, publishedVehicles } from './vehicleRows.js';
 
 // The validator takes whole bundles. Each command sets the real version and date.
 const UNRELEASED = { version: 1, publishedAt: '1970-01-01T00:00:00Z' };
@@ -16,13 +17,13 @@ const byTable = (valueFor) => Object.fromEntries(CONTENT_TABLES.map((table) => [
 
 /** The content that the files' rows make, with the folder's photos. Stops if anything in it is wrong. */
 export function compileFiles(folder, files) {
-  const written = byTable((table) => files[table].rows);
+  const written = byTable((table) => withLegalDates(files[table].rows, files.limits.rows));
   const photos = readPhotos(folder, written.vehicles);
   const draft = {
     ...UNRELEASED,
     ...written,
-    vehicles: written.vehicles.map((row) => ({
-      ...publishedVehicle(row),
+    vehicles: publishedVehicles(written.vehicles, written.rules).map((row) => ({
+      ...row,
       photoUrl: photos.get(row.id)?.name,
     })),
     municipalities: allMunicipalities(written.municipalities),
@@ -31,6 +32,8 @@ export function compileFiles(folder, files) {
   const placeOf = (problem) => files[problem.table].placeOf(problem);
 
   const { bundle, problems } = validateBundle(draft, { strict: true });
+  // A wrong code explains whatever else is wrong with a town's row.
+  refuseProblems(misnamedTowns(written.municipalities), draft, placeOf);
   refuseProblems(bundle ? contentProblems(written, bundle) : problems, draft, placeOf);
 
   bundle.municipalities.sort((left, right) => compareKeys(left.ineCode, right.ineCode));

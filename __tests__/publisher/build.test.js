@@ -54,7 +54,7 @@ describe('build', () => {
     );
     const { municipalities } = await openDesk({ municipalities: [draft] }).build();
     expect(municipalities.filter(({ ineCode }) => ineCode === '28079')).toEqual([
-      { ineCode: '28079', name: 'Madrid', province: 'Madrid' },
+      { ineCode: '28079', name: 'Madrid', province: 'Madrid', population: expect.any(Number) },
     ]);
   });
 
@@ -101,7 +101,7 @@ describe('check', () => {
     ['use: Expected personal or cargo', secondVehicle({ use: 'goods' })],
     ['category: It follows from', secondVehicle({ category: 'B' })],
     ['photoUrl: Leave it out', secondVehicle({ photoUrl: 'picture.jpg' })],
-    ['powerW: Write watts', secondVehicle({ powerW: 1.5 })],
+    ['powerW: Expected 20 to 30000', secondVehicle({ powerW: 1.5 })],
     ['certificateNo: A certified model needs it', secondVehicle({ certificateNo: null })],
     ['figuresSourceRef: A vehicle with figures needs it', secondVehicle({ figuresSourceRef: null })],
     ['vehicles.yaml: There are no vehicles', { vehicles: [] }],
@@ -115,7 +115,7 @@ describe('check', () => {
     ],
     [
       'sourceRef: A verified municipality needs it',
-      { municipalities: [{ ineCode: '28079', verified: true }] },
+      { municipalities: [{ ineCode: '28079', name: 'Madrid', verified: true }] },
     ],
     ['row 1 (28999), name: ', { municipalities: [{ ineCode: '28999' }] }],
   ])('reports %s', async (words, tables) => {

@@ -2,6 +2,8 @@
 // `{ table, written, row, bundle, today }`: the row as written, the same row validated, and its whole bundle.
 import { CONTENT_TABLES } from '../../domain/bundle/format.js';
 import { legalDay } from '../../domain/check/legalDay.js';
+import { answerProblems } from '../answerChecks.js';
+import { misnamedTownFaults } from '../municipalityRows.js';
 import { futureDates, missingTranslations, unknownFields } from './anyRow.js';
 import { firstReleaseFaults } from './firstRelease.js';
 import { oversizeFields, oversizeTables } from './sizes.js';
@@ -9,13 +11,16 @@ import { tableFaults } from './tables.js';
 
 const BUNDLE_CHECKS = [unknownFields, futureDates, oversizeFields, firstReleaseFaults];
 
+const problemsIn = (table, rows, faultsOf) =>
+  rows.flatMap((written, row) =>
+    [...faultsOf(written, row)].map(([field, detail]) => ({ table, row, field, detail })),
+  );
+
 function problemsFrom(checks, writtenTables, bundle) {
   const today = legalDay(new Date());
   const rowProblems = CONTENT_TABLES.flatMap((table) =>
-    (writtenTables[table] ?? []).flatMap((written, index) =>
-      checks
-        .flatMap((check) => [...check({ table, written, row: bundle[table][index], bundle, today })])
-        .map(([field, detail]) => ({ table, row: index, field, detail })),
+    problemsIn(table, writtenTables[table] ?? [], (written, index) =>
+      checks.flatMap((check) => [...check({ table, written, row: bundle[table][index], bundle, today })]),
     ),
   );
   return [...oversizeTables(bundle), ...rowProblems];
@@ -25,5 +30,10 @@ function problemsFrom(checks, writtenTables, bundle) {
 export const bundleProblems = (data, bundle) => problemsFrom(BUNDLE_CHECKS, data, bundle);
 
 /** For the content folder, from each file's rows. */
-export const contentProblems = (writtenTables, bundle) =>
-  problemsFrom([...BUNDLE_CHECKS, missingTranslations, tableFaults], writtenTables, bundle);
+export const contentProblems = (writtenTables, bundle) => [
+  ...problemsFrom([...BUNDLE_CHECKS, missingTranslations, tableFaults], writtenTables, bundle),
+  ...answerProblems(bundle),
+];
+
+/** This one needs no validated bundle. */
+export const misnamedTowns = (writtenRows) => problemsIn('municipalities', writtenRows, misnamedTownFaults);

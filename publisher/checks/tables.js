@@ -4,7 +4,7 @@ import * as v from 'valibot';
 import { IMMOBILISATIONS } from '../../domain/bundle/tables/infractions.js';
 import { vehicleSchema } from '../../domain/bundle/tables/vehicles.js';
 import { findById } from '../../domain/catalog.js';
-import { CERTIFICATE_FIELD } from '../../domain/check/requirements.js';
+import { CERTIFICATE_FIELD } from '../../domain/check/chooseRules.js';
 import { TOPICS } from '../../domain/law/topics.js';
 import { needed, oneOf } from './faults.js';
 import { vehicleFaults } from './vehicles.js';

@@ -1,24 +1,19 @@
 import { figureSource, isCertified, overstatesTrust } from '../../domain/catalog.js';
 import { parseCertificateNumber } from '../../domain/certificateNumber.js';
-import { hasEnded } from '../../domain/check/legalDay.js';
-import { testRequirements } from '../../domain/check/requirements.js';
-import { possibleTypes } from '../../domain/check/vehicleTypes.js';
+import { chooseRequirements } from '../../domain/check/chooseRules.js';
+import { testRequirements } from '../../domain/check/evaluateRules.js';
 import { VEHICLE_FIELDS } from '../../domain/vehicleFields.js';
 import { needed, oneOf } from './faults.js';
 
 const FIGURES = VEHICLE_FIELDS.map(({ name }) => name);
-// YAML reads a Spanish 1.500 as one and a half.
-const LEAST_POWER_W = 20;
 
 /** A certified model met the requirements, so a comparison site that says otherwise describes another version. */
-function* contradictedFigures(vehicle, rules) {
+function* contradictedFigures(vehicle, rules, today) {
   if (!isCertified(vehicle) || vehicle.figuresTrust !== 'comparator') return;
-  const tested = rules.filter(
-    (rule) => rule.kind === 'requirement' && rule.field && !hasEnded(rule, vehicle.verifiedAt),
-  );
-  const results = testRequirements(vehicle, tested, possibleTypes(vehicle));
-  for (const { rule, field, result, dependsOnType } of results) {
-    if ((result === 'fail' || dependsOnType) && figureSource(vehicle, field).trust === 'comparator') {
+  const tested = testRequirements(vehicle, chooseRequirements(rules, vehicle, today));
+  for (const { rule, field, result, caveat } of tested) {
+    const wouldFail = result === 'fail' || caveat === 'dependsOnType';
+    if (wouldFail && figureSource(vehicle, field).trust === 'comparator') {
       yield [field, `This unofficial figure would fail a certified model on "${rule.id}". Leave it out`];
     }
   }
@@ -35,8 +30,14 @@ function* certificateFaults(vehicle) {
 }
 
 function* figureFaults(written, vehicle) {
-  if (vehicle.powerW !== null && vehicle.powerW < LEAST_POWER_W) {
-    yield ['powerW', 'Write watts with no separator, as in 1500'];
+  // YAML reads a Spanish 1.500 as one and a half.
+  for (const { name, range: [least, most] = [] } of VEHICLE_FIELDS) {
+    if (written[name] !== null && (written[name] < least || written[name] > most)) {
+      yield [
+        name,
+        `Expected ${least} to ${most}, with no thousands separator, but received ${written[name]}`,
+      ];
+    }
   }
   if (FIGURES.some((field) => (written[field] ?? null) !== null)) {
     yield* needed(vehicle, ['figuresSourceRef', 'figuresTrust'], 'A vehicle with figures needs it');
@@ -52,11 +53,11 @@ function* figureFaults(written, vehicle) {
   }
 }
 
-export function* vehicleFaults({ written, row: vehicle, bundle }) {
+export function* vehicleFaults({ written, row: vehicle, bundle, today }) {
   yield* oneOf(written, 'use', ['personal', 'cargo']);
   if ('category' in written) yield ['category', 'It follows from maxSpeedKmh and use. Leave it out'];
   if ('photoUrl' in written) yield ['photoUrl', `Leave it out, and add photos/${vehicle.id}.jpg`];
   yield* certificateFaults(vehicle);
   yield* figureFaults(written, vehicle);
-  yield* contradictedFigures(vehicle, bundle.rules);
+  yield* contradictedFigures(vehicle, bundle.rules, today);
 }

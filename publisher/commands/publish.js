@@ -32,7 +32,7 @@ export async function publish(options) {
 
   const manifest = await replaceLive(project, live, { content, photos }, options);
   if (!manifest) return 'Dry run: nothing was published.';
-  progress(`Noting the version in ${receiptFile(folder)}, which belongs in git…`);
+  progress(`Writing ${receiptFile(folder)}…`);
   writeReceipt(folder, bucket.url, manifest);
   return `Version ${manifest.version} is live.`;
 }
