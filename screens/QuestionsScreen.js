@@ -11,7 +11,7 @@ import { ASKED_FIGURES, questionsSchema, toQuestionFields } from '../domain/answ
 import { useAssessment } from '../hooks/useAssessment';
 import { useCurrentCheck } from '../hooks/useCurrentCheck';
 import { useOpenTab } from '../hooks/useOpenTab';
-import { chooseVehicleToCheck } from '../stores/checkStore';
+import { chooseVehicleToCheck, useCheckStore } from '../stores/checkStore';
 
 const resolver = valibotResolver(questionsSchema);
 
@@ -21,6 +21,7 @@ const resolver = valibotResolver(questionsSchema);
  */
 export default function QuestionsScreen({ route, navigation }) {
   const current = useCurrentCheck();
+  const choiceCount = useCheckStore((check) => check.choiceCount);
   const { clues: newClues, fields } = route.params;
   const clues = newClues ?? current.clues;
   const withoutAnswers = useAssessment(clues && { ...clues, given: {} });
@@ -34,6 +35,8 @@ export default function QuestionsScreen({ route, navigation }) {
   if (!withoutAnswers) return <RemovedByUpdate />;
   return (
     <QuestionsForm
+      // Answers typed about one scooter must not pass to the next one chosen.
+      key={newClues ? null : choiceCount}
       given={clues.given ?? {}}
       fields={fields}
       known={withoutAnswers}
@@ -49,7 +52,9 @@ function QuestionsForm({ given, fields, known, isBrief, saveFailed, onSave, navi
   const { t } = useTranslation();
   const openTab = useOpenTab();
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: { ...toQuestionFields(given, (value) => t('questions.amount', { value })), ...fields },
+    // A saved vehicle can be edited from another tab meanwhile. Untouched fields follow it.
+    resetOptions: { keepDirtyValues: true },
+    values: { ...toQuestionFields(given, (value) => t('questions.amount', { value })), ...fields },
     resolver,
   });
   const hasNumber = useWatch({ control, name: 'hasNumber' }) === 'yes';

@@ -1,5 +1,6 @@
 import { CERTIFICATE_FIELD } from '../../domain/check/chooseRules';
 import { translatedText } from '../../domain/translations';
+import { VEHICLE_FIELDS } from '../../domain/vehicleFields';
 import { foldedWords } from '../../utils/text';
 import { factText, knownFacts, labelText, statusReason, vehicleSources } from './vehicleWording';
 
@@ -8,13 +9,14 @@ import { factText, knownFacts, labelText, statusReason, vehicleSources } from '.
  * vehicle but its facts, so no nickname or note can leave the device.
  */
 export function vehicleSummary(assessment, { t, language, wording, names, label, dataAge, sourceName }) {
-  const { subject, stateMark, counts, requirements, day } = assessment;
+  const { subject, state, stateMark, counts, requirements, day } = assessment;
   const { vehicle, plateNumber } = subject;
   const line = (labelKey, value) => value && `${t(labelKey)}: ${value}`;
   const title = names?.title ?? t('vehicle.unlisted');
   const failed = requirements
     .filter(({ result, field }) => result === 'fail' && field !== CERTIFICATE_FIELD)
     .map(({ rule }) => translatedText(rule, 'title', language));
+  const shownFacts = [...new Set([...VEHICLE_FIELDS.map(({ name }) => name), ...knownFacts(subject)])];
 
   const paragraphs = [
     [title, names?.subtitle],
@@ -30,9 +32,9 @@ export function vehicleSummary(assessment, { t, language, wording, names, label,
       t(`check.verdicts.${stateMark.key}`),
       t('check.counts', counts),
       line('check.notMet', failed.join('; ')),
-      t(`check.meanings.${assessment.state}`),
+      state !== 'fail' && t(`check.meanings.${state}`),
     ],
-    knownFacts(subject).map((field) => line(`vehicle.fields.${field}`, factText(t, subject, field))),
+    shownFacts.map((field) => line(`vehicle.fields.${field}`, factText(t, subject, field))),
     (vehicle ? vehicleSources(t, vehicle) : []).map(
       ({ title: role, reference, note }) => `${role}: ${sourceName(reference)}${note ? ` (${note})` : ''}`,
     ),
