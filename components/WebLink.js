@@ -4,8 +4,6 @@ import { httpsHost } from '../domain/sources';
 import { useSourceName } from '../hooks/useSourceName';
 import { Icon, Row } from './design-system';
 
-export { httpsHost };
-
 /** Content is data from a server, so it never opens `tel:`, `intent:` or any other kind of link. */
 export function openWebLink(url) {
   if (httpsHost(url)) Linking.openURL(url).catch(() => {});

@@ -169,14 +169,13 @@
   ruleIds: [ certificate, tampering ]
   headline: A figure is outside the limits
   text: >-
-    {number} certifies the model only as it was tested. Compare the failed requirement with your data sheet
-    before riding.
+    {number} certifies the model only as it was tested. Compare its figures with your data sheet before riding.
   translations:
     es:
       headline: Un dato está fuera de los límites
       text: >-
-        {number} solo certifica el modelo tal como se ensayó. Compara el requisito no superado con tu ficha
-        técnica antes de circular.
+        {number} solo certifica el modelo tal como se ensayó. Compara sus cifras con tu ficha técnica antes de
+        circular.
 
 - id: sold-too-late
   ruleIds: [ certificate, no-certificate-allowance ]

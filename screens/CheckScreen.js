@@ -57,15 +57,21 @@ export default function CheckScreen({ navigation }) {
         <PlaceChoice onShowRules={() => scrollTo(municipal)} />
         <HistoryEntry clues={clues} assessment={assessment} />
         {amendFailed && <Notice tone="error" text={t('check.amendFailed')} />}
-        {assessment ? <Disclaimer /> : <NothingChosen />}
-        {assessment && <SaveAndShare clues={clues} assessment={assessment} />}
-        {assessment && showsDetails && (
+        {assessment ? (
           <>
             <StepsSection
               assessment={assessment}
               doneSteps={saved?.doneSteps ?? null}
               onChange={(doneSteps) => amend({ doneSteps })}
             />
+            <SaveAndShare clues={clues} assessment={assessment} />
+            <Disclaimer />
+          </>
+        ) : (
+          <NothingChosen />
+        )}
+        {assessment && showsDetails && (
+          <>
             <UnitFacts clues={clues} assessment={assessment} />
             <NationalSections assessment={assessment} requirementsRef={requirements} />
           </>

@@ -175,9 +175,37 @@ test('five thousand rules give a verdict and a short page', async ({ open, proje
   await project.publish(madeUpBundle({ rules: [madeUpRule(), ...rules] }));
   const phone = await open({ project });
   await check(phone, 'Brisa');
-  await expect(phone.group('Result')).toContainText('5000 fail');
+  await expect(phone.group('Result')).toContainText(/5000\sfail/);
   const rows = phone.group('Technical requirements').getByText('Top speed');
   await expect(rows).toHaveCount(12);
   await phone.tap('Show more of the 5,002');
   await expect(rows).toHaveCount(52);
+});
+
+// Each moment is half an hour into that day in Madrid, and still the day before on the phone.
+for (const [day, moment, reason] of [
+  [21, '2027-01-20T23:30:00Z', /It may be ridden until 21 January/],
+  [22, '2027-01-21T23:30:00Z', /sources differ on whether today is the last day/i],
+  [23, '2027-01-22T23:30:00Z', /It may not be ridden on public roads/],
+]) {
+  test(`an uncertified scooter fails with the reason for ${day} January 2027`, async ({ open, project }) => {
+    await project.publish(realContent());
+    const phone = await open({ project, timezoneId: 'Atlantic/Canary' });
+    await phone.page.clock.setFixedTime(moment);
+    await check(phone, 'M365');
+    await expect(phone.group('Result')).toContainText('Fail: it does not pass this check');
+    await expect(phone.group('Result')).toContainText(reason);
+  });
+}
+
+test('a double tap answers one question, and the technical state leads to its requirements', async ({
+  open,
+  project,
+}) => {
+  const phone = await openBeforeTheDeadline(open, project);
+  await check(phone, 'Max G30');
+  await phone.button('No').dblclick({ delay: 40 });
+  await expect(phone.text('Was it on sale before 22 January 2024?')).toBeVisible();
+  await phone.row('Technical state').click();
+  await expect(phone.heading('Technical requirements')).toBeInViewport();
 });

@@ -40,7 +40,7 @@ test('a verdict is announced, and recorded once however the user comes back to i
   await check('Brisa');
   await see(/does not mean that a given unit is legal to ride/);
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
-    expect.stringMatching(/^Result\. Pass/),
+    expect.stringMatching(/^Certified model\. .*Q9001/),
     { queue: true },
   );
   await pickMunicipality(/Choose a municipality/, 'a coruna', /A Coruña/);
@@ -101,6 +101,7 @@ test('an unlisted vehicle fails without being called uncertified', async () => {
   await see('Fail: it does not pass this check');
   await see(/not in our list of 22 September 2026/);
   await see(/^If it has no certificate/);
-  await see('Made-up reason.');
+  await tap('Reasons and sources');
+  await see(/read today’s rule: “Without one”/);
   expect(screen.queryByText(/not certified|^No certificate/i)).toBeNull();
 });

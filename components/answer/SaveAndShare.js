@@ -8,7 +8,7 @@ import { useShareSummary } from '../../hooks/useShareSummary';
 import { useSourceName } from '../../hooks/useSourceName';
 import { useVehicleNames } from '../../hooks/useVehicleNames';
 import { spacing } from '../../theme';
-import { Notice, TextButton, Wrap } from '../design-system';
+import { Notice, RowGroup, TextButton, Wrap } from '../design-system';
 import { vehicleSummary } from '../vehicle/vehicleSummary';
 
 export function SaveAndShare({ clues, assessment }) {
@@ -28,26 +28,31 @@ export function SaveAndShare({ clues, assessment }) {
   }
   return (
     <>
-      <Wrap style={styles.actions}>
-        {!clues.myVehicleId && (
+      <RowGroup>
+        <Wrap style={styles.actions}>
+          {!clues.myVehicleId && (
+            <TextButton
+              label={t('vehicle.save')}
+              icon="bookmark-outline"
+              style={styles.action}
+              onPress={() => navigation.navigate('MyVehicleForm', { clues })}
+            />
+          )}
           <TextButton
-            label={t('vehicle.save')}
-            icon="bookmark-outline"
-            onPress={() => navigation.navigate('MyVehicleForm', { clues })}
+            label={t('vehicle.share')}
+            icon="share-outline"
+            style={styles.action}
+            disabled={sharing.isPending}
+            onPress={share}
           />
-        )}
-        <TextButton
-          label={t('vehicle.share')}
-          icon="share-outline"
-          disabled={sharing.isPending}
-          onPress={share}
-        />
-      </Wrap>
+        </Wrap>
+      </RowGroup>
       {sharing.isError && <Notice tone="error" text={t('vehicle.shareFailed')} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  actions: { columnGap: spacing.lg, justifyContent: 'space-evenly', marginVertical: -spacing.xs, rowGap: 0 },
+  actions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs, rowGap: 0 },
+  action: { flexBasis: 120, flexGrow: 1 },
 });

@@ -14,6 +14,9 @@ export function TechnicalState({ assessment, onPress }) {
       trailing={<Icon name="arrow-down" />}
       onPress={onPress}
     >
+      <AppText variant="overline" tone="muted">
+        {t('check.technicalState')}
+      </AppText>
       <AppText variant="label">{t(`check.verdicts.${stateMark.key}`)}</AppText>
       {subject.certificateStatus !== 'valid' && (
         <AppText variant="caption">{statusReason(t, assessment)}</AppText>

@@ -29,10 +29,10 @@ function reasons(sentence, { restrictions }, { rules }, day) {
 }
 
 /** @returns {Answer} */
-export function answerFor({ subject, state, conditions }, content, day) {
+export function answerFor({ subject, requirements, conditions }, content, day) {
   const limits = limitsOf(content);
   const { deadline, lastDay, banDay, cutOff } = limits;
-  const situation = situationOf(subject, { state, limits, day });
+  const situation = situationOf(subject, { requirements, limits, day });
   const { code, tone, question } = SITUATIONS[situation];
   const sentence = findById(content.answers, situation);
   const fine = sentence?.infractionId;

@@ -50,7 +50,7 @@ export function assess(clues, content, day) {
 
   const insurance = insuranceFor(subject, content);
   const conditions = chooseConditions(withoutOtherInsurance(rules, steps, insurance), subject, day);
-  const answer = answerFor({ subject, state, conditions }, content, day);
+  const answer = answerFor({ subject, requirements, conditions }, content, day);
 
   return {
     day,

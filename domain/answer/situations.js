@@ -81,14 +81,21 @@ function ofUncertified(soldBeforeCutOff, { deadline, cutOff }, day) {
   return soldBeforeCutOff ? 'allowance' : 'allowance-if-old';
 }
 
+/** A unit's own figure counts even if another type of vehicle would be allowed it. */
+const isOutsideLimits = (requirements, facts) =>
+  requirements.some(
+    ({ field, result, caveat }) =>
+      result === 'fail' || (caveat === 'dependsOnType' && facts[field].source !== 'catalog'),
+  );
+
 /** The id of the first situation that fits. */
-export function situationOf(subject, { state, limits, day }) {
+export function situationOf(subject, { requirements, limits, day }) {
   const { certainty, certificateStatus, facts } = subject;
   if (subject.notVmpBecause) return ofNotVmp(subject);
   if (OF_DOUBT[certainty]) return OF_DOUBT[certainty];
   if (certificateStatus === 'expired') return 'expired';
   if (certificateStatus === 'valid')
-    return state === 'fail' ? 'certified-but-fails' : OF_CERTIFIED[certainty];
+    return isOutsideLimits(requirements, facts) ? 'certified-but-fails' : OF_CERTIFIED[certainty];
   const uncertified = ofUncertified(facts.soldBeforeCutOff?.value, limits, day);
   return certificateStatus === 'none' ? uncertified : `${uncertified}-if-no-number`;
 }

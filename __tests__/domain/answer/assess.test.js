@@ -31,6 +31,7 @@ test.each([
   [NIU, null, { plateNumber: 'B1041', maxSpeedKmh: 25 }, 'certified'],
   [NIU, null, { plateNumber: 'B1041', maxSpeedKmh: 25.1 }, 'too-fast'],
   [NIU, null, { plateNumber: 'B1041', brakes: 1 }, 'certified-but-fails'],
+  [NIU, null, { plateNumber: 'B1041', powerW: 2000 }, 'certified-but-fails'],
   [NIU, null, { plateNumber: 'B1999' }, 'unlisted-number'],
   [NIU, null, { plateNumber: 'z000' }, 'allowance-if-old'],
   [NIU, null, { plateNumber: 'A1055', seat: true }, 'seat'],

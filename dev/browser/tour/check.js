@@ -44,5 +44,5 @@ export async function check({ phone, words, stop }) {
   await phone.field(questions.powerW.label).fill('');
   await phone.field(questions.massKg.label).fill('26,5');
   await phone.tap(questions.submit);
-  await stop('check-heavy', phone.group(sections.steps));
+  await stop('check-heavy', phone.group(sections.options));
 }
