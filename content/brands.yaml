@@ -345,7 +345,6 @@
 
 - id: xtreme-motorsport
   name: Xtreme Motorsport
-  spellings: [Xtreme]
 
 - id: yadea
   name: Yadea

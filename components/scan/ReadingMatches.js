@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { findById } from '../../domain/catalog';
 import { useContent } from '../../hooks/useContent';
@@ -42,7 +43,9 @@ export function ReadingMatches({ reading: { text, confident, matches, notices } 
       ? matches[0]
       : null;
   const renderMatch = (match) => (
-    <MatchRow key={match.vehicleId} match={match} text={text} withAnswer={match === clearBest} />
+    <View key={match.vehicleId} testID={`match-${match.vehicleId}`}>
+      <MatchRow match={match} text={text} withAnswer={match === clearBest} />
+    </View>
   );
   return (
     <>
@@ -52,6 +55,7 @@ export function ReadingMatches({ reading: { text, confident, matches, notices } 
           label={t('review.weakerMatches', { count: folded.length })}
           icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
           aria-expanded={isUnfolded}
+          testID="more-matches"
           onPress={() => setIsUnfolded(!isUnfolded)}
         />
       )}

@@ -43,10 +43,12 @@ export const overlap = (left, right) =>
 
 /** Strikes out what has been explained, keeping every offset, so that later steps see only the rest. */
 export const strikeOut = (text, places) =>
-  places.reduce(
-    (rest, { start, end }) => rest.slice(0, start) + EXPLAINED.repeat(end - start) + rest.slice(end),
-    text,
-  );
+  places
+    .filter(Boolean)
+    .reduce(
+      (rest, { start, end }) => rest.slice(0, start) + EXPLAINED.repeat(end - start) + rest.slice(end),
+      text,
+    );
 
 export function lineAround(text, offset) {
   const end = text.indexOf('\n', offset);

@@ -1,5 +1,7 @@
 // A borrowed number usually sits beside a name that the catalog lacks. All that shows of such a name is words
 // that nothing explains, so they must be told from the words that dirt and wear make.
+import { distance } from 'fastest-levenshtein';
+
 import { isFiller, isVariant, tellsSistersApart } from '../../names/index.js';
 import { resembles } from '../lexicon.js';
 import { isCode } from '../match/nameHits.js';
@@ -25,7 +27,13 @@ function isNoise(label, word) {
   if (label.isTyped) return false;
   const { text } = label.page;
   const { value } = word;
-  if (!isCaptioned(label, word) && (text[word.end] === ':' || isWornCaption(value))) return true;
+  // A rivet.
+  if (value === '0') return true;
+  if (
+    !isCaptioned(label, word) &&
+    (text[word.end] === ':' || isWornCaption(value, label.isWorn && value.length > 5 ? 0.5 : 0.8))
+  )
+    return true;
   const isCapitals = !/[a-z]/.test(textAt(text, word));
   if (sharesALineWithAnotherField(label, word)) {
     const looksLikeABrand = /^[A-Z][A-Za-z]{3,}$/.test(textAt(text, word));
@@ -46,7 +54,11 @@ function strangeWords(label, name) {
 
 function isWornFormOf(label, word, terms) {
   if (word.value.length < 3 || (label.isWorn ? isVariant(word.value) : isSisterWord(word))) return false;
-  return resembles(word.value, terms.map(shapeOf), label.isWorn ? 1 / 4 : 1 / 2);
+  const shapes = terms.map(shapeOf);
+  return (
+    shapes.some((shape) => distance(shape, shapeOf(word.value)) <= 1) ||
+    resembles(word.value, shapes, label.isWorn ? 0.25 : 0.7)
+  );
 }
 
 /** Strange words that touch the model's name: "G2 Master". A variant word may have wrapped to the next line. */
@@ -79,7 +91,8 @@ export function wordsInstead(label, name) {
   if (places.length === 0 || (label.kind === 'registerLabel' && !label.isTyped)) return [];
 
   const known = [...brands, ...model.hits.filter(({ term }) => term.length > 1)];
-  const isNextTo = (hits, word) => hits.some((hit) => /^\W+$/.test(textBetween(label.rest, hit, word)));
+  const text = strikeOut(label.rest, name?.hits ?? []);
+  const isNextTo = (hits, word) => hits.some((hit) => /^\W+$/.test(textBetween(text, hit, word)));
   const words = strangeWords(label, name).filter((word) => {
     if (known.length > 0 && isWornFormOf(label, word, [...entry.brands, ...(hasModel ? [] : entry.terms)]))
       return false;
@@ -88,7 +101,9 @@ export function wordsInstead(label, name) {
     return places.some((place) => (place ? overlap(place, word) : mayBeAnywhere || isNextTo(known, word)));
   });
   // A bare figure or a letter or two is a name only where a name is due: "NIU 300", "Marca: HX".
-  const isDue = (word) => isCaptioned(label, word) || isNextTo(word.value.length > 1 ? known : brands, word);
+  const isDue = (word) =>
+    isCaptioned(label, word) ||
+    isNextTo(/[a-z]{2}/.test(word.value) ? known : brands.filter(({ end }) => end < word.start), word);
   const isAName = ({ value }) =>
     isCode(value) || (/[a-z]/.test(value) && value.length > (known.length > 0 ? 2 : 1));
   return words.some((word) => isAName(word) || isDue(word)) ? words : [];

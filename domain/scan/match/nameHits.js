@@ -24,7 +24,7 @@ function cutsInto(hit, place) {
   const holdsIt =
     hit.start <= place.start &&
     hit.end >= place.end &&
-    hit.end - hit.start > place.end - place.start + hit.edits;
+    hit.end - hit.start - hit.edits > place.end - place.start - (place.edits ?? 0);
   return !holdsIt && overlap(hit, place) >= Math.min(2, hit.term.length);
 }
 

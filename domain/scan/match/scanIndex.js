@@ -1,5 +1,5 @@
-import { compact } from '../../../utils/text.js';
-import { isVariant, namesOf, nameWords, printedForms } from '../../names/index.js';
+import { compact, foldedWords } from '../../../utils/text.js';
+import { isVariant, namesOf, printedForms } from '../../names/index.js';
 import { buildLexicon } from '../lexicon.js';
 
 /**
@@ -61,7 +61,8 @@ function toEntry(vehicle, names, family) {
       ...models.flatMap(({ spellings }) => spellings),
       ...versions,
       ...words,
-      ...nameWords(vehicle.model),
+      ...foldedWords(vehicle.model),
+      compact(vehicle.model),
       ...names.optionalWords,
     ]),
   };

@@ -19,7 +19,7 @@ const CAPTION_WORDS = {
   speed: 'velocidad velocidadmax velmax speed maxspeed',
   otherFigure:
     'maxima maximo maximum maxload maxweight maxpower load carga cargamax pesomax masamax potenciamax pico peak mmta ' +
-    'usuario rider input output entrada salida autonomia longitud anchura altura manillar distancia fecha date tipologia',
+    'usuario input output entrada salida autonomia longitud anchura altura manillar distancia fecha date tipologia',
   mass: 'masa peso mass weight',
   power: 'nominal rated continua',
   motor: 'motor',
@@ -69,7 +69,7 @@ const UNMISTAKABLE_FIT = 5;
 export const isLinkWord = (word) => LINK_WORD.test(word);
 
 /** Whether a word may be what wear has left of a caption. */
-export const isWornCaption = (word) => word.length > 3 && resembles(word, USUAL_CAPTIONS, 1 / 2);
+export const isWornCaption = (word, share) => word.length > 3 && resembles(word, USUAL_CAPTIONS, share);
 
 function isCaptionWord(folded, hit) {
   const { term, edits, fit, start, end } = hit;

@@ -73,8 +73,8 @@ export function findRegisterNumber(rest, captions, hasSpeed) {
   if (hasSpeed || ['certificate', 'serial', 'model'].some((field) => mentions(captions, field)))
     return undefined;
   const letters = LONE_REGISTER_LETTERS.exec(rest);
-  const hasMark = /\bm\b/.test(rest) || mentions(captions, 'scooter');
-  const digits = MARKED_REGISTER_DIGITS.exec(rest) ?? (letters && hasMark && LONE_REGISTER_DIGITS.exec(rest));
+  const hasMark = /\bm\b/.test(rest) || (letters && mentions(captions, 'scooter'));
+  const digits = MARKED_REGISTER_DIGITS.exec(rest) ?? (hasMark && LONE_REGISTER_DIGITS.exec(rest));
   return digits ? toField(digits[1], letters?.[0] ?? '', [digits, letters]) : undefined;
 }
 

@@ -33,7 +33,7 @@ import { findCertificateSightings, findRegisterNumber } from './numbers.js';
 
 const SERIAL = /\b(?=[a-z]{0,6}\d(?:[a-z/-]{0,2}\d){6})[a-z0-9/-]+/g;
 const MEASUREMENT = /\b(?:\d+(?:[.,]\d+)? ?(?:kg|k?wh?|v|m?ah|[ckm]m|hz)|ipx?\d+)\b/g;
-const SPECK = /(?<!\S)(?:[a-z]|[A-Za-z][a-z]|[^\w\s:/|+€·-]+)(?!\S)|[[\]{}<>=_$«»¿]/g;
+const SPECK = /(?<!\S)(?:[a-z0O]|[A-Za-z][a-z]|[^\w\s:/|+€·-]+)(?!\S)|[[\]{}<>=_$«»¿]/g;
 const FLAWS_OF_A_WORN_LABEL = 2;
 const SHORT_WORD = /^(?:de|la|el|en|un|of|in|by|no|y|mi|go|kg)$/i;
 const HAS_WORD = /[a-z0-9]{2}/;
@@ -110,6 +110,8 @@ export function readLabel(text) {
   const speeds = findSpeeds(page, captions);
 
   let rest = strikeOut(page.folded, [...captions, ...speeds]);
+  const loneYear = findYear(rest);
+  rest = strikeOut(rest, [loneYear]);
   const registerNumber = findRegisterNumber(
     rest,
     captions,
@@ -118,13 +120,9 @@ export function readLabel(text) {
   rest = strikeOut(rest, registerNumber?.places ?? []);
   const numbers = findCertificateSightings(page, rest, captions, Boolean(registerNumber));
   rest = strikeOut(rest, [...numbers.filter(({ exact, expected }) => exact || expected), ...asides]);
-  const year = findYear(rest);
+  const year = loneYear ?? findYear(rest);
   const serials = [...rest.matchAll(SERIAL)].map((match) => ({ ...placeOf(match), value: match[0] }));
-  rest = strikeOut(rest, [
-    ...serials,
-    ...[...rest.matchAll(MEASUREMENT)].map(placeOf),
-    ...(year ? [year] : []),
-  ]);
+  rest = strikeOut(rest, [...serials, ...[...rest.matchAll(MEASUREMENT)].map(placeOf), year]);
 
   const valueOf = (field) =>
     captions.find(({ fields, value }) => fields.includes(field) && /\w/.test(textAt(rest, value)))?.value;
@@ -143,7 +141,7 @@ export function readLabel(text) {
     powerW: findQuantity(page, captionsAbove('part'), 'power'),
     selfBalancing: findSelfBalancing(page, captions),
     result: findResult(captions),
-    explained: [...captions.flatMap(({ words }) => words), ...speeds, ...(year ? [year] : [])],
+    explained: [...captions.flatMap(({ words }) => words), ...speeds, year].filter(Boolean),
     otherFields: captions.filter(({ field }) => !['brand', 'model', 'scooter'].includes(field)),
     asides,
     rest,
