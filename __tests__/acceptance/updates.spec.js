@@ -53,7 +53,7 @@ test('acceptance 12: offline after an update, Infractions loads from the databas
   await phone.launch();
   await phone.tab('Rules');
   await phone.tab('Infractions');
-  await phone.field('Search this list').fill('HELMET');
+  await phone.field('Search rules and fines').fill('HELMET');
   await phone.row(/^No helmet/).click();
   await expect(phone.text('€200')).toBeVisible();
   await expect(phone.text(DISCLAIMER)).toBeVisible();

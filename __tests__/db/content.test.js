@@ -13,8 +13,10 @@ import { reinstall } from '../support/updateScenario.js';
 
 const RECEIPT = { etag: 'abc', downloadedAt: '2027-01-07T10:00:00.000Z' };
 
+let lastVersion = 0;
+
 async function install(changes) {
-  const data = madeUpBundle(changes);
+  const data = madeUpBundle({ version: ++lastVersion, ...changes });
   await replaceContent(validateBundle(data, { installed: await installedTables() }), RECEIPT);
   return validateBundle(data).bundle;
 }
@@ -56,7 +58,7 @@ test('whatever came before, the content read back is the last bundle, with its c
 
   let previous = null;
   const property = fc.asyncProperty(tables, async (next) => {
-    const bundle = await install({ ...next, version: (previous?.version ?? 0) + 1 });
+    const bundle = await install(next);
     const changes = mapValues(diffContent(previous, bundle), (lists) =>
       mapValues(lists, (ids) => ids.length),
     );
@@ -106,7 +108,7 @@ describe('a routine update', () => {
     const before = await rowsWritten();
     const statements = [];
     sqliteHooks.beforeStatement = (sql) => statements.push(sql);
-    await install({ version: 2, ...changes });
+    await install(changes);
     sqliteHooks.beforeStatement = null;
     const isNamed = (table) => statements.some((sql) => sql.split(/\W+/).includes(table));
     return { tables: CONTENT_TABLES.filter(isNamed), rows: (await rowsWritten()) - before };

@@ -3,12 +3,14 @@ import { once } from 'node:events';
 import http from 'node:http';
 
 import { editorClient } from '../../dev/emulator.js';
+import { LOCAL_KEYS } from '../../dev/localKeys.js';
 import {
   bundleObjectName,
   CONTENT_BUCKET,
   MANIFEST_OBJECT,
   SCHEMA_VERSION,
 } from '../../domain/bundle/format.js';
+import { signManifest } from '../../publisher/signing.js';
 
 const BUCKET_SEGMENT = new RegExp(`^(/storage/.*?)/${CONTENT_BUCKET}(?=[/?]|$)`);
 
@@ -51,7 +53,7 @@ export async function startTestProject() {
     intercept: null,
     put: (name, body) =>
       bucket.upload(name, body, { upsert: true, contentType: 'application/json' }).then(unwrap),
-    /** Publishes without validating, so that a test can put anything live. */
+    /** Publishes without validating, so that a test can put anything live. Gives the signed manifest. */
     async publish(bundle, manifestChanges = {}) {
       const { version, publishedAt } = bundle;
       const body = JSON.stringify(bundle);
@@ -67,8 +69,10 @@ export async function startTestProject() {
         bytes,
         schemaVersion: SCHEMA_VERSION,
       };
+      const signed = signManifest({ ...manifest, ...manifestChanges }, LOCAL_KEYS.CONTENT_SIGNING_KEY);
       await project.put(name, body);
-      await project.put(MANIFEST_OBJECT, JSON.stringify({ ...manifest, ...manifestChanges }));
+      await project.put(MANIFEST_OBJECT, JSON.stringify(signed));
+      return signed;
     },
     async stop() {
       server.closeAllConnections();

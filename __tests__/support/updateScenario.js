@@ -6,6 +6,7 @@ import { loadContent } from '../../db/content.js';
 import { saveMyVehicle } from '../../db/myVehicles.js';
 import { CONTENT_TABLES, MANIFEST_OBJECT } from '../../domain/bundle/format.js';
 import { validateBundle } from '../../domain/bundle/validate.js';
+import words from '../../i18n/en/updates.json';
 import { updateNow, useUpdateStore } from '../../stores/updateStore.js';
 import {
   madeUpBundle,
@@ -120,6 +121,7 @@ export function setUpUpdateScenario({ publicKeys = '' } = {}) {
       removeFaults();
       expect(status()).toMatchObject({ phase: 'idle', progress: null });
       expect(status().failure).toEqual(failure);
+      if (failure) expect(words.updates.failures).toHaveProperty(failure.code);
       await scenario.expectWhollyOld();
 
       await scenario.project.publish(NEW);
