@@ -70,9 +70,11 @@ export async function startTestProject() {
         schemaVersion: SCHEMA_VERSION,
       };
       const signed = signManifest({ ...manifest, ...manifestChanges }, LOCAL_KEYS.CONTENT_SIGNING_KEY);
+      // The changes again, as they may remove the signature.
+      const live = { ...signed, ...manifestChanges };
       await project.put(name, body);
-      await project.put(MANIFEST_OBJECT, JSON.stringify(signed));
-      return signed;
+      await project.put(MANIFEST_OBJECT, JSON.stringify(live));
+      return live;
     },
     async stop() {
       server.closeAllConnections();
