@@ -3,7 +3,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
 
 import { mayHaveCamera, openSettings } from '../services/cameraPlatform';
-import { isReaderAvailable } from '../services/labelTextService';
+import { isReaderAvailable } from '../services/pictureReader';
 import { useAppState } from './useAppState';
 
 async function accessFrom(readPermission) {

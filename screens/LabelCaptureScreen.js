@@ -2,83 +2,47 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BottomSheet,
-  LoadingState,
-  Notice,
-  PillButton,
-  ScrollPage,
-  TextButton,
-} from '../components/design-system';
+import { BottomSheet, ScrollPage } from '../components/design-system';
 import { CameraOff, LabelViewfinder } from '../components/scan/LabelViewfinder';
+import { PhotoProgress } from '../components/scan/PhotoProgress';
 import { PlateGuide } from '../components/scan/PlateGuide';
 import { WithoutCamera } from '../components/scan/WithoutCamera';
 import { NoCatalog } from '../components/updates/NoCatalog';
+import { STOPS, wantsCamera } from '../domain/picture/scanState';
 import { useAppState } from '../hooks/useAppState';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useContent } from '../hooks/useContent';
-import { usePhotoScan } from '../hooks/usePhotoScan';
+import { useLabelScan } from '../hooks/useLabelScan';
 
-export default function LabelCaptureScreen({ navigation }) {
-  return useContent() ? <LabelCapture navigation={navigation} /> : <NoCatalog />;
+/** With `params.target`, such as 'document', the viewfinder opens in that shape. */
+export default function LabelCaptureScreen({ route }) {
+  return useContent() ? <LabelCapture params={route.params} /> : <NoCatalog />;
 }
 
-function LabelCapture({ navigation }) {
+function LabelCapture({ params }) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const appState = useAppState();
-  const review = (reading) => navigation.navigate('LabelReview', { reading });
-  const { access, request, openSettings, settingsFailed } = useCameraAccess(isFocused);
-  const [stoppedBy, setStoppedBy] = useState(null);
-  const { pickPhoto, isReading } = usePhotoScan({ isFocused, onReading: review, onStopped: setStoppedBy });
-  const [shape, setShape] = useState('plate');
+  const camera = useCameraAccess(isFocused);
+  const scan = useLabelScan();
   const [showsGuide, setShowsGuide] = useState(false);
+  const { state, send } = scan;
 
-  // Coming back from another tab starts afresh; coming back from a sheet keeps what was typed.
-  useEffect(() => navigation.getParent().addListener('blur', () => setStoppedBy(null)), [navigation]);
+  useEffect(() => {
+    if (params?.target) send({ type: 'shapeChosen', shape: params.target });
+  }, [params, send]);
 
-  function startCamera() {
-    setStoppedBy(null);
-    request();
+  if (state.name === 'readingPhoto') return <PhotoProgress download={state.download} />;
+  if (STOPS.includes(state.name)) return <WithoutCamera reason={state.name} camera={camera} scan={scan} />;
+  if (camera.access && camera.access !== 'granted') {
+    return <WithoutCamera reason={camera.access} camera={camera} scan={scan} />;
   }
 
-  const obstacle = stoppedBy ?? (access === 'granted' ? null : access);
-  if (isReading) return <LoadingState label={t('scan.readingPhoto')} />;
-  if (obstacle) {
-    const isDenied = access === 'denied';
-    return (
-      <WithoutCamera state={obstacle}>
-        {isDenied && (
-          <PillButton label={t('scan.openSettings')} icon="settings-outline" onPress={openSettings} />
-        )}
-        {isDenied && settingsFailed && <Notice text={t('scan.settingsByHand')} />}
-        {access !== 'noReader' && (
-          <>
-            <PillButton
-              label={t(access === 'undetermined' ? 'scan.allowCamera' : 'scan.retryCamera')}
-              variant={isDenied ? 'outline' : 'filled'}
-              onPress={startCamera}
-            />
-            <TextButton label={t('scan.pickPhoto')} icon="images-outline" onPress={pickPhoto} />
-          </>
-        )}
-      </WithoutCamera>
-    );
-  }
-
-  const isCameraOn = access === 'granted' && isFocused && appState !== 'background' && !showsGuide;
+  const isInView = isFocused && appState !== 'background' && !showsGuide;
   return (
     <>
-      {isCameraOn ? (
-        <LabelViewfinder
-          shape={shape}
-          onShape={setShape}
-          onReading={review}
-          onStopped={setStoppedBy}
-          onPickPhoto={pickPhoto}
-          onType={() => review(null)}
-          onHelp={() => setShowsGuide(true)}
-        />
+      {camera.access && isInView && wantsCamera(state) ? (
+        <LabelViewfinder scan={scan} onHelp={() => setShowsGuide(true)} />
       ) : (
         <CameraOff />
       )}

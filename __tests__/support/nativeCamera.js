@@ -1,44 +1,61 @@
 // Stands in for the native halves of expo-camera, expo-image-manipulator and ML Kit; their JavaScript stays real.
-// A picture is a file of JSON: `{ width, height, text, turn }`, where `turn` is how far its text is from upright.
+// What each picture file shows is kept beside it as a scene: see scenes.js.
 import { Directory, File, Paths } from 'expo-file-system';
 import { useImperativeHandle } from 'react';
 import { NativeModules, View } from 'react-native';
+import UPNG from 'upng-js';
+
+import { SCENE_EDITS, sceneOf, textLinesIn } from './scenes';
 
 const FOLDERS = ['Camera', 'ImageManipulator', 'ImagePicker'];
-const ANDROID_PHOTO = { width: 3000, height: 4000, turn: 0 };
 
-let pictureCount = 0;
+const scenes = new Map();
 
-export function savePicture(folder, content) {
-  const picture = { ...ANDROID_PHOTO, ...content };
-  const file = new File(Paths.cache, folder, `${++pictureCount}.jpg`);
+/** A PNG really holds the scene's ground, so that code can change it. A JPEG makes a clear one black, as on Android. */
+function saveScene(folder, scene, format) {
+  const { width, height, ground } = scene;
+  const file = new File(Paths.cache, folder, `${scenes.size}.${format}`);
   file.create({ intermediates: true });
-  file.write(JSON.stringify(picture));
-  return { uri: file.uri, width: picture.width, height: picture.height };
+  if (format === 'png') {
+    const pixels = new Uint8Array(4 * width * height).fill(ground === 'clear' ? 0 : 255);
+    file.write(new Uint8Array(UPNG.encode([pixels.buffer], width, height, 0)));
+  }
+  scenes.set(file.uri, { ...scene, ground: ground === 'clear' ? 'black' : ground });
+  return { uri: file.uri, width, height };
 }
 
-const openPicture = (uri) => JSON.parse(new File(uri).textSync());
+function openScene(uri) {
+  const file = new File(uri);
+  if (!file.exists) throw new Error(`No such file: ${uri}`);
+  if (!uri.endsWith('.png')) return scenes.get(uri);
+  const [red, , , alpha] = new Uint8Array(UPNG.toRGBA8(UPNG.decode(file.bytesSync()))[0]);
+  return { ...scenes.get(uri), ground: (alpha < 255 && 'clear') || (red === 255 ? 'white' : 'black') };
+}
+
+export const savePicture = (folder, { format = 'jpg', ...content }) =>
+  saveScene(folder, sceneOf(content), format);
 
 export const picturesOnDisk = () =>
   FOLDERS.map((name) => new Directory(Paths.cache, name)).flatMap((folder) =>
     folder.exists ? folder.list() : [],
   );
 
-/** Like ML Kit on iOS, it reads only upright text. */
-export async function recognizeUpright(uri) {
-  const { text, turn } = openPicture(uri);
-  return { text: turn % 360 === 0 ? text : '', blocks: [] };
-}
+/** ML Kit gives lines in no dependable order. */
+export const recognizeText = async (uri) => ({
+  blocks: textLinesIn(openScene(uri))
+    .reverse()
+    .map((line) => ({ lines: [line] })),
+});
 
 export const camera = { takePicture: jest.fn(), recognize: jest.fn(), render: jest.fn() };
 const mlKit = { recognize: camera.recognize };
 NativeModules.TextRecognition = mlKit;
 
 /** The camera shows these in turn, and then keeps showing the last. */
-export function pointCameraAt(...scenes) {
+export function pointCameraAt(...sights) {
   camera.takePicture.mockImplementation(async () => {
-    const scene = scenes.length > 1 ? scenes.shift() : scenes[0];
-    return savePicture('Camera', typeof scene === 'string' ? { text: scene } : scene);
+    const sight = sights.length > 1 ? sights.shift() : sights[0];
+    return savePicture('Camera', typeof sight === 'string' ? { text: sight } : sight);
   });
 }
 
@@ -52,7 +69,7 @@ export function resetCamera() {
   });
   NativeModules.TextRecognition = mlKit;
   camera.takePicture.mockReset();
-  camera.recognize.mockReset().mockImplementation(recognizeUpright);
+  camera.recognize.mockReset().mockImplementation(recognizeText);
   camera.render.mockReset();
   pointCameraAt('');
 }
@@ -82,30 +99,19 @@ function sharedObject(members) {
   return object;
 }
 
-const EDITS = {
-  crop: (_picture, { width, height }) => ({ width, height }),
-  resize: (picture, { width }) => ({ width, height: Math.round((picture.height * width) / picture.width) }),
-  rotate: (picture, degrees) => ({ turn: picture.turn + degrees }),
-};
-
 export const nativeManipulator = {
   manipulate(source) {
-    let picture = typeof source === 'string' ? openPicture(source) : source.picture;
+    let scene = typeof source === 'string' ? openScene(source) : source.scene;
     const edit = (name) => (argument) => {
       camera.edits.push({ [name]: argument });
-      picture = { ...picture, ...EDITS[name](picture, argument) };
+      scene = SCENE_EDITS[name](scene, argument);
     };
     return sharedObject({
-      ...Object.fromEntries(Object.keys(EDITS).map((name) => [name, edit(name)])),
+      ...Object.fromEntries(Object.keys(SCENE_EDITS).map((name) => [name, edit(name)])),
       async renderAsync() {
         await camera.render();
-        const { width, height } = picture;
-        return sharedObject({
-          picture,
-          width,
-          height,
-          saveAsync: async () => savePicture('ImageManipulator', picture),
-        });
+        const saveAsync = async ({ format }) => saveScene('ImageManipulator', scene, format);
+        return sharedObject({ scene, width: scene.width, height: scene.height, saveAsync });
       },
     });
   },

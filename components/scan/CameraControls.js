@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MAGNIFICATIONS } from '../../domain/picture/lens';
 import { cameraColors, radii, spacing } from '../../theme';
-import { AppText, Icon, IconButton, Touchable } from '../design-system';
-
-const ZOOM_STEP = 0.25;
-const MAX_ZOOM = 0.75;
+import { Announcement, AppText, Icon, IconButton, ProgressBar, Touchable } from '../design-system';
 
 // The picture needs the room, so text over it grows less than elsewhere.
 const CameraText = (textProps) => (
@@ -16,7 +14,7 @@ const LensButton = (buttonProps) => (
   <IconButton color={cameraColors.onControl} style={styles.lens} {...buttonProps} />
 );
 
-export function LensControls({ torch, onTorch, zoom, onZoom, onHelp }) {
+export function LensControls({ torch, onTorch, zoomStep, onZoomStep, onHelp }) {
   const { t } = useTranslation();
   return (
     <View style={styles.top}>
@@ -25,14 +23,14 @@ export function LensControls({ torch, onTorch, zoom, onZoom, onHelp }) {
       <LensButton
         icon="remove"
         label={t('scan.zoomOut')}
-        disabled={zoom === 0}
-        onPress={() => onZoom(zoom - ZOOM_STEP)}
+        disabled={zoomStep === 0}
+        onPress={() => onZoomStep(zoomStep - 1)}
       />
       <LensButton
         icon="add"
         label={t('scan.zoomIn')}
-        disabled={zoom === MAX_ZOOM}
-        onPress={() => onZoom(zoom + ZOOM_STEP)}
+        disabled={zoomStep === MAGNIFICATIONS.length - 1}
+        onPress={() => onZoomStep(zoomStep + 1)}
       />
       <LensButton
         icon={torch ? 'flash' : 'flash-off-outline'}
@@ -45,9 +43,11 @@ export function LensControls({ torch, onTorch, zoom, onZoom, onHelp }) {
   );
 }
 
-export const HintPill = ({ text }) => (
-  <View aria-live="polite" style={styles.hint}>
+export const HintPill = ({ text, progress }) => (
+  <View style={styles.hint}>
+    <Announcement message={text} />
     <CameraText>{text}</CameraText>
+    {progress !== null && <ProgressBar fraction={progress} label={text} />}
   </View>
 );
 
@@ -99,6 +99,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     backgroundColor: cameraColors.control,
     borderRadius: 20,
+    gap: spacing.xs,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
@@ -107,8 +108,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 3,
     borderColor: cameraColors.ground,
     justifyContent: 'center',
-    maxWidth: '68%',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm,
   },
   chosenShape: { borderColor: cameraColors.found },
   bar: { alignItems: 'center', flexDirection: 'row', paddingVertical: 10 },

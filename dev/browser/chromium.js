@@ -27,7 +27,8 @@ export function ensureChromium() {
   });
 }
 
-export const labelPicture = (name) => path.resolve('dev/fixtures/scan/images', `${name}.jpg`);
+export const labelPicture = (name, extension = 'jpg') =>
+  path.resolve('dev/fixtures/scan/images', `${name}.${extension}`);
 
 /** Chromium's fake camera ends the stream on an odd width or height. A JPEG's blocks already hold the extra pixel. */
 function withEvenSides(jpeg) {

@@ -15,6 +15,10 @@ function gestures(page) {
     group: (name) => page.getByRole('group', { name, exact: true }),
     row: (text) => page.getByRole('button').filter({ hasText: text }),
     tap: (name) => button(name).click(),
+    async chooseFile(name, file) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(name).click()]);
+      await chooser.setFiles(file);
+    },
     tab: (name) => page.getByRole('tab', { name, exact: true }).click(),
   };
 }
@@ -23,7 +27,7 @@ function gestures(page) {
  * A fresh install on a phone-sized Chromium. Its Storage requests go to `project`, a test project, when one is
  * given. Other options are Playwright's for a browser context.
  */
-export async function newPhone({ appUrl, project, camera = 'dev-73-plate', ...contextOptions }) {
+export async function newPhone({ appUrl, project, camera = 'plate', ...contextOptions }) {
   const browser = await launchChromium(camera);
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
