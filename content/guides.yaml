@@ -35,7 +35,7 @@
   effectiveFrom: 2026-09-07
   relatedRuleIds: [ certificate, registration, label, insurance ]
   title: Renfe trains
-  gist: Allowed on conditions, by one report of December 2026
+  gist: Allowed on conditions and not on every network, by one report of December 2026
   body: |-
     One guide, which cites Renfe's announcement, reports that commuter, medium- and long-distance trains have carried scooters again since 7 September 2026. The scooter must be:
 
@@ -52,7 +52,7 @@
   translations:
     es:
       title: Trenes de Renfe
-      gist: Permitido con condiciones, según una fuente de diciembre de 2026
+      gist: Permitido con condiciones y no en todos los núcleos, según una fuente de diciembre de 2026
       body: |-
         Según una guía que cita el anuncio de Renfe, los trenes de cercanías, media y larga distancia vuelven a admitir patinetes desde el 7 de septiembre de 2026. El patinete debe:
 
@@ -271,7 +271,7 @@
   title: Buying second-hand
   gist: Check the plate, get the papers and change the owner in 30 days
   body: |-
-    - **Read the certificate number on the plate**, and look it up. A model's name proves nothing. Without a certificate, the reported allowance ends on 22 January 2027, and covers only scooters marketed before 22 January 2024.
+    - **Read the certificate number on the plate**, and look it up. A model's name proves nothing. Without a certificate, the reported allowance ends on ${deadline}, and covers only scooters marketed before ${cut-off}.
     - Ask whether the speed limit has been removed. Police guides report a fine of €500 for riding such a scooter.
     - If it is registered and certified, you and the seller have 30 days to apply for the change of owner. You need its registration number, the seller's ID number and the fee.
     - If it is not registered, ask for the maker's data sheet, which you need to register a certified scooter.
@@ -286,7 +286,7 @@
       title: Comprar de segunda mano
       gist: Mira la placa, pide los papeles y cambia la titularidad en 30 días
       body: |-
-        - **Lee el número de certificado en la placa** y búscalo. El nombre del modelo no demuestra nada. Sin certificado, la moratoria acaba el 22 de enero de 2027, según lo publicado, y solo cubre los patinetes comercializados antes del 22 de enero de 2024.
+        - **Lee el número de certificado en la placa** y búscalo. El nombre del modelo no demuestra nada. Sin certificado, la moratoria acaba el ${deadline}, según lo publicado, y solo cubre los patinetes comercializados antes del ${cut-off}.
         - Pregunta si está deslimitado. Según las guías policiales, circular con uno así se multa con 500 €.
         - Si está inscrito y certificado, quien lo vende y tú tenéis 30 días para pedir el cambio de titularidad. Necesitas su número de identificación, el DNI o NIE de quien lo vende y la tasa.
         - Si no está inscrito, pide la ficha técnica del fabricante: hace falta para inscribir un patinete certificado.

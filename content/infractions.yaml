@@ -15,8 +15,8 @@
   title: Riding without a certificate
   gist: €200, as reported; for older scooters, once their allowance ends
   description: >-
-    Riding a scooter that needs a circulation certificate and has none. For scooters marketed before 22
-    January 2024, it is reported to apply once their allowance ends, on 22 or 23 January 2027.
+    Riding a scooter that needs a circulation certificate and has none. For scooters marketed before
+    ${cut-off}, it is reported to apply once their allowance ends, on ${deadline} or the day after.
 
 
     The class and amount are the traffic authority's practice, as police guides report it. They say that the
@@ -30,8 +30,8 @@
       gist: 200 €, según lo publicado; a los antiguos, al acabar su moratoria
       description: >-
         Circular con un patinete que necesita certificado de circulación y no lo tiene. Según lo publicado, a
-        los comercializados antes del 22 de enero de 2024 se les aplica al acabar su moratoria, el 22 o el 23
-        de enero de 2027.
+        los comercializados antes del ${cut-off} se les aplica al acabar su moratoria, el ${deadline} o al día
+        siguiente.
 
 
         La calificación y el importe son el criterio de la DGT, según las guías policiales. Indican que no se

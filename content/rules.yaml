@@ -1,11 +1,12 @@
-# National rules. The app shows each kind in this order, so keep what matters most first.
+# National rules. The app shows each kind and each topic in this order, so keep what matters most first.
 # Where the legal text itself was not read, say that the fact is reported.
+# Write the deadline as ${deadline}, so that limits.yaml alone moves it.
 # The fields are explained in docs/rules.md.
 
 - id: certificate
   kind: requirement
   field: certificateStatus
-  effectiveFrom: 2024-01-22
+  effectiveFrom: ${cut-off}
   topic: certificate
   title: Circulation certificate
   gist: Look for its number on the scooter's metal plate
@@ -17,7 +18,7 @@
 
     Meeting the other requirements does not make a scooter certified, and a faster version can be sold under
     the same name as a certified one. The plate is what counts. Older scooters are reported to have an
-    allowance that ends on 22 January 2027.
+    allowance that ends on ${deadline}.
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2.a
   keywords: >-
     certified, certification, DGT approved, approval, type approval, homologated, homologation, road legal,
@@ -35,7 +36,7 @@
 
         Cumplir los demás requisitos no equivale a tener certificado, y puede venderse una versión más rápida
         con el mismo nombre que una certificada. Lo que cuenta es la placa. Según lo publicado, los patinetes
-        antiguos tienen una moratoria que acaba el 22 de enero de 2027.
+        antiguos tienen una moratoria que acaba el ${deadline}.
       legalRef: Reglamento General de Vehículos (Real Decreto 2822/1998), artículo 22 bis.2.a
       keywords: >-
         homologación, homologado, homologar, certificación, certificar, certificado DGT, número de
@@ -407,7 +408,7 @@
     A handlebar is compulsory, at a height of at least 70 cm. On a self-balancing vehicle with a seat, 50 cm
     is enough.
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), annex XXI, section 2.3
-  keywords: handlebar height, steering, no handlebar
+  keywords: handlebar height, steering, no handlebar, hoverboard, unicycle
   translations:
     es:
       title: Manillar a 70 cm o más
@@ -416,7 +417,7 @@
         El manillar es obligatorio y debe estar a una altura mínima de 70 cm. En un vehículo autoequilibrado
         con sillín bastan 50 cm.
       legalRef: Reglamento General de Vehículos (Real Decreto 2822/1998), anexo XXI, apartado 2.3
-      keywords: altura del manillar, manubrio, mástil, sin manillar
+      keywords: altura del manillar, manubrio, mástil, sin manillar, monociclo, monorrueda
 
 - id: dimensions
   kind: requirement
@@ -1105,18 +1106,18 @@
   field: certificateStatus
   appliesTo: { categories: [ A, B ] }
   effectiveFrom: 2026-01-30
-  effectiveUntil: 2027-01-21
+  effectiveUntil: ${deadline-1}
   topic: certificate
-  title: "No certificate: allowance ends on 22 January 2027"
-  gist: "Reported: older, registered and labelled scooters may ride up to the 21st"
+  title: "No certificate: allowance ends on ${deadline}"
+  gist: "Reported: older, registered and labelled scooters may ride up to ${deadline-1}"
   body: >-
-    A scooter without a certificate may reportedly still be ridden up to 21 January 2027, but only if it was
-    marketed before 22 January 2024 and is registered and labelled. One marketed later, or built to exceed 25
-    km/h, has no allowance.
+    A scooter without a certificate may reportedly still be ridden up to ${deadline-1}, but only if it was
+    marketed before ${cut-off} and is registered and labelled. One marketed later, or built to exceed 25 km/h,
+    has no allowance.
 
 
-    DGT is quoted as giving 22 January as the end date, and sources differ on whether that day is included.
-    They agree that from the 23rd it may not be ridden on public roads.
+    DGT is quoted as giving ${deadline} as the end date, and sources differ on whether that day is included.
+    They agree that from ${deadline+1} it may not be ridden on public roads.
   legalRef: >-
     Royal Decree 52/2026, on the register of light personal vehicles, first transitional provision (as
     reported); General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2
@@ -1125,16 +1126,16 @@
     before 2024, old model, old but legal, 2027
   translations:
     es:
-      title: "Sin certificado: la moratoria acaba el 22 de enero de 2027"
-      gist: Según lo publicado, los antiguos, inscritos y con etiqueta, pueden circular hasta el 21
+      title: "Sin certificado: la moratoria acaba el ${deadline}"
+      gist: Según lo publicado, los antiguos, inscritos y con etiqueta, pueden circular hasta el ${deadline-1}
       body: >-
-        Según lo publicado, un patinete sin certificado aún puede circular hasta el 21 de enero de 2027, pero
-        solo si se comercializó antes del 22 de enero de 2024, está inscrito y lleva su etiqueta. Si se
-        comercializó desde esa fecha, o está fabricado para superar los 25 km/h, no tiene moratoria.
+        Según lo publicado, un patinete sin certificado aún puede circular hasta el ${deadline-1}, pero solo
+        si se comercializó antes del ${cut-off}, está inscrito y lleva su etiqueta. Si se comercializó desde
+        esa fecha, o está fabricado para superar los 25 km/h, no tiene moratoria.
 
 
-        La fecha de fin que se atribuye a la DGT es el 22 de enero, y las fuentes discrepan sobre si incluye
-        ese día. Coinciden en que desde el 23 no puede circular por la vía pública.
+        La fecha de fin que se atribuye a la DGT es el ${deadline}, y las fuentes discrepan sobre si incluye
+        ese día. Coinciden en que desde el ${deadline+1} no puede circular por la vía pública.
       legalRef: >-
         Real Decreto 52/2026, sobre el registro de vehículos personales ligeros, disposición transitoria
         primera (según fuentes secundarias); Reglamento General de Vehículos (Real Decreto 2822/1998),
@@ -1147,34 +1148,33 @@
   kind: restriction
   field: certificateStatus
   appliesTo: { categories: [ A, B ] }
-  effectiveFrom: 2027-01-22
-  effectiveUntil: 2027-01-22
+  effectiveFrom: ${deadline}
+  effectiveUntil: ${deadline}
   topic: certificate
-  title: "No certificate: sources differ on 22 January 2027"
+  title: "No certificate: sources differ on ${deadline}"
   gist: The safe choice is not to ride that day
   body: >-
-    On 22 January 2027, sources differ on whether today is the last day for a scooter without a certificate,
-    or the first day of the ban. The safe choice is not to ride one.
+    On ${deadline}, sources differ on whether today is the last day for a scooter without a certificate, or
+    the first day of the ban. The safe choice is not to ride one.
 
 
-    The reported allowance covers only scooters marketed before 22 January 2024 that are registered and
-    labelled. Sources agree that it is over from 23 January.
+    The reported allowance covers only scooters marketed before ${cut-off} that are registered and labelled.
+    Sources agree that it is over from ${deadline+1}.
   legalRef: >-
     Royal Decree 52/2026, on the register of light personal vehicles, first transitional provision (as
     reported); General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2
   keywords: last day
   translations:
     es:
-      title: "Sin certificado: las fuentes discrepan sobre el 22 de enero de 2027"
+      title: "Sin certificado: las fuentes discrepan sobre el ${deadline}"
       gist: Lo prudente es no circular ese día
       body: >-
-        El 22 de enero de 2027, las fuentes discrepan sobre si hoy es el último día para un patinete sin
-        certificado o el primero de la prohibición. Lo prudente es no circular con él.
+        El ${deadline}, las fuentes discrepan sobre si hoy es el último día para un patinete sin certificado o
+        el primero de la prohibición. Lo prudente es no circular con él.
 
 
-        Según lo publicado, la moratoria solo cubre los patinetes comercializados antes del 22 de enero de
-        2024 que estén inscritos y lleven su etiqueta. Las fuentes coinciden en que el 23 de enero ya ha
-        terminado.
+        Según lo publicado, la moratoria solo cubre los patinetes comercializados antes del ${cut-off} que
+        estén inscritos y lleven su etiqueta. Las fuentes coinciden en que el ${deadline+1} ya ha terminado.
       legalRef: >-
         Real Decreto 52/2026, sobre el registro de vehículos personales ligeros, disposición transitoria
         primera (según fuentes secundarias); Reglamento General de Vehículos (Real Decreto 2822/1998),
@@ -1185,12 +1185,12 @@
   kind: restriction
   field: certificateStatus
   appliesTo: { categories: [ A, B ] }
-  effectiveFrom: 2027-01-23
+  effectiveFrom: ${deadline+1}
   topic: certificate
-  title: "No certificate: no riding from 23 January 2027"
+  title: "No certificate: no riding from ${deadline+1}"
   gist: As reported, even if it is registered
   body: >-
-    From 23 January 2027, a scooter without a certificate may reportedly no longer be ridden on public roads,
+    From ${deadline+1}, a scooter without a certificate may reportedly no longer be ridden on public roads,
     however old it is and even if it is registered. Our sources, which run to December 2026, agree on this.
 
 
@@ -1203,12 +1203,12 @@
     retrofit
   translations:
     es:
-      title: "Sin certificado: no puede circular desde el 23 de enero de 2027"
+      title: "Sin certificado: no puede circular desde el ${deadline+1}"
       gist: Según lo publicado, aunque esté inscrito
       body: >-
-        Según lo publicado, desde el 23 de enero de 2027 un patinete sin certificado ya no puede circular por
-        la vía pública, por antiguo que sea y aunque esté inscrito. Nuestras fuentes, que llegan hasta
-        diciembre de 2026, coinciden en ello.
+        Según lo publicado, desde el ${deadline+1} un patinete sin certificado ya no puede circular por la vía
+        pública, por antiguo que sea y aunque esté inscrito. Nuestras fuentes, que llegan hasta diciembre de
+        2026, coinciden en ello.
 
 
         Su titular puede pedir a un laboratorio autorizado que ensaye y certifique esa unidad. El resultado
