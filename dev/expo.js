@@ -36,7 +36,7 @@ export async function exportTestBuild(platforms, settings) {
   // Hermes's compiler is not built for Linux on Arm.
   if (process.platform === 'linux' && process.arch === 'arm64') words.push('--no-bytecode');
   const code = await runExpo([...words, ...platforms.flatMap((platform) => ['--platform', platform])], {
-    ...settings,
+    ...localAppSettings(settings),
     CI: '1',
     TMPDIR: cache,
     TEMP: cache,

@@ -2,7 +2,8 @@ import { Command, CommanderError, InvalidArgumentError } from 'commander';
 
 import { build } from './commands/build.js';
 import { check } from './commands/check.js';
-import { importList } from './commands/import.js';
+import { exportCatalog } from './commands/export.js';
+import { importCsv } from './commands/import.js';
 import { keygen } from './commands/keygen.js';
 import { publish } from './commands/publish.js';
 import { rollback } from './commands/rollback.js';
@@ -25,7 +26,9 @@ function versionNumber(text) {
 }
 
 const program = new Command('npm run content --')
-  .description("Rodavía's content tool: imports DGT's list, and checks, builds and publishes the content.")
+  .description(
+    "Rodavía's content tool: imports and exports the catalog, and checks, builds and publishes the content.",
+  )
   .option('--content <dir>', 'the content folder', 'content')
   .configureHelp({ showGlobalOptions: true })
   .addHelpText('after', CLOSING_HELP)
@@ -46,12 +49,16 @@ const publishingCommand = (...definition) =>
     .option('--dry-run', 'show the difference and publish nothing')
     .option('-y, --yes', 'do not ask before publishing a loss');
 
-command('import <file>', importList, "merge DGT's list of certified models, saved as CSV, into the catalog")
+command('export <file.csv>', exportCatalog, 'write the catalog as a spreadsheet')
+  .option('--decimal-point', 'write 14.5 with commas between cells, in place of 14,5 with semicolons')
+  .option('-y, --yes', 'replace the file without asking');
+command('import <file.csv>', importCsv, "merge DGT's list, or an exported spreadsheet, into the catalog")
   .option('--date <yyyy-mm-dd>', "the list's date, unless it is in the file's name")
   .option('--source <address>', 'where the list came from', DGT_LIST_PAGE)
+  .option('--remove-absent', 'remove the vehicles that an exported spreadsheet no longer has')
   .option('--dry-run', 'report the changes and write nothing')
   .option('--json', 'print the vehicles read as a JSON array, and write nothing')
-  .option('-y, --yes', 'mark vehicles no longer listed as "unknown" without asking');
+  .option('-y, --yes', 'answer yes to any question');
 command(
   'check [bundle.json]',
   check,

@@ -37,6 +37,7 @@ describe('build', () => {
         writtenVehicle(2, { use: 'cargo', massKg: 50 }),
         writtenVehicle(3, { ...uncertified, use: 'cargo', maxSpeedKmh: 26 }),
       ],
+      rules: [writtenRule(), writtenRule({ id: 'mass', field: 'massKg', operator: 'lt', value: 50 })],
     }).build();
     expect(
       vehicles.map((each) => [each.category, each.massKg, each.hasLights, each.hasBell, each.hasReflectors]),
