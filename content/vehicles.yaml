@@ -6622,7 +6622,7 @@
 # maxSpeedKmh withheld: the source's 25 km/h is probably a limited speed.
 - id: dualtron-eagle-pro-ltd
   brand: DUALTRON
-  model: Eagle Pro / LTD
+  model: Eagle Pro / Eagle LTD
   certificateStatus: unknown
   sourceRef: https://github.com/danielsanchezverdasco-art/recurretumulta/blob/828f05e28af06b1c402a9a7d58ca699db7f4bc12/src/lib/comparador-patinetes-exp-p8.ts
   verifiedAt: 2026-10-01

@@ -9,8 +9,17 @@ export const isCertified = (vehicle) => vehicle.certificateStatus === 'valid';
 
 export const isSameNumber = (left, right) => compact(left) === compact(right);
 
+const indexByCertificate = oncePer((vehicles) => {
+  const index = new Map();
+  for (const vehicle of vehicles) {
+    const key = vehicle.certificateNo && compact(vehicle.certificateNo);
+    if (key && !index.has(key)) index.set(key, vehicle);
+  }
+  return index;
+});
+
 export const findByCertificate = (vehicles, number) =>
-  vehicles.find(({ certificateNo }) => certificateNo && isSameNumber(certificateNo, number)) ?? null;
+  indexByCertificate(vehicles).get(compact(number)) ?? null;
 
 /** The date of our copy of the list of certified models. */
 export const certifiedListDate = oncePer((vehicles) =>
@@ -24,7 +33,7 @@ export const certifiedListDate = oncePer((vehicles) =>
 
 /** Some makers repeat the brand in the model, which would give "XIAOMI Xiaomi 5". */
 export const vehicleName = ({ brand, model }) =>
-  fold(model).startsWith(`${fold(brand)} `) ? model : `${brand} ${model}`;
+  `${fold(model)} `.startsWith(`${fold(brand)} `) ? model : `${brand} ${model}`;
 
 /** Most trusted first. A comparison site's figures are shown as unofficial. */
 export const FIGURE_TRUSTS = ['manufacturer', 'press', 'comparator'];

@@ -1,5 +1,4 @@
 import { useQuery } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import { forgetQueries, listRecentQueries, rememberQuery } from '../db/recentQueries';
 import { QUERY_KEYS } from '../stores/queryKeys';
@@ -13,8 +12,8 @@ export const useForgetQueries = () => useDatabaseWrite(forgetQueries, [QUERY_KEY
 
 export function useRememberCurrentQuery() {
   const { mutate } = useDatabaseWrite(rememberQuery, [QUERY_KEYS.recentQueries]);
-  return useCallback(() => {
+  return () => {
     const { query, holdsScannedText } = useSearchStore.getState();
     if (query.trim() && !holdsScannedText) mutate(query.trim());
-  }, [mutate]);
+  };
 }

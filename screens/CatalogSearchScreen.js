@@ -1,10 +1,9 @@
-import { useCallback, useDeferredValue, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { FilterSheet } from '../components/search/FilterSheet';
 import { SearchBar } from '../components/search/SearchBar';
 import { SearchResults } from '../components/search/SearchResults';
 import { NoCatalog } from '../components/updates/NoCatalog';
-import { searchIndex } from '../domain/search/searchVehicles';
 import { useContent } from '../hooks/useContent';
 import { useRememberCurrentQuery } from '../hooks/useRecentQueries';
 import { useSearchStore } from '../stores/searchStore';
@@ -15,28 +14,24 @@ export default function CatalogSearchScreen({ navigation }) {
   const settledQuery = useDeferredValue(query);
   const rememberQuery = useRememberCurrentQuery();
   const [isFiltering, setIsFiltering] = useState(false);
-  const openFilters = useCallback(() => setIsFiltering(true), []);
-  const openSheet = useCallback(
-    ({ id }) => {
-      rememberQuery();
-      navigation.navigate('VehicleSheet', { id });
-    },
-    [navigation, rememberQuery],
-  );
+
+  function openSheet({ id }) {
+    rememberQuery();
+    navigation.navigate('VehicleSheet', { id });
+  }
 
   if (!content) return <NoCatalog />;
   return (
     <>
-      {/* The index is built while the keyboard opens, ahead of the first keystroke. */}
-      <SearchBar query={query} onFocus={() => searchIndex(content.vehicles)} onSubmit={rememberQuery} />
+      <SearchBar query={query} onSubmit={rememberQuery} />
       <SearchResults
         content={content}
         query={settledQuery}
         filters={filters}
         onPick={openSheet}
-        onAdvanced={openFilters}
+        onAdvanced={() => setIsFiltering(true)}
       />
-      {isFiltering && <FilterSheet vehicles={content.vehicles} onClose={() => setIsFiltering(false)} />}
+      {isFiltering && <FilterSheet content={content} onClose={() => setIsFiltering(false)} />}
     </>
   );
 }

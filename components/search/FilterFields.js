@@ -6,10 +6,10 @@ import { matchBrands } from '../../domain/search/filters';
 import { spacing } from '../../theme';
 import { Chip, ChipStrip, Field, TextBox, Wrap } from '../design-system';
 
-export function BrandFilter({ control, vehicles }) {
+export function BrandFilter({ control, content }) {
   const { t } = useTranslation();
   const { value, onChange } = useController({ control, name: 'brand' }).field;
-  const brands = matchBrands(vehicles, value).map((brand) => brand.name);
+  const brands = matchBrands(content, value).map((brand) => brand.name);
   return (
     <Field label={t('filters.brand')} hint={brands.length === 0 ? t('filters.noSuchBrand') : null}>
       <TextBox

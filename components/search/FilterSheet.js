@@ -12,7 +12,7 @@ import { BrandFilter, ChoiceFilter, RangeFilter } from './FilterFields';
 
 const resolver = valibotResolver(filtersSchema, undefined, { raw: true });
 
-export function FilterSheet({ vehicles, onClose }) {
+export function FilterSheet({ content, onClose }) {
   const { t } = useTranslation();
   const gutter = useGutter();
   const defaultValues = useSearchStore((search) => search.filters);
@@ -26,7 +26,7 @@ export function FilterSheet({ vehicles, onClose }) {
   return (
     <BottomSheet title={t('filters.title')} onClose={onClose}>
       <ScrollPage>
-        <BrandFilter control={control} vehicles={vehicles} />
+        <BrandFilter control={control} content={content} />
         {RANGE_FIELDS.map((name) => (
           <RangeFilter key={name} control={control} name={name} />
         ))}

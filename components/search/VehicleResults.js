@@ -1,22 +1,95 @@
 import { useTranslation } from 'react-i18next';
 
-import { searchVehicles } from '../../domain/search/searchVehicles';
+import { filterFound, filteredFigures, hasFilters, NO_FILTERS } from '../../domain/search/filters';
+import { isSharedName, searchVehicles } from '../../domain/search/searchVehicles';
 import { useContent } from '../../hooks/useContent';
-import { EmptyState } from '../design-system';
-import { VehicleList } from '../vehicle/VehicleList';
+import { NotListedButton } from '../answer/NotListedButton';
+import { EmptyState, ListPage, Notice, SectionHeader, Stack } from '../design-system';
+import { VehicleRow } from '../vehicle/VehicleRow';
+import { ActiveFilters } from './ActiveFilters';
+import { ResultCount } from './ResultCount';
+import { RowFigures } from './RowFigures';
 
-/** The catalog's answer to a query. `notListed` is the button for a scooter that the catalog lacks. */
-export function VehicleResults({ query, onPick, header, notListed }) {
+const NOT_LISTED = { id: 'notListed', type: 'notListed' };
+const SIMILAR_HEADING = { id: 'similarHeading', type: 'similarHeading' };
+
+const itemsOf = (type, rows) => rows.map((row) => ({ id: `${type}:${row.id}`, type, row }));
+const typeOf = ({ type }) => type;
+
+/**
+ * The catalog's answer to a query: its matches, then "My scooter is not listed", then similar models.
+ * @param {object} props
+ * @param {import('react').ReactNode} [props.header] Above the count of results.
+ * @param {import('react').ReactNode} [props.countAction] Beside that count.
+ * @param {import('react').ReactNode} [props.emptyAction] Offered when there is no result at all.
+ * @param {{ id: string }[]} [props.firstRows] The caller's own results, which `renderFirstRow` draws.
+ */
+export function VehicleResults({
+  query,
+  filters = NO_FILTERS,
+  onPick,
+  header,
+  countAction,
+  emptyAction,
+  firstRows,
+  renderFirstRow,
+  offersNotListed = true,
+  onNotListed,
+}) {
   const { t } = useTranslation();
-  const { vehicles } = useContent();
+  const content = useContent();
+  const found = filterFound(searchVehicles(content, query), filters, content);
+  const figures = filteredFigures(filters);
+  const { matches, listed, similar } = found;
+  const hasQuery = query.trim() !== '';
+  const hasResults = matches.length + listed.length + similar.length > 0;
+  const notListed = offersNotListed && <NotListedButton onOpen={onNotListed} />;
+
+  const items = [
+    ...itemsOf('first', firstRows ?? []),
+    ...itemsOf('vehicle', matches.concat(listed)),
+    ...(offersNotListed && hasQuery && hasResults ? [NOT_LISTED] : []),
+    ...(similar.length > 0 ? [SIMILAR_HEADING] : []),
+    ...itemsOf('vehicle', similar),
+  ];
+
+  function renderItem({ item: { type, row } }) {
+    if (type === 'first') return renderFirstRow(row);
+    if (type === 'notListed') return notListed;
+    if (type === 'similarHeading') return <SectionHeader title={t('search.similar')} />;
+    return (
+      <VehicleRow vehicle={row} onPick={onPick}>
+        {figures.length > 0 && <RowFigures vehicle={row} fields={figures} />}
+      </VehicleRow>
+    );
+  }
+
   return (
-    <VehicleList
-      vehicles={searchVehicles(vehicles, query)}
-      onPick={onPick}
-      ListHeaderComponent={header}
+    <ListPage
+      data={items}
+      restartKey={JSON.stringify([query, filters])}
+      getItemType={typeOf}
+      renderItem={renderItem}
+      ListHeaderComponent={
+        <Stack>
+          {header}
+          {hasFilters(filters) && <ActiveFilters filters={filters} offersClear={hasResults} />}
+          {!firstRows?.length && (
+            <ResultCount found={found} isAnnounced={hasQuery || hasFilters(filters)} action={countAction} />
+          )}
+          {isSharedName(found) && (
+            <Notice tone="warning" title={t('search.sharedName')} text={t('search.sharedNameHint')} />
+          )}
+        </Stack>
+      }
       ListEmptyComponent={
-        <EmptyState icon="search-outline" title={t('search.noMatch')} hint={t('search.noMatchHint')}>
-          {notListed}
+        <EmptyState
+          icon="search-outline"
+          title={t('search.noMatch')}
+          hint={hasQuery && t('search.noMatchHint')}
+        >
+          {hasQuery && notListed}
+          {emptyAction}
         </EmptyState>
       }
     />

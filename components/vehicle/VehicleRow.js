@@ -4,7 +4,7 @@ import { CertificateTag } from './CertificateTag';
 import { VehiclePhoto } from './VehiclePhoto';
 
 /** `label` is what a scan said of the unit, if anything. */
-export function VehicleRow({ vehicle, label, warning, onPick, children }) {
+export function VehicleRow({ vehicle, label, onPick, children }) {
   const { title, subtitle } = useVehicleNames()(vehicle);
   return (
     <Row
@@ -16,12 +16,7 @@ export function VehicleRow({ vehicle, label, warning, onPick, children }) {
     >
       <Wrap>
         {vehicle.certificateNo && <AppText variant="code">{vehicle.certificateNo}</AppText>}
-        <CertificateTag
-          vehicle={vehicle}
-          label={label}
-          status={vehicle.certificateStatus}
-          warning={warning}
-        />
+        <CertificateTag vehicle={vehicle} label={label} />
       </Wrap>
       {children}
     </Row>

@@ -2,8 +2,11 @@ import * as v from 'valibot';
 
 import { oncePer } from '../../utils/oncePer.js';
 import { compact, compareKeys } from '../../utils/text.js';
+import { brandNamesOf } from '../names/index.js';
+import { typedAmount } from '../typedAmount.js';
+import { VEHICLE_FIELDS } from '../vehicleFields.js';
 
-export const RANGE_FIELDS = ['maxSpeedKmh', 'massKg', 'powerW'];
+export const RANGE_FIELDS = VEHICLE_FIELDS.filter(({ filtered }) => filtered).map(({ name }) => name);
 export const CHOICE_FIELDS = {
   certificateStatus: ['valid', 'expired', 'none', 'unknown'],
   category: ['A', 'B', 'other'],
@@ -18,18 +21,9 @@ export const NO_FILTERS = {
   ...perField(Object.keys(CHOICE_FIELDS), []),
 };
 
-const bound = v.pipe(
-  v.string(),
-  v.trim(),
-  v.regex(/^(\d+[.,]?\d*|[.,]\d+)?$/, 'notANumber'),
-  // "1.000" is a thousand in Spain and one elsewhere.
-  v.check((text) => !/[.,]\d{3}$/.test(text), 'ambiguousNumber'),
-  v.transform((text) => (text === '' ? null : Number(text.replace(',', '.')))),
-);
-
 const isOrdered = ({ min, max }) => typeof min !== 'number' || typeof max !== 'number' || min <= max;
 const range = v.pipe(
-  v.object({ min: bound, max: bound }),
+  v.object({ min: typedAmount, max: typedAmount }),
   v.forward(v.check(isOrdered, 'reversedRange'), ['max']),
 );
 
@@ -39,28 +33,30 @@ export const filtersSchema = v.object({
   ...perField(Object.keys(CHOICE_FIELDS), v.array(v.string())),
 });
 
-/** Each brand once, with the catalog's spellings of it: case varies, and one entry can name two brands. */
-const brandsOf = oncePer((vehicles) => {
+/** Each brand once, with its vehicles: those that carry its badge, and those that the list puts under it. */
+const brandsOf = oncePer((content) => {
   const brands = new Map();
-  for (const spelling of new Set(vehicles.map((vehicle) => vehicle.brand))) {
-    for (const name of spelling.split(/, ?/)) {
+  for (const vehicle of content.vehicles) {
+    const { badge, listed } = brandNamesOf(vehicle, content.brands);
+    for (const name of [badge, ...listed]) {
       const key = compact(name);
-      if (!brands.has(key)) brands.set(key, { key, name, spellings: [] });
-      brands.get(key).spellings.push(spelling);
+      if (!brands.has(key)) brands.set(key, { key, name, vehicles: new Set() });
+      brands.get(key).vehicles.add(vehicle);
     }
   }
   return [...brands.values()].sort((left, right) => compareKeys(left.key, right.key));
 });
 
 /** The brand with exactly this name, or else all that contain the text. */
-export function matchBrands(vehicles, text) {
+export function matchBrands(content, text) {
   const typed = compact(text) || text.trim();
-  const containing = brandsOf(vehicles).filter(({ key }) => key.includes(typed));
+  const containing = brandsOf(content).filter(({ key }) => key.includes(typed));
   const exact = containing.filter(({ key }) => key === typed);
   return exact.length > 0 ? exact : containing;
 }
 
-const activeFilters = oncePer((typedFilters) => {
+/** The filters that are set, as `[field, wanted]` with their numbers parsed. */
+export const activeFilters = oncePer((typedFilters) => {
   const filters = v.parse(filtersSchema, typedFilters);
   const isSet = (field) =>
     RANGE_FIELDS.includes(field)
@@ -69,19 +65,26 @@ const activeFilters = oncePer((typedFilters) => {
   return Object.entries(filters).filter(([field]) => isSet(field));
 });
 
-export const countFilters = (typedFilters) => activeFilters(typedFilters).length;
+export const hasFilters = (typedFilters) => activeFilters(typedFilters).length > 0;
 
-/** A test of whether a vehicle of this catalog passes the filters. A missing figure is in no range. */
-export function vehicleFilter(vehicles, typedFilters) {
-  const tests = activeFilters(typedFilters).map(([field, wanted]) => {
-    if (RANGE_FIELDS.includes(field)) {
-      const [min, max] = [wanted.min ?? 0, wanted.max ?? Infinity];
-      return (vehicle) => vehicle[field] !== null && vehicle[field] >= min && vehicle[field] <= max;
-    }
-    const allowed = new Set(
-      field === 'brand' ? matchBrands(vehicles, wanted).flatMap((brand) => brand.spellings) : wanted,
-    );
-    return (vehicle) => allowed.has(vehicle[field]);
-  });
-  return (vehicle) => tests.every((test) => test(vehicle));
+/** The figures that have a range set, which rows then show. */
+export const filteredFigures = (typedFilters) =>
+  activeFilters(typedFilters).flatMap(([field]) => (RANGE_FIELDS.includes(field) ? field : []));
+
+/** A missing figure is in no range. */
+function testOf([field, wanted], content) {
+  if (RANGE_FIELDS.includes(field)) {
+    const [min, max] = [wanted.min ?? 0, wanted.max ?? Infinity];
+    return (vehicle) => vehicle[field] !== null && vehicle[field] >= min && vehicle[field] <= max;
+  }
+  if (field !== 'brand') return (vehicle) => wanted.includes(vehicle[field]);
+  const brands = matchBrands(content, wanted);
+  return (vehicle) => brands.some(({ vehicles }) => vehicles.has(vehicle));
+}
+
+/** @param {import('./searchVehicles.js').Found} found */
+export function filterFound({ matches, listed, similar }, typedFilters, content) {
+  const tests = activeFilters(typedFilters).map((filter) => testOf(filter, content));
+  const passing = (vehicles) => tests.reduce((left, test) => left.filter(test), vehicles);
+  return { matches: passing(matches), listed: passing(listed), similar: passing(similar) };
 }

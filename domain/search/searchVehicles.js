@@ -1,111 +1,109 @@
 import { oncePer } from '../../utils/oncePer.js';
-import { compareKeys, fold } from '../../utils/text.js';
+import { compact, fold } from '../../utils/text.js';
+import { findByCertificate, isCertified } from '../catalog.js';
+import { findCertificateNumbers, parseCertificateNumber } from '../certificateNumber.js';
+import { catalogIndex, largestFirst, shelfOf, vehiclesOf } from './catalogIndex.js';
+import { findBrands } from './findBrands.js';
+import { searchNames } from './searchNames.js';
+import { isShopWord } from './shopWords.js';
+import { partsOf } from './terms.js';
+import { startsAKey } from './typos.js';
 
-// Letters and digits part ways, so `4Pro` and `4 Pro` give the same tokens. Other symbols stand for themselves.
-const TOKEN = /[a-z]+|\d+|[^\s\-–.,:;/()'"’“”]/g;
-const MIN_LENGTH_INSIDE_WORD = 3;
-const LONGEST_FRAGMENT = 4;
+/**
+ * @typedef {object} Found No vehicle is in two of the lists.
+ * @property {object[]} matches The vehicles that the query names, by their whole name or their number.
+ * @property {object[]} listed To choose from, while the query names no model: a brand, or the start of a number.
+ * @property {object[]} similar Near the query, closest first. None of them is the one that was asked for.
+ */
 
-// The official list types a lower-case L for a one, as in `Kl` and `PRO-ll`.
-const TYPED_ONES = /(?<=\b[A-Z]|-)l[lI]*\b/g;
+const MAX_QUERY_LENGTH = 300;
+const START_OF_NUMBER = /^(?:[a-z]\d{1,3}|\d{4})$/;
 
-const RANK = { certificate: 0, wholeName: 1, wholeWords: 2, wordStarts: 3, anywhere: 4 };
+/** @returns {Found} */
+function found({ matches = [], listed = [], similar = [] }) {
+  const seen = new Set();
+  const unseen = (vehicles) => vehicles.filter((vehicle) => !seen.has(vehicle) && seen.add(vehicle));
+  return { matches: unseen(matches), listed: unseen(listed), similar: unseen(similar) };
+}
 
-const tokenise = (text) => fold(text).match(TOKEN) ?? [];
+const wholeCatalog = oncePer((badges) => found({ listed: vehiclesOf(badges) }));
 
-const alphabetical = oncePer((vehicles) =>
-  vehicles
-    .map((vehicle) => ({ vehicle, key: fold(`${vehicle.brand} ${vehicle.model}`) }))
-    .sort((left, right) => compareKeys(left.key, right.key))
-    .map(({ vehicle }) => vehicle),
+/** The vehicles whose certificate numbers the query gives. A measure is none: "Serie A 1000 W". */
+function numberedVehicles(vehicles, { text, parts }) {
+  const words = parts.map((part) => (part.kind === 'word' ? part.text : '|')).join(' ');
+  const numbers = [parseCertificateNumber(text) ?? [], findCertificateNumbers(words)].flat();
+  return numbers.flatMap(({ number }) => findByCertificate(vehicles, number) ?? []);
+}
+
+const printedNames = oncePer((vehicles) =>
+  vehicles.map(({ model, aliases }) => fold(` ${model} ${aliases[0]?.name ?? ''}`)),
 );
 
-function respellings(name) {
-  if (name.search(TYPED_ONES) < 0) return [];
-  return ['1', 'I'].map((one) => name.replace(TYPED_ONES, (run) => one.repeat(run.length)));
+const isOwnWord = ({ text }) => !isShopWord(text);
+const runTogether = (parts) => parts.map(({ kind, text }) => (kind === 'word' ? text : '')).join('');
+
+/** The letters typed so far of a brand's name. A shop's word may be the first of them: "red b". */
+const brandBeingTyped = (parts, byBrandName) =>
+  [parts, parts.filter(isOwnWord)]
+    .map(runTogether)
+    .find((start) => start && !byBrandName.has(start) && startsAKey(start, byBrandName));
+
+/** The brands that start with a word, and then the models: "dual" gives Dualtron, and then "Deimos Dual". */
+function vehiclesStarting(word, content) {
+  const brands = [...catalogIndex(content).byBrandName.atPrefix(word).values()];
+  const badges = brands.map(([own]) => own).sort(largestFirst);
+  const names = printedNames(content.vehicles);
+  const start = ` ${word}`;
+  return vehiclesOf(badges).concat(content.vehicles.filter((_vehicle, at) => names[at].includes(start)));
 }
 
-function toEntry(vehicle) {
-  const { brand, model, version, aliases, certificateNo } = vehicle;
-  const [brandTokens, modelTokens] = [tokenise(brand), tokenise(model)];
-  const otherNames = [
-    version,
-    ...aliases.map((alias) => alias.name),
-    ...respellings(`${model} ${version ?? ''}`),
-  ];
-  const otherTokens = tokenise(otherNames.join(' '));
-  const tokens = brandTokens.concat(modelTokens, otherTokens);
-  const certificate = tokenise(certificateNo ?? '').join('');
-  const joinedModel = modelTokens.join('');
-  return {
-    vehicle,
-    certificate,
-    joinedModel,
-    joinedName: brandTokens.join('') + joinedModel,
-    joined: `${tokens.join('')} ${certificate}`,
-    spaced: ` ${tokens.join(' ')} `,
-  };
-}
-
-/** From a fragment of text to the entries that contain it. It starts with all, and grows as fragments are asked for. */
-export const searchIndex = oncePer((vehicles) => new Map([['', alphabetical(vehicles).map(toEntry)]]));
-
-function entriesContaining(index, fragment) {
-  if (!index.has(fragment)) {
-    const wider = entriesContaining(index, fragment.slice(0, -1));
-    index.set(
-      fragment,
-      wider.filter((entry) => entry.joined.includes(fragment)),
-    );
+function searchWithinBrands(query, content) {
+  const families = query.brandNames.map((name) => catalogIndex(content).byBrandName.get(name));
+  const ofBrands = vehiclesOf(families.flat());
+  const { asksForModel, matches, begun, near } = searchNames(query, families.map(shelfOf));
+  const numbered = numberedVehicles(content.vehicles, query);
+  if (numbered.length > 0) {
+    const agreed = numbered.filter((vehicle) => ofBrands.includes(vehicle));
+    return found({ matches: agreed, similar: [...numbered, ...near] });
   }
-  return index.get(fragment);
+  if (!asksForModel) return found({ listed: [...near, ...ofBrands] });
+  return found({ matches, listed: begun, similar: near.length > 0 ? near : ofBrands });
 }
 
-/** A match holds every token, so the rarest token gives all the entries worth ranking. */
-const candidatesFor = (index, tokens) =>
-  tokens
-    .map((token) => entriesContaining(index, token.slice(0, LONGEST_FRAGMENT)))
-    .reduce((fewest, entries) => (entries.length < fewest.length ? entries : fewest));
+function searchEveryBrand(query, content) {
+  const { vehicles } = content;
+  const { badges } = catalogIndex(content);
+  const numbered = numberedVehicles(vehicles, query);
+  if (numbered.length > 0) return found({ matches: numbered });
 
-const toTerm = (tokens) => ({
-  joined: tokens.join(''),
-  start: ` ${tokens.join(' ')}`,
-  whole: ` ${tokens.join(' ')} `,
-  tokenStarts: tokens.length > 1 ? tokens.map((token) => ` ${token}`) : null,
-});
+  const typed = runTogether(query.parts.filter(isOwnWord));
+  if (typed === '') return wholeCatalog(badges);
 
-function rankTerm({ spaced, joined, certificate }, term) {
-  if (spaced.includes(term.start)) return spaced.includes(term.whole) ? RANK.wholeWords : RANK.wordStarts;
-  if (certificate.startsWith(term.joined)) return RANK.anywhere;
-  if (term.joined.length < MIN_LENGTH_INSIDE_WORD) return null;
-  const isInside = joined.includes(term.joined) || term.tokenStarts?.every((start) => spaced.includes(start));
-  return isInside ? RANK.anywhere : null;
+  const { asksForModel, matches, begun, near } = searchNames(query, [shelfOf(badges)]);
+  if (matches.length > 0) return found({ matches, similar: near });
+  if (parseCertificateNumber(query.text)) return found({});
+  const start = START_OF_NUMBER.test(typed) && typed.toUpperCase();
+  const listed = start ? vehicles.filter(({ certificateNo }) => certificateNo?.includes(start)) : [];
+  if (listed.length > 0) return found({ listed: [...listed, ...near] });
+  if (asksForModel) return found({ listed: begun, similar: near });
+  return near.length > 0 ? found({ listed: near }) : wholeCatalog(badges);
 }
 
-function rankEntry(entry, terms, joinedQuery) {
-  if (entry.certificate === joinedQuery) return RANK.certificate;
-  if (entry.joinedModel === joinedQuery || entry.joinedName === joinedQuery) return RANK.wholeName;
-  let worst = RANK.wholeWords;
-  for (const term of terms) {
-    const rank = rankTerm(entry, term);
-    // A name may also have been typed with spaces that it does not have.
-    if (rank === null) return terms.length > 1 && entry.joined.includes(joinedQuery) ? RANK.anywhere : null;
-    if (rank > worst) worst = rank;
-  }
-  const usesWholeName = worst === RANK.wholeWords && joinedQuery.length === entry.joinedName.length;
-  return usesWholeName ? RANK.wholeName : worst;
+/**
+ * Searches the catalog for a name, a shop's title or a certificate number, whole or half typed.
+ * @param {{ vehicles: object[], brands: object[] }} content
+ * @returns {Found}
+ */
+export function searchVehicles(content, typedText) {
+  const text = typedText.slice(0, MAX_QUERY_LENGTH);
+  if (text.trim() !== '' && compact(text) === '') return found({});
+  const index = catalogIndex(content);
+  const parts = partsOf(text);
+  const brandStart = brandBeingTyped(parts, index.byBrandName);
+  if (brandStart) return found({ listed: vehiclesStarting(brandStart, content) });
+  const query = { text, ...findBrands(parts, index) };
+  return query.brandNames.length > 0 ? searchWithinBrands(query, content) : searchEveryBrand(query, content);
 }
 
-/** The vehicles that match every word of the query, closest first and then alphabetically. */
-export function searchVehicles(vehicles, query) {
-  const words = query.split(/\s+/).map(tokenise);
-  const terms = words.filter((tokens) => tokens.length > 0).map(toTerm);
-  if (terms.length === 0) return alphabetical(vehicles);
-
-  const joinedQuery = words.flat().join('');
-  const byRank = Object.values(RANK).map(() => []);
-  for (const entry of candidatesFor(searchIndex(vehicles), words.flat())) {
-    byRank[rankEntry(entry, terms, joinedQuery)]?.push(entry.vehicle);
-  }
-  return [].concat(...byRank);
-}
+/** Whether a certified and an uncertified model both answer to the query, so that only the plate can tell. */
+export const isSharedName = ({ matches }) => matches.some(isCertified) && !matches.every(isCertified);

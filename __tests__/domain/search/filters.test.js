@@ -1,13 +1,17 @@
 import * as v from 'valibot';
 
-import { filtersSchema, NO_FILTERS, vehicleFilter } from '../../../domain/search/filters.js';
+import { filterFound, filtersSchema, NO_FILTERS } from '../../../domain/search/filters.js';
 import { madeUpVehicle } from '../../support/madeUpContent.js';
+import { content } from './realCatalog.js';
 
 const vehicles = [
   madeUpVehicle({ id: 'light', massKg: 12.5 }),
   madeUpVehicle({ id: 'cargo', brand: 'Alondra, ZORZAL', massKg: 40, powerW: 1200, category: 'B' }),
   madeUpVehicle({ id: 'fast', brand: 'Zorzalito', massKg: null, maxSpeedKmh: 45, certificateStatus: 'none' }),
 ];
+const passing = (catalog, filters) =>
+  filterFound({ matches: [], listed: catalog.vehicles, similar: [] }, { ...NO_FILTERS, ...filters }, catalog)
+    .listed;
 const range = (min, max) => ({ min, max });
 
 test.each([
@@ -22,8 +26,17 @@ test.each([
   [{ certificateStatus: ['none', 'expired'] }, ['fast']],
   [{ category: ['A'], certificateStatus: ['valid'] }, ['light']],
 ])('%j keeps %j', (filters, kept) => {
-  const passes = vehicleFilter(vehicles, { ...NO_FILTERS, ...filters });
-  expect(vehicles.filter(passes).map((vehicle) => vehicle.id)).toEqual(kept);
+  expect(passing({ vehicles, brands: [] }, filters).map((vehicle) => vehicle.id)).toEqual(kept);
+});
+
+test('the brand filter goes by the badge, whoever holds the certificate', () => {
+  const holdersOf = (brand) => [
+    ...new Set(passing(content, { brand, certificateStatus: ['valid'] }).map((vehicle) => vehicle.brand)),
+  ];
+  expect(holdersOf('Ducati')).toEqual(['PLATUM']);
+  expect(passing(content, { brand: 'ducati' }).map(({ model }) => model)).not.toContain('JEEP');
+  expect(holdersOf('Dualtron')).toEqual(['DUALTRON', 'MINIMOTORS', 'VANKUS']);
+  expect(holdersOf('Platum')).toEqual(['PLATUM']);
 });
 
 test.each([

@@ -1,0 +1,105 @@
+import { isVariant } from '../names/index.js';
+import { readingsOf } from './readings.js';
+import { isShopWord } from './shopWords.js';
+import { hasDigit } from './terms.js';
+
+/**
+ * @typedef {object} Comparison How one name of a vehicle answers a query.
+ * @property {object} vehicle
+ * @property {number} cost The lower, the closer.
+ * @property {'exact' | 'namesake' | 'begun' | 'similar'} fit A namesake is exact but for its generation or its
+ *   range: "4 Pro (2nd Gen)" for "4 Pro". A name is begun while the query stops inside one of its words.
+ */
+
+const COSTS = {
+  spareTermUsed: 1,
+  usualTermMissing: 3,
+  lesserKnownName: 4,
+  neededTermMissing: 10,
+  contradiction: 25,
+};
+
+const isDistinctive = (term) => term.length > 2 && !hasDigit(term) && !isVariant(term);
+
+/** What it costs a name to lack a term of the query. "KQi3 Max" is closer to "KQi3 Pro" than "KQi2 Pro" is. */
+function costOfLacking(term) {
+  if (isVariant(term)) return 30;
+  return isDistinctive(term) ? 60 : 45;
+}
+
+const bitsOf = (terms, holds) => terms.reduce((bits, term, at) => (holds(term) ? bits | (1 << at) : bits), 0);
+
+/** Within a brand, one term in common will do. Across brands, a "Pro" or a "2" in common means nothing. */
+function entriesWorthComparing({ terms, namesBrand, hasStrangeWord }, readings, shelf) {
+  const needed = bitsOf(terms, ({ isNeeded }) => isNeeded);
+  const counted = needed || bitsOf(terms, ({ text }) => namesBrand || !isShopWord(text));
+  const enough = namesBrand ? counted : bitsOf(terms, ({ text }) => isDistinctive(text));
+  const numbers = bitsOf(terms, ({ text }) => hasDigit(text));
+
+  const shared = new Int32Array(shelf.entries.length);
+  const positions = [];
+  for (const [term, ways] of readings) {
+    const bits = counted & ways.reduce((all, way) => all | way.bits, 0);
+    if (bits === 0) continue;
+    for (const position of shelf.terms.get(term)) {
+      if (shared[position] === 0) positions.push(position);
+      shared[position] |= bits;
+    }
+  }
+  const alike = positions.filter((position) => {
+    const bits = shared[position];
+    return bits & enough || (bits & numbers && bits & ~numbers) || (bits === counted && !hasStrangeWord);
+  });
+  return Array.from(Int32Array.from(alike).sort(), (position) => shelf.entries[position]);
+}
+
+function isNamesake({ needed, endsInGeneration }, missingTerm) {
+  const lacksGeneration = endsInGeneration && missingTerm === needed[needed.length - 1];
+  return lacksGeneration || (missingTerm === needed[0] && needed.slice(0, 2).every(isDistinctive));
+}
+
+/** The fit of a name that has every term of the query. */
+function fitOf(phrase, missing, ways) {
+  if (ways.includes('longerCode')) return 'similar';
+  const isBegun = ways.includes('begun');
+  if (missing.length === 0) return isBegun ? 'begun' : 'exact';
+  if (missing.length === 1 && !isBegun && isNamesake(phrase, missing[0])) return 'namesake';
+  return isBegun || ways.includes('abbreviated') ? 'begun' : 'similar';
+}
+
+/**
+ * @param {import('./readQuery.js').Asked} asked
+ * @returns {Comparison[]} One for each name on the shelf that is at all like the query, in the shelf's order.
+ */
+export function compareNames(asked, shelf) {
+  const readings = readingsOf(asked, shelf.terms);
+  // Of two like terms, the later matters less: "Z Power Mountain" is a Z Power before it is a Z Mountain.
+  const lackingCosts = asked.terms.map(({ text }, at) => costOfLacking(text) - at / asked.terms.length);
+  const needed = bitsOf(asked.terms, ({ isNeeded }) => isNeeded);
+
+  return entriesWorthComparing(asked, readings, shelf).map(({ vehicle, phrase }) => {
+    let used = 0;
+    let cost = phrase.isBestKnown ? 0 : COSTS.lesserKnownName;
+    const ways = [];
+    function take(term) {
+      const reading = readings.get(term)?.find(({ bits }) => (bits & used) === 0);
+      if (!reading) return false;
+      used |= reading.bits;
+      cost += reading.cost;
+      ways.push(reading.how);
+      return true;
+    }
+
+    const missing = phrase.needed.filter((term) => !take(term));
+    cost += missing.length * COSTS.neededTermMissing;
+    for (const term of phrase.usual) if (!take(term)) cost += COSTS.usualTermMissing;
+    for (const term of phrase.spare) if (take(term)) cost += COSTS.spareTermUsed;
+
+    const lacking = needed & ~used;
+    for (let at = 0; lacking >> at; at += 1) if ((lacking >> at) & 1) cost += lackingCosts[at];
+    if (lacking && missing.length > 0) cost += COSTS.contradiction;
+    // "Zwheel Mascooter S4" is still the S4, but only a brand and a number together outweigh an unknown word.
+    const isStrange = asked.hasStrangeWord && !(asked.namesBrand && phrase.needed.some(hasDigit));
+    return { vehicle, cost, fit: lacking || isStrange ? 'similar' : fitOf(phrase, missing, ways) };
+  });
+}
