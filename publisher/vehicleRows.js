@@ -26,7 +26,3 @@ export function publishedVehicles(rows, rules) {
     updatedAt: momentOf([row.updatedAt, row.verifiedAt].filter(Boolean).sort().at(-1)),
   }));
 }
-
-const ceiling = (field, operator, value) => ({ kind: 'requirement', field, operator, value });
-export const publishedVehicle = (row) =>
-  publishedVehicles([row], [ceiling('maxSpeedKmh', 'lte', 25), ceiling('massKg', 'lt', 50)])[0];

@@ -1,11 +1,17 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import location from 'expo-location/build/ExpoLocation';
+import * as Location from 'expo-location';
 import { AccessibilityInfo } from 'react-native';
 
 import { listCheckRecords } from '../../db/checkRecords';
 import { queryClient } from '../../stores/queryClient';
 import { madeUpBundle, madeUpMunicipality, madeUpRule, madeUpVehicle } from '../support/madeUpContent';
 import { moveAppTo, openSheet, openTab, see, setUpPhone, tap, type } from '../support/renderApp';
+
+jest.mock('expo-location', () => ({
+  ...jest.requireActual('expo-location'),
+  requestForegroundPermissionsAsync: jest.fn(),
+  getCurrentPositionAsync: jest.fn(),
+}));
 
 const UNVERIFIED = 'No verified local information for this municipality; national rules apply as shown';
 const IN_MADRID = { latitude: 40.4168, longitude: -3.7038, accuracy: 15 };
@@ -62,8 +68,8 @@ test('a verdict is announced, and recorded once however the user comes back to i
 
 test('a late location fix does not overwrite a municipality chosen by hand', async () => {
   let giveFix;
-  location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'granted' });
-  location.getCurrentPositionAsync.mockReturnValue(new Promise((resolve) => (giveFix = resolve)));
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.getCurrentPositionAsync.mockReturnValue(new Promise((resolve) => (giveFix = resolve)));
   await check('Brisa');
   await tap('Use my location');
   await see('Finding your municipality…');

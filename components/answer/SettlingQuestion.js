@@ -1,24 +1,20 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { repliesTo } from '../../domain/answer/questions';
 import { spacing } from '../../theme';
 import { AppText, Chip, Wrap } from '../design-system';
-
-const DOUBLE_TAP_MS = 400;
+import { DoubleTapGuard } from '../DoubleTapGuard';
 
 export function SettlingQuestion({ answer, onGive, onAsk }) {
   const { t } = useTranslation();
   const question = t(`answer.questions.${answer.question}`, answer.values);
-  const isSettling = useRef(false);
+  const [replyCount, setReplyCount] = useState(0);
 
-  // The next question's buttons take the same place, and a double tap must not answer it too.
   function reply({ gives, asks }) {
-    if (isSettling.current) return;
     if (!gives) return onAsk(asks);
-    isSettling.current = true;
-    setTimeout(() => (isSettling.current = false), DOUBLE_TAP_MS);
+    setReplyCount(replyCount + 1);
     onGive(gives);
   }
 
@@ -32,6 +28,8 @@ export function SettlingQuestion({ answer, onGive, onAsk }) {
           <Chip key={each.name} label={t(`answer.replies.${each.name}`)} onPress={() => reply(each)} />
         ))}
       </Wrap>
+      {/* The next question's buttons take the same place. */}
+      {replyCount > 0 && <DoubleTapGuard key={replyCount} />}
     </Wrap>
   );
 }
