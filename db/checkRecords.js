@@ -9,7 +9,7 @@ import { withDatabase, withTransaction } from './connection.js';
  * @property {?string} townName
  * @property {{ pass: number, fail: number, unknown: number }} resultSummary
  * @property {object} shown The vehicle's `nickname`, `model` and `number`, the technical `state`, and the
- *   `answer` as `{ code, tone, headlines }`, with a headline for each language. Release 1.0.0 had no answer.
+ *   `answer` as `{ code, tone, wording }`, with its words in each language. Release 1.0.0 had no answer.
  */
 
 /** A result that is already in the history moves to its top. */

@@ -11,6 +11,11 @@ import { draftFromClues } from '../domain/savedVehicle.js';
 
 const FOLDER = 'dev/fixtures/databases';
 const at = (hour) => `2027-01-07T0${hour}:00:00.000Z`;
+const answer = (code, tone, en, es) => ({
+  code,
+  tone,
+  wording: { en: { headline: en, text: 'Made up.' }, es: { headline: es, text: 'Inventado.' } },
+});
 
 const [version = ''] = process.argv.slice(2);
 const file = `release-${version}.db`;
@@ -27,8 +32,8 @@ const { replaceContent } = await import('../db/contentReplace.js');
 const { saveMyVehicle } = await import('../db/myVehicles.js');
 const { rememberQuery } = await import('../db/recentQueries.js');
 
-const { bundle } = validateBundle(madeUpBundle());
-await replaceContent(bundle, { etag: 'fixture', downloadedAt: at(0) });
+const validated = validateBundle(madeUpBundle(), { installed: {} });
+await replaceContent(validated, { etag: 'fixture', downloadedAt: at(0) });
 
 const clues = {
   vehicleId: 'q9001',
@@ -38,7 +43,7 @@ const clues = {
 };
 await saveMyVehicle(
   {
-    ...draftFromClues(clues, bundle.vehicles),
+    ...draftFromClues(clues, validated.bundle.vehicles),
     id: 'commute',
     nickname: 'Commute scooter',
     notes: 'Revisión en junio 🛴\nSecond line',
@@ -64,7 +69,7 @@ await saveCheckRecord(
       model: 'Zorzal Brisa 2',
       number: 'Q9001',
       state: 'pass',
-      answer: { code: 'certified', tone: 'success', headlines: { en: 'Certified', es: 'Certificado' } },
+      answer: answer('certified', 'success', 'Certified', 'Certificado'),
     },
   },
   at(3),
@@ -81,7 +86,7 @@ await saveCheckRecord(
       model: null,
       number: null,
       state: 'fail',
-      answer: { code: 'notVmp', tone: 'error', headlines: { en: 'Not a VMP', es: 'No es un VMP' } },
+      answer: answer('notVmp', 'error', 'Not a VMP', 'No es un VMP'),
     },
   },
   at(4),

@@ -3,9 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { useCallback } from 'react';
 
 import { clearCheckRecords, listCheckRecords, saveCheckRecord } from '../db/checkRecords';
+import { LANGUAGE_NAMES } from '../i18n';
 import { usePlaceStore } from '../stores/placeStore';
 import { QUERY_KEYS } from '../stores/queryKeys';
+import { answerWording } from './useAnswerWording';
 import { useCheckedNames } from './useCheckedNames';
+import { useContent } from './useContent';
 import { useDatabaseWrite, usePagedRead } from './useDatabaseAccess';
 
 const HISTORY = QUERY_KEYS.checkRecords;
@@ -16,13 +19,17 @@ export const useCheckHistory = () => usePagedRead(HISTORY, listCheckRecords, { e
 export const useClearCheckHistory = () => useDatabaseWrite(clearCheckRecords, [HISTORY]);
 
 function useCheckSnapshot(clues, assessment) {
+  const content = useContent();
   const names = useCheckedNames(clues);
   const ineCode = usePlaceStore(({ place }) => place?.ineCode ?? null);
   if (!names || !assessment) return null;
   const { nickname, model, number } = names;
-  const { answer, state, counts } = assessment;
+  const { subject, answer, stateMark, counts } = assessment;
+  const wording = Object.fromEntries(
+    Object.keys(LANGUAGE_NAMES).map((language) => [language, answerWording(assessment, content, language)]),
+  );
   return {
-    vehicleId: clues.vehicleId ?? null,
+    vehicleId: subject.vehicle?.id ?? null,
     myVehicleId: clues.myVehicleId ?? null,
     ineCode,
     resultSummary: counts,
@@ -30,8 +37,8 @@ function useCheckSnapshot(clues, assessment) {
       nickname,
       model,
       number,
-      state,
-      answer: { code: answer.code, tone: answer.tone, headlines: {} },
+      state: stateMark.key,
+      answer: { code: answer.code, tone: answer.tone, wording },
     },
   };
 }

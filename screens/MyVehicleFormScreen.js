@@ -4,6 +4,7 @@ import { PendingQuery } from '../components/design-system';
 import { MyVehicleForm, VehicleDeleted } from '../components/saved/MyVehicleForm';
 import { draftFromClues } from '../domain/savedVehicle';
 import { useCatalogVehicles, useMyVehicle, useMyVehicles } from '../hooks/useMyVehicles';
+import { chooseVehicleToCheck, useCheckStore } from '../stores/checkStore';
 
 /** Takes the `id` of the vehicle to edit, or the `clues` that a new one starts from. */
 export default function MyVehicleFormScreen({ route }) {
@@ -13,9 +14,15 @@ export default function MyVehicleFormScreen({ route }) {
 
 function NewVehicle({ clues }) {
   const vehicles = useCatalogVehicles();
+  const isOnCheck = useCheckStore(({ choice }) => choice === clues);
   // Made once, so that its model keeps its name if an update removes it meanwhile.
   const [draft] = useState(() => draftFromClues(clues, vehicles));
-  return <MyVehicleForm vehicle={draft} />;
+
+  // A check that has just been saved goes on as that saved vehicle's, so that its steps can be ticked.
+  function followOnCheck(id) {
+    if (isOnCheck) chooseVehicleToCheck({ myVehicleId: id });
+  }
+  return <MyVehicleForm vehicle={draft} onAdded={followOnCheck} />;
 }
 
 function SavedVehicle({ id }) {

@@ -10,7 +10,10 @@ const NOW = '2027-01-08T10:00:00Z';
 
 function installCatalog(...ids) {
   const vehicles = ids.map((id) => madeUpVehicle({ id, certificateNo: null, certificateStatus: 'none' }));
-  return replaceContent(validateBundle(madeUpBundle({ vehicles })).bundle, { etag: 'e', downloadedAt: NOW });
+  return replaceContent(validateBundle(madeUpBundle({ vehicles }), { installed: {} }), {
+    etag: 'e',
+    downloadedAt: NOW,
+  });
 }
 
 const edit = (id, edits) => updateMyVehicles([id], (saved) => withEdits(saved, edits, []), NOW);

@@ -5,6 +5,7 @@ import { searchSavedVehicles } from '../../domain/savedVehicle';
 import { useCheckedNames } from '../../hooks/useCheckedNames';
 import { useMyVehicles } from '../../hooks/useMyVehicles';
 import { useOpenCheck } from '../../hooks/useOpenTab';
+import { NotListedButton } from '../answer/NotListedButton';
 import { Row } from '../design-system';
 import { SavedVehicleRow } from '../saved/SavedVehicleRow';
 import { VehicleResults } from '../search/VehicleResults';
@@ -54,6 +55,8 @@ function CheckPicker({ onClose }) {
         <VehicleResults
           query={query}
           onPick={chooseListed}
+          header={query.trim() === '' && <NotListedButton onOpen={onClose} />}
+          onNotListed={onClose}
           firstRows={searchSavedVehicles(myVehicles, query)}
           renderFirstRow={renderSaved}
         />

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { resultMark } from '../../domain/answer/tones';
 import { municipalityDisplayName } from '../../domain/municipalityNames';
+import { AnswerWords } from '../answer/AnswerSummary';
 import { AppText, Row, StatusTag, Wrap } from '../design-system';
-
-const STATE_TONES = { pass: 'success', passIfSameModel: 'warning', fail: 'error', unknown: 'muted' };
 
 export function CheckRecordRow({ record }) {
   const { t, i18n } = useTranslation();
@@ -21,15 +21,11 @@ export function CheckRecordRow({ record }) {
       title={title ?? t(isVehicleRemoved ? 'history.unnamed' : 'saved.unlisted')}
       subtitle={otherNames.join(' · ') || null}
     >
-      {answer && (
-        <AppText variant="label" tone={answer.tone}>
-          {answer.headlines[i18n.language]}
-        </AppText>
-      )}
+      {answer && <AnswerWords tone={answer.tone} {...answer.wording[i18n.language]} />}
       <Wrap>
-        <StatusTag tone={STATE_TONES[state]} label={t(`history.states.${state}`)} />
+        <StatusTag tone={resultMark(state).tone} label={t(`check.results.${state}`)} />
         <AppText variant="caption" tone="muted">
-          {t('history.counts', resultSummary)}
+          {t('check.counts', resultSummary)}
         </AppText>
       </Wrap>
       <Wrap>

@@ -18,7 +18,7 @@ import { ConfirmDialog, EmptyState, Notice, PillButton, ScrollPage } from '../de
 import { MyVehicleFields } from './MyVehicleFields';
 
 /** Edits a saved `vehicle`, or adds it if it has no id or `isDeleted`. */
-export function MyVehicleForm({ vehicle, isDeleted = false }) {
+export function MyVehicleForm({ vehicle, isDeleted = false, onAdded }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openCheck = useOpenCheck();
@@ -44,9 +44,15 @@ export function MyVehicleForm({ vehicle, isDeleted = false }) {
     if (isDone) navigation.popTo('MyVehicles');
   }, [isDone, navigation]);
 
+  const add = (edits) =>
+    adding.mutate(
+      { ...withEdits(vehicle, edits, vehicles), id: newId },
+      { onSuccess: () => onAdded?.(newId) },
+    );
+
   function save(edits, clashing) {
     const update = () => updating.mutate({ id: vehicle.id, ...edits });
-    if (isNew) adding.mutate({ ...withEdits(vehicle, edits, vehicles), id: newId });
+    if (isNew) add(edits);
     else if (clashing.length > 0) setQuestion({ name: 'replace', clashing, proceed: update });
     else update();
   }

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../context/AppearanceContext';
+import { cluesOfSaved } from '../../domain/savedVehicle';
 import { useSavedNames } from '../../hooks/useSavedNames';
 import { MIN_TARGET, radii, spacing } from '../../theme';
+import { AnswerSummary } from '../answer/AnswerSummary';
 import { AppText, IconButton, Touchable } from '../design-system';
 
 /** A saved vehicle and its answer. Both `onPick` and the optional `onEdit` are given its id. */
@@ -17,9 +19,8 @@ export function SavedVehicleRow({ saved, showsNotes, onPick, onEdit }) {
         <AppText variant="strong" style={onEdit && styles.besideButton}>
           {saved.nickname}
         </AppText>
-        <AppText variant="caption" tone="muted">
-          {namesOf(saved).line}
-        </AppText>
+        <AnswerSummary clues={cluesOfSaved(saved)} />
+        <AppText variant="caption">{namesOf(saved).line}</AppText>
         {showsNotes && saved.notes !== '' && (
           <AppText variant="caption" tone="muted" numberOfLines={2}>
             {saved.notes}

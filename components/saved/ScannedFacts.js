@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Notice, TextButton } from '../design-system';
-import { figureText } from '../vehicle/vehicleWording';
+import { figureText, labelText } from '../vehicle/vehicleWording';
 
 const FIGURES = ['maxSpeedKmh', 'massKg', 'powerW'];
 
@@ -9,9 +9,7 @@ const FIGURES = ['maxSpeedKmh', 'massKg', 'powerW'];
 export function ScannedFacts({ label, needsNumber, onForget }) {
   const { t } = useTranslation();
   const facts = [
-    label.name,
-    label.plateNumber,
-    label.refused && t('saved.scan.refused'),
+    labelText(t, label),
     ...FIGURES.map((field) => label[field] && figureText(t, field, label[field])),
     label.year,
   ];

@@ -21,7 +21,7 @@ export function PickerSheet({ fieldLabel, renderResults, onClose }) {
 
 export const VehiclePicker = ({ onPick, onClose }) => (
   <PickerSheet
-    renderResults={(query) => <VehicleResults query={query} onPick={onPick} />}
+    renderResults={(query) => <VehicleResults query={query} onPick={onPick} offersNotListed={false} />}
     onClose={onClose}
   />
 );

@@ -1,1 +1,0 @@
-export { CatalogChangeNotices as UnlinkedVehiclesNotice } from '../saved/CatalogChangeNotices';
