@@ -803,7 +803,7 @@
       legalRef: >-
         Ley de Tráfico y Seguridad Vial (Real Decreto Legislativo 6/2015), artículo 25.5; Reglamento General
         de Circulación (Real Decreto 1428/2003), artículo 152.1
-      keywords: aceras, vereda, bordillo, acerado, vorera, beirarrúa, espaloia
+      keywords: aceras, vereda, bordillo, acerado, vorera, beirarrúa, espaloia, banqueta
 
 - id: passengers
   kind: prohibited
@@ -1123,7 +1123,7 @@
     reported); General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2
   keywords: >-
     deadline, until when, grace period, transition, extension, old scooter, uncertified, not approved, bought
-    before 2024, old model, old but legal, 2027
+    before 2024, old model, old but legal, 2027, allowance, cut-off date, older
   translations:
     es:
       title: "Sin certificado: la moratoria acaba el ${deadline}"
@@ -1142,7 +1142,7 @@
         artículo 22 bis.2
       keywords: >-
         fecha límite, hasta cuándo, plazo, prórroga, periodo transitorio, antiguo, viejo, no homologado, sin
-        homologar, comprado antes de 2024, modelo antiguo, 2027
+        homologar, comprado antes de 2024, modelo antiguo, 2027, moratoria
 
 - id: no-certificate-last-day
   kind: restriction
@@ -1264,7 +1264,7 @@
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2.b and annex XX
   keywords: >-
     registration, registry, DGT, fee, paperwork, papers, documents, data sheet, invoice, register, sign up,
-    online, registration cost
+    online, registration cost, NIE
   translations:
     es:
       title: Inscribe tu patinete
@@ -1283,7 +1283,7 @@
       keywords: >-
         matrícula, matricular, matriculación, registro, registrar, inscripción, inscribir, inscrito, dar de
         alta, tasa DGT, papeles, documentación, documentos, trámites, ficha técnica, factura, sede
-        electrónica, miDGT, precio del registro, tráfico
+        electrónica, miDGT, precio del registro, tráfico, DNI
 
 - id: label
   kind: restriction
@@ -1339,7 +1339,9 @@
     January 2026, and DGT is reported to have said that the duty could not be enforced before then. Sources
     differ on whether it reaches an older light scooter without a certificate.
   legalRef: Law 5/2025, on vehicle insurance, first additional provision
-  keywords: insurance, insure, insurer, third party, policy, cover, accident, crash, damage, insurance cost
+  keywords: >-
+    insurance, insure, insurer, third party, policy, cover, accident, crash, damage, insurance cost,
+    collision, injury
   translations:
     es:
       title: Ten un seguro de responsabilidad civil
@@ -1357,7 +1359,7 @@
       legalRef: Ley 5/2025, sobre el seguro de vehículos, disposición adicional primera
       keywords: >-
         seguro, asegurar, aseguradora, póliza, terceros, RC, SOA, cobertura, accidente, atropello, siniestro,
-        precio del seguro, assegurança
+        precio del seguro, assegurança, choque, golpe, daños, lesiones
 
 - id: insurance-heavy
   kind: restriction
@@ -1424,7 +1426,7 @@
         General de Circulación (Real Decreto 1428/2003), artículos 98.1, 106.1 y 155.5
       keywords: >-
         luces, luz, luces encendidas, noche, nocturno, alumbrado, oscuridad, anochecer, niebla, lluvia,
-        llueve, llover, nieve, atardecer
+        llueve, llover, nieve, atardecer, madrugada
 
 - id: reflective-item
   kind: restriction
@@ -1594,7 +1596,7 @@
     Drivers who overtake you must leave at least 1.5 m. Where there is more than one lane in your direction,
     they must change lane completely. In town, a motor vehicle in your lane must stay at least 5 m behind you.
   legalRef: General Traffic Regulations (Royal Decree 1428/2003), articles 85.4, 153.4 and 155.2
-  keywords: safe distance, passing distance, clearance, close pass, tailgating, gap, cars
+  keywords: safe distance, passing distance, clearance, close pass, tailgating, gap
   translations:
     es:
       title: Los demás conductores deben dejarte espacio
@@ -1604,7 +1606,7 @@
         carril por completo. En ciudad, un vehículo a motor que vaya por tu mismo carril debe mantenerse al
         menos 5 m por detrás de ti.
       legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículos 85.4, 153.4 y 155.2
-      keywords: distancia de seguridad, distancia lateral, separación, coches
+      keywords: distancia de seguridad, distancia lateral, separación
 
 - id: local-by-laws
   kind: restriction
@@ -1629,7 +1631,7 @@
       legalRef: >-
         Reglamento General de Circulación (Real Decreto 1428/2003), artículos 151, 155.1 y 156
       keywords: >-
-        ordenanza municipal, ayuntamiento, normativa local, dónde aparcar, dónde estacionar, candar, atar,
+        ordenanza, municipal, ayuntamiento, normativa local, dónde aparcar, dónde estacionar, candar, atar,
         farola, mobiliario urbano, árbol, encadenar, dejarlo en la calle, aparcabicis, mi pueblo, mi ciudad
 
 - id: loads

@@ -7,14 +7,26 @@ import { isNumber, meaningfulWords, needsNeighbour, startsFiller, stemOf } from 
 
 /**
  * A title, one keyword, a code or a whole text of an entry.
- * @typedef {{ entry: import('./entries.js').LawEntry, words: string[], weight: number }} Phrase
+ * @typedef {object} Phrase
+ * @property {import('./entries.js').LawEntry} entry
+ * @property {string[]} words
+ * @property {{ whole: number, part: number }} weight
  */
 
 const LANGUAGES = ['en', 'es'];
-const WEIGHTS = { title: 1, keyword: 0.95, code: 0.9, gist: 0.5, reference: 0.6, text: 0.35 };
+// What a match is worth when the whole phrase was typed, and when next to none of it was. So for "speed" the
+// keyword "speed" comes first, then a title that has the word, then the keyword "minimum speed".
+const WEIGHTS = {
+  title: { whole: 1, part: 0.65 },
+  keyword: { whole: 0.95, part: 0.35 },
+  code: { whole: 0.9, part: 0.4 },
+  otherLanguage: { whole: 0.8, part: 0.3 },
+  reference: { whole: 0.7, part: 0.3 },
+  gist: { whole: 0.5, part: 0.25 },
+  text: { whole: 0.35, part: 0.2 },
+};
 const BETWEEN_LAW_AND_ARTICLES = /\), |; /;
-const IN_OTHER_LANGUAGE = 0.85;
-const CLOSENESS = { same: 1, otherForm: 0.8, unfinished: 0.7, slip: 0.7 };
+const CLOSENESS = { same: 1, otherForm: 0.9, unfinished: 0.7, slip: 0.7 };
 
 // Every infraction answers to these, so that "multa casco" puts the fine before the rule.
 const INFRACTION_WORDS = [
@@ -41,10 +53,10 @@ function phrasesOf(entry, language) {
   const shown = (field) => translatedText(row, field, language);
 
   for (const each of LANGUAGES) {
-    const share = each === language ? 1 : IN_OTHER_LANGUAGE;
-    add(translatedText(row, 'title', each), WEIGHTS.title * share);
+    const weightOf = (kind) => WEIGHTS[each === language ? kind : 'otherLanguage'];
+    add(translatedText(row, 'title', each), weightOf('title'));
     for (const keyword of translatedText(row, 'keywords', each)?.split(',') ?? []) {
-      add(keyword, WEIGHTS.keyword * share);
+      add(keyword, weightOf('keyword'));
     }
   }
   for (const code of row.dgtCodes ?? []) add(code, WEIGHTS.code);

@@ -9,12 +9,12 @@ const FILLERS = setOf(`
   necesitan necesito obligatoria obligatorias obligatorio obligatorios para pasa pero poner ponen por puede
   pueden puedes puedo que quiero se ser si son su sus te tener tengo tiene tu tus un una uno unos va vas voy ya
   andar circula circulando circular conduciendo conducir ir lleva llevar llevo montar usar uso utilizar
-  aun esto eso ha han ley normativa permite quien saber sobre todavia
+  aun esto eso ha han ley normativa permite permitida permitido quien saber sobre todavia
   electrica electrico electricos norma normas patin patinete patinetes vehiculo vehiculos
   about allowed am an and any are as at be by can could do does for from get go happen happens has have how if
   in into is it its many may me much must my need needed of on or should so take that the there this to
   what whats when which while who will with you your compulsory mandatory required
-  got had im law still was
+  got had im law one still was
   ride riding use using wear wearing electric escooter rule rules scooter scooters vehicle vehicles
 `);
 
@@ -40,7 +40,7 @@ const THOUSANDS_MARK = /(\d)[.,](?=\d{3}(?!\d))/g;
 const LEADING_ZEROS = /\b0+(?=\d)/g;
 const PART_OF_ARTICLE = /\b(apartados?|letras?|sections?|letters?)\b/g;
 const LETTERS_OR_DIGITS = /[a-z]+|\d+/g;
-const VERB_ENDING = /(acion(es)?|amientos?|ations?|ando|iendo|[ai]d[ao]s?|[aei]r(l[ao]|[mst]e)?|ing|ed)$/;
+const VERB_ENDING = /(acion(es)?|amientos?|ations?|ance|ando|iendo|[ai]d[ao]s?|[aei]r(l[ao]|[mst]e)?|ing|ed)$/;
 const PLURAL_OR_GENDER = /(ies|y|[aeos]+)$/;
 
 export const isNumber = (word) => word < 'a';
@@ -68,5 +68,7 @@ export function meaningfulWords(text) {
 export function stemOf(word) {
   const verb = word.replace(VERB_ENDING, '');
   const root = verb.length >= 4 ? verb : word;
-  return word.slice(0, Math.max(3, root.replace(PLURAL_OR_GENDER, '').length));
+  const stem = word.slice(0, Math.max(3, root.replace(PLURAL_OR_GENDER, '').length));
+  // One ending can hide another, as in "auriculares" and "registering".
+  return stem === word ? stem : stemOf(stem);
 }

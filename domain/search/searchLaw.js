@@ -45,7 +45,8 @@ function strengthsFor(run, { index, fines, shareTyped }) {
     for (const phrase of index.get(word) ?? []) {
       const closeness = closenessIn(phrase, run);
       if (closeness === 0) continue;
-      const strength = (phrase.weight * closeness * (1 + shareTyped(phrase))) / 2;
+      const { whole, part } = phrase.weight;
+      const strength = closeness * (part + (whole - part) * shareTyped(phrase));
       raise(phrase.entry, strength);
       for (const fine of fines.get(phrase.entry) ?? []) raise(fine, strength * SHARE_FOR_ITS_FINES);
     }
@@ -59,7 +60,6 @@ function rank(entries, index, words, isLastUnfinished) {
     meanings: meaningsOf(index, word, { mayBeUnfinished: isLastUnfinished && at === words.length - 1 }),
   }));
   const meant = new Set(typed.flatMap(({ meanings }) => [...meanings.keys()]));
-  // For "speed", the keyword "speed" is a better match than "minimum speed".
   const shareTyped = oncePer(
     (phrase) => phrase.words.filter((word) => meant.has(word)).length / phrase.words.length,
   );

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { lawEntries } from '../../../domain/law/entries.js';
+import { stemOf } from '../../../domain/law/words.js';
 import { searchLaw } from '../../../domain/search/searchLaw.js';
 import { translatedText } from '../../../domain/translations.js';
 import { madeUpBundle, madeUpRule } from '../../support/madeUpContent.js';
@@ -21,6 +22,7 @@ const FIRST_RESULTS = {
     velocidad: 'top-speed',
     seguro: 'insurance',
   },
+  'a title before part of a keyword': { moratoria: 'no-certificate-allowance' },
   'everyday words': {
     teléfono: 'phone',
     'dos personas': 'passengers',
@@ -83,6 +85,9 @@ test.each([
 ])('"%s" with the app in %s finds %s first', (text, language, id) =>
   expect(found(text, language)[0]).toBe(id),
 );
+
+test.each(['auricular auriculares', 'autobus autobuses', 'homologar homologados homologacion', 'passenger passengers', 'battery batteries', 'register registering registered', 'insure insured insurance'])(
+  '"%s" are forms of one word', (forms) => expect(new Set(forms.split(' ').map(stemOf)).size).toBe(1));
 
 test("a rule's keyword also finds its fine", () => {
   expect(found('whatsapp')).toEqual(['phone', 'phone-in-hand']);
