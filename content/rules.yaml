@@ -56,7 +56,7 @@
     mobility vehicle (VMP), however slowly you ride it.
   legalRef: >-
     General Vehicle Regulations (Royal Decree 2822/1998), annex II.A and annex XXI, sections 1 and 2.4
-  keywords: speed, max speed, maximum speed, speed limit, how fast, kph, mph, VMP definition
+  keywords: speed, max speed, maximum speed, speed limit, how fast, kph, mph, VMP definition, limit, VMP
   translations:
     es:
       title: Velocidad máxima de 25 km/h
@@ -67,7 +67,8 @@
       legalRef: >-
         Reglamento General de Vehículos (Real Decreto 2822/1998), anexo II.A y anexo XXI, apartados 1 y 2.4
       keywords: >-
-        velocidad, límite de velocidad, correr, rápido, kilómetros por hora, definición de VMP, velocitat
+        velocidad, límite de velocidad, correr, rápido, kilómetros por hora, definición de VMP, velocitat,
+        límite, VMP
 
 - id: power
   kind: requirement
@@ -84,7 +85,7 @@
     together. Rated power is what it can keep up for 30 minutes, not the higher "peak" or "maximum" figure in
     adverts.
   legalRef: General Vehicle Regulations (Royal Decree 2822/1998), annex XXI, sections 1.1 and 2.5
-  keywords: watts, wattage, motor, dual motor, maximum power, power limit, peak power, kW, powerful
+  keywords: watts, wattage, motor, dual motor, maximum power, power limit, peak power, kW, powerful, power
   translations:
     es:
       title: Potencia nominal de hasta 1.000 W
@@ -95,7 +96,8 @@
         «pico» o «máxima» de los anuncios.
       legalRef: Reglamento General de Vehículos (Real Decreto 2822/1998), anexo XXI, apartados 1.1 y 2.5
       keywords: >-
-        vatios, watios, motor, doble motor, dos motores, potencia máxima, límite de potencia, pico, potente
+        vatios, watios, motor, doble motor, dos motores, potencia máxima, límite de potencia, pico, potente,
+        potencia
 
 - id: power-self-balancing
   kind: requirement
@@ -609,7 +611,7 @@
   legalRef: >-
     General Traffic Regulations (Royal Decree 1428/2003), articles 155.1 and 155.2, and catalogue of upright
     signs, section 2.10
-  keywords: where, cycle lane, bike lane, bicycle lane, bus lane, roadway, city, urban, street
+  keywords: where, cycle lane, bike lane, bicycle lane, bus lane, roadway, city, urban, street, cycle
   translations:
     es:
       title: Las calles que permita tu municipio
@@ -727,7 +729,7 @@
     You may ride against the traffic on a single-lane street limited to 30 km/h or less, but only where the
     council allows it and has put up signs.
   legalRef: General Traffic Regulations (Royal Decree 1428/2003), articles 155.2 and 153.6
-  keywords: one-way street, opposite direction
+  keywords: one-way street, opposite direction, direction
   translations:
     es:
       title: A contramano, solo si está señalizado
@@ -736,7 +738,7 @@
         Puedes circular en sentido contrario por una calle de un solo carril limitada a 30 km/h o menos, pero
         solo si el ayuntamiento lo permite y lo ha señalizado.
       legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículos 155.2 y 153.6
-      keywords: contrasentido, sentido único, doble sentido
+      keywords: contrasentido, sentido único, doble sentido, sentido, dirección
 
 - id: hands-free-calls
   kind: permitted
@@ -1123,7 +1125,7 @@
     reported); General Vehicle Regulations (Royal Decree 2822/1998), article 22 bis.2
   keywords: >-
     deadline, until when, grace period, transition, extension, old scooter, uncertified, not approved, bought
-    before 2024, old model, old but legal, 2027, allowance, cut-off date, older
+    before 2024, old model, old but legal, 2027, allowance, cut-off date, older, date
   translations:
     es:
       title: "Sin certificado: la moratoria acaba el ${deadline}"
@@ -1142,7 +1144,7 @@
         artículo 22 bis.2
       keywords: >-
         fecha límite, hasta cuándo, plazo, prórroga, periodo transitorio, antiguo, viejo, no homologado, sin
-        homologar, comprado antes de 2024, modelo antiguo, 2027, moratoria
+        homologar, comprado antes de 2024, modelo antiguo, 2027, moratoria, fecha
 
 - id: no-certificate-last-day
   kind: restriction
@@ -1283,7 +1285,7 @@
       keywords: >-
         matrícula, matricular, matriculación, registro, registrar, inscripción, inscribir, inscrito, dar de
         alta, tasa DGT, papeles, documentación, documentos, trámites, ficha técnica, factura, sede
-        electrónica, miDGT, precio del registro, tráfico, DNI
+        electrónica, miDGT, precio del registro, tráfico, DNI, alta
 
 - id: label
   kind: restriction
@@ -1596,7 +1598,7 @@
     Drivers who overtake you must leave at least 1.5 m. Where there is more than one lane in your direction,
     they must change lane completely. In town, a motor vehicle in your lane must stay at least 5 m behind you.
   legalRef: General Traffic Regulations (Royal Decree 1428/2003), articles 85.4, 153.4 and 155.2
-  keywords: safe distance, passing distance, clearance, close pass, tailgating, gap
+  keywords: safe distance, passing distance, clearance, close pass, tailgating, gap, distance
   translations:
     es:
       title: Los demás conductores deben dejarte espacio
@@ -1606,7 +1608,7 @@
         carril por completo. En ciudad, un vehículo a motor que vaya por tu mismo carril debe mantenerse al
         menos 5 m por detrás de ti.
       legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículos 85.4, 153.4 y 155.2
-      keywords: distancia de seguridad, distancia lateral, separación
+      keywords: distancia de seguridad, distancia lateral, separación, distancia
 
 - id: local-by-laws
   kind: restriction
@@ -1651,7 +1653,7 @@
       body: >-
         Lo que lleves debe ir bien sujeto, sin desequilibrarte ni tapar las luces o las etiquetas.
       legalRef: Reglamento General de Circulación (Real Decreto 1428/2003), artículo 14.1
-      keywords: bolsas, bultos, equipaje, maleta, mochila, cesta, paquetes, objetos
+      keywords: bolsas, bultos, equipaje, maleta, mochila, cesta, paquetes, objetos, carga
 
 - id: selling-and-scrapping
   kind: restriction

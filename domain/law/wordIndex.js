@@ -106,7 +106,7 @@ export function meaningsOf(index, word, { mayBeUnfinished }) {
 
   const meanings = new Map();
   const stem = stemOf(word);
-  const mayBeShortened = mayBeUnfinished || !index.has(word);
+  const mayBeShortened = mayBeUnfinished || (word.length >= 4 && !index.has(word));
   for (const known of index.atPrefix(stem).keys()) {
     if (known === word) meanings.set(known, CLOSENESS.same);
     else if (stemOf(known) === stem) meanings.set(known, CLOSENESS.otherForm);

@@ -40,7 +40,8 @@ const THOUSANDS_MARK = /(\d)[.,](?=\d{3}(?!\d))/g;
 const LEADING_ZEROS = /\b0+(?=\d)/g;
 const PART_OF_ARTICLE = /\b(apartados?|letras?|sections?|letters?)\b/g;
 const LETTERS_OR_DIGITS = /[a-z]+|\d+/g;
-const VERB_ENDING = /(acion(es)?|amientos?|ations?|ance|ando|iendo|[ai]d[ao]s?|[aei]r(l[ao]|[mst]e)?|ing|ed)$/;
+const VERB_ENDING =
+  /(acion(es)?|amientos?|ations?|ance|ando|iendo|[ai]d[ao]s?|[aei]r(l[ao]|[mst]e)?|ing|ed)$/;
 const PLURAL_OR_GENDER = /(ies|y|[aeos]+)$/;
 
 export const isNumber = (word) => word < 'a';

@@ -1,5 +1,6 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
+import { percentRightFirst } from '../../../dev/bench/lawQueries.js';
 import { lawEntries } from '../../../domain/law/entries.js';
 import { stemOf } from '../../../domain/law/words.js';
 import { searchLaw } from '../../../domain/search/searchLaw.js';
@@ -19,6 +20,7 @@ const FIRST_RESULTS = {
   },
   'the subject before a passing mention': {
     edad: 'minimum-age',
+    potencia: 'power',
     velocidad: 'top-speed',
     seguro: 'insurance',
   },
@@ -31,7 +33,7 @@ const FIRST_RESULTS = {
   },
   'plurals and other forms': {
     pasajeros: 'passengers',
-    timbres: 'bell',
+    seguros: 'insurance',
     borracha: 'alcohol',
     homologarlo: 'certificate',
   },
@@ -86,8 +88,15 @@ test.each([
   expect(found(text, language)[0]).toBe(id),
 );
 
-test.each(['auricular auriculares', 'autobus autobuses', 'homologar homologados homologacion', 'passenger passengers', 'battery batteries', 'register registering registered', 'insure insured insurance'])(
-  '"%s" are forms of one word', (forms) => expect(new Set(forms.split(' ').map(stemOf)).size).toBe(1));
+test.each([
+  'auricular auriculares',
+  'autobus autobuses',
+  'homologar homologados homologacion',
+  'passenger passengers',
+  'battery batteries',
+  'register registering registered',
+  'insure insured insurance',
+])('"%s" are forms of one word', (forms) => expect(new Set(forms.split(' ').map(stemOf)).size).toBe(1));
 
 test("a rule's keyword also finds its fine", () => {
   expect(found('whatsapp')).toEqual(['phone', 'phone-in-hand']);
@@ -99,6 +108,12 @@ test.each(['avión', 'perro', 'zzzz', '987654'])('"%s", which no entry is about,
 
 test.each(['puedo ir', 'patine', 'sin'])('"%s" says nothing yet, and keeps every entry listed', (text) => {
   expect(found(text)).toHaveLength(lawEntries(realLaw).length);
+});
+
+test('nine in ten of the sample queries find a right entry first', () => {
+  expect(percentRightFirst((text, language) => searchLaw(realLaw, text, language))).toBeGreaterThanOrEqual(
+    90,
+  );
 });
 
 test('every DGT code finds its own fine first', () => {
