@@ -3,8 +3,6 @@ export async function more({ phone, words, stop, back }) {
     await phone.row(words.titles[screen]).click();
     await stop(name, landmark.first());
   };
-  await visit('CheckHistory', 'history', phone.text(words.check.results.fail));
-  await back();
   await visit('News', 'news', phone.row('2026'));
   await phone.row('2026').first().click();
   await stop('news-item', phone.heading(words.titles.NewsItem));
