@@ -1,6 +1,7 @@
 import { existsSync, writeFileSync } from 'node:fs';
 
 import { refusePublicSecrets } from '../../plugins/secretKeys.js';
+import { makeKeyPair } from '../../publisher/signing.js';
 import { copyProject } from './projectCopy.js';
 
 const SECRET_KEY = 'sb_secret_madeUpForTests';
@@ -24,6 +25,24 @@ test.each([
 ])("accepts %s beside the editor's secret", (_kind, key) => {
   const settings = { EXPO_PUBLIC_SUPABASE_KEY: key, SUPABASE_SECRET_KEY: SECRET_KEY };
   expect(() => refusePublicSecrets(settings)).not.toThrow();
+});
+
+describe('the signing keys', () => {
+  const { privateKey, publicKey } = makeKeyPair();
+  const build = (settings) => () => refusePublicSecrets({ CONTENT_SIGNING_KEY: privateKey, ...settings });
+
+  test.each([
+    ['in the list of public keys', { EXPO_PUBLIC_CONTENT_PUBLIC_KEYS: `${publicKey},${privateKey}` }],
+    ['without its prefix', { EXPO_PUBLIC_CONTENT_PUBLIC_KEYS: privateKey.slice(-64) }],
+    ['under a public name only', { CONTENT_SIGNING_KEY: '', EXPO_PUBLIC_SIGNING_KEY: privateKey }],
+  ])('stop a build with the private one %s', (_name, settings) => {
+    expect(build(settings)).toThrow('holds the private signing key');
+  });
+
+  test('stop a build with a cut public one', () => {
+    expect(build({ EXPO_PUBLIC_CONTENT_PUBLIC_KEYS: publicKey.slice(1) })).toThrow('would accept no content');
+    expect(build({ EXPO_PUBLIC_CONTENT_PUBLIC_KEYS: publicKey })).not.toThrow();
+  });
 });
 
 describe('with a secret key in .env', () => {

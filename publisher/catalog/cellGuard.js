@@ -1,7 +1,7 @@
 // A spreadsheet runs a cell that starts like a formula, and rewrites one that looks like a number or a date:
 // 07304 becomes 7304, and 3-4 the third of April. After an apostrophe, a cell stays text.
 
-const FORMULA_OR_GUARD = /^[=+\-@＝＋－＠'’]/;
+const FORMULA_OR_GUARD = /^[=+\-@#＝＋－＠'’]/;
 const MONTHS =
   'jan(uary)?|feb(ruary|rero)?|mar(ch|zo)?|a[pb]r(il)?|mayo?|june?|july?|ju[nl]io|aug(ust)?|ago(sto)?|' +
   'sept?(ember|iembre)?|oct(ober|ubre)?|nov(ember|iembre)?|dec(ember)?|dic(iembre)?|ene(ro)?';

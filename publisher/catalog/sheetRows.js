@@ -4,7 +4,7 @@ import { EditorError, indented, progress, shortened } from '../terminal.js';
 import { unguarded } from './cellGuard.js';
 import { dateOrdersOf } from './cellTypes.js';
 import { nameColumns, tidy, TOO_MANY_CELLS } from './csvTable.js';
-import { cellOf, SHEET_FIELDS, sheetColumnOf, stampOf } from './sheetColumns.js';
+import { cellOf, SHEET_COLUMNS, SHEET_FIELDS, sheetColumnOf, stampOf } from './sheetColumns.js';
 
 /**
  * @typedef {object} SheetRow A line of the spreadsheet, set against the catalog. It is also a `CatalogEdit`.
@@ -20,7 +20,8 @@ const IDENTITY_FIELDS = ['brand', 'model', 'version', 'certificateNo'];
 function readColumns(table) {
   const { columns, unknown } = nameColumns(table, sheetColumnOf);
   const stray = unknown.find((heading) => !heading.startsWith('#'));
-  if (stray !== undefined) {
+  // Beside a missing column, it may be that one misspelt.
+  if (stray !== undefined && !SHEET_COLUMNS.every((column) => columns.includes(column))) {
     throw new EditorError(
       `${table.file}: The catalog has no column "${stray}". Correct the heading, or start it with # to have it ignored.`,
     );
@@ -30,6 +31,8 @@ function readColumns(table) {
       `${table.file}: The id column is missing. Start from the file that "export" writes.`,
     );
   }
+  if (stray !== undefined)
+    progress(`warning: Not read, as the catalog has no such column: ${unknown.join(', ')}.`);
   return columns;
 }
 

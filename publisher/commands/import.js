@@ -9,7 +9,9 @@ import { EditorError, progress } from '../terminal.js';
 function isSheetHeader(cells) {
   const ours = cells.filter(sheetColumnOf);
   const isOursOnly = (cell) => !listColumnOf(cell) && sheetColumnOf(cell) !== 'id';
-  return ours.length > 1 && (!isListHeader(cells) || ours.some(isOursOnly));
+  // A figureSources cell names columns too, but never these.
+  const namesVehicles = ours.some((cell) => ['id', 'model', 'certificateNo'].includes(sheetColumnOf(cell)));
+  return namesVehicles && ours.length > 1 && (!isListHeader(cells) || ours.some(isOursOnly));
 }
 
 export function importCsv(file, options) {
