@@ -1,7 +1,7 @@
 # Legal dates. Search shows the first that has not passed. The fields are explained in docs/answers.md.
 
 - id: deadline
-  day: 2027-01-22
+  day: ${deadline}
   ruleId: certificate
   text: The allowance for scooters without a certificate ends, as reported.
   translations:

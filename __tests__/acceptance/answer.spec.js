@@ -129,7 +129,9 @@ test('publishing one changed line of content moves the deadline', async ({ open,
     'limits.yaml': (text) => text.replace('day: 2027-01-22', 'day: 2027-07-22'),
   });
   const { news, ...undated } = extended;
-  expect(JSON.stringify(undated)).not.toMatch(/2027-01-2\d|2[123] January 2027|2[123] de enero de 2027/);
+  expect(
+    JSON.stringify(undated).match(/.{40}(2027-01-2\d|2[123] January 2027|2[123] de enero de 2027)/g),
+  ).toBeNull();
   await project.publish({ ...extended, version: 2 });
   await phone.launch();
 

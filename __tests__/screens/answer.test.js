@@ -32,6 +32,7 @@ async function checkAndSave() {
   await tap('Save');
   await waitFor(async () => expect(await listMyVehicles()).toHaveLength(1));
   await openTab('Check');
+  await screen.findAllByRole('checkbox');
 }
 
 test('a saved vehicle keeps its facts and ticks, and is shared without its nickname or notes', async () => {

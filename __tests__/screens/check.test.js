@@ -42,7 +42,7 @@ async function pickMunicipality(current, query, name) {
   await tap(name);
 }
 
-test('a verdict is announced, and recorded once however the user comes back to it', async () => {
+test('a verdict is announced, and recorded once for each town however the user comes back to it', async () => {
   await check('Brisa');
   await see(/does not mean that a given unit is legal to ride/);
   expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
@@ -58,12 +58,13 @@ test('a verdict is announced, and recorded once however the user comes back to i
   await openTab('Check');
   expect(await act(history)).toMatchObject([
     { vehicleId: 'q9001', ineCode: '15030', resultSummary: { pass: 3, fail: 0, unknown: 0 } },
+    { ineCode: null },
   ]);
 
   await pickMunicipality(/Province: A Coruña/, 'madr', /Madrid/);
   await see(UNVERIFIED);
   expect(screen.queryByText(/rumour|by-law/)).toBeNull();
-  expect(await act(history)).toMatchObject([{ ineCode: '28079' }, { ineCode: '15030' }]);
+  expect(await act(history)).toMatchObject([{ ineCode: '28079' }, { ineCode: '15030' }, { ineCode: null }]);
 });
 
 test('a late location fix does not overwrite a municipality chosen by hand', async () => {
