@@ -47,6 +47,7 @@ test('a near name is shown and announced as no exact match', async () => {
   await see('My scooter is not listed');
   await see('Similar models');
   await see('Zorzal Brisa 2');
+  expect(screen.queryByText('Certified')).toBeNull();
   await waitFor(() =>
     expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
       'Search: No exact match',
@@ -69,6 +70,6 @@ test('a main brand lists its models under the names that people know', async () 
   await tap('Zorzal');
   await see('1 vehicle');
   await see('Zorzal Brisa');
-  await see('Factory code 051999E · possibly sold as Brisa');
+  await see('Code 051999E · possibly sold as Brisa');
   expect(screen.queryByText('Main brands')).toBeNull();
 });

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { isCertified } from '../../domain/catalog';
 import { filterFound, filteredFigures, hasFilters, NO_FILTERS } from '../../domain/search/filters';
 import { isSharedName, searchVehicles } from '../../domain/search/searchVehicles';
 import { useContent } from '../../hooks/useContent';
@@ -13,7 +14,11 @@ import { RowFigures } from './RowFigures';
 const NOT_LISTED = { id: 'notListed', type: 'notListed' };
 const SIMILAR_HEADING = { id: 'similarHeading', type: 'similarHeading' };
 
-const itemsOf = (type, rows) => rows.map((row) => ({ id: `${type}:${row.id}`, type, row }));
+// Takes the green from a certified model that may not be the user's.
+const BY_NAME_ONLY = { identity: 'nameOnly' };
+
+const itemsOf = (type, rows, { isUnsure = false } = {}) =>
+  rows.map((row) => ({ id: `${type}:${row.id}`, type, row, isUnsure }));
 const typeOf = ({ type }) => type;
 
 /**
@@ -47,18 +52,18 @@ export function VehicleResults({
 
   const items = [
     ...itemsOf('first', firstRows ?? []),
-    ...itemsOf('vehicle', matches.concat(listed)),
+    ...itemsOf('vehicle', matches.concat(listed), { isUnsure: isSharedName(found) }),
     ...(offersNotListed && hasQuery && hasResults ? [NOT_LISTED] : []),
     ...(similar.length > 0 ? [SIMILAR_HEADING] : []),
-    ...itemsOf('vehicle', similar),
+    ...itemsOf('vehicle', similar, { isUnsure: true }),
   ];
 
-  function renderItem({ item: { type, row } }) {
+  function renderItem({ item: { type, row, isUnsure } }) {
     if (type === 'first') return renderFirstRow(row);
     if (type === 'notListed') return notListed;
     if (type === 'similarHeading') return <SectionHeader title={t('search.similar')} />;
     return (
-      <VehicleRow vehicle={row} onPick={onPick}>
+      <VehicleRow vehicle={row} label={isUnsure && isCertified(row) ? BY_NAME_ONLY : null} onPick={onPick}>
         {figures.length > 0 && <RowFigures vehicle={row} fields={figures} />}
       </VehicleRow>
     );

@@ -1,7 +1,7 @@
 import { isVariant } from '../names/index.js';
 import { readingsOf } from './readings.js';
 import { isShopWord } from './shopWords.js';
-import { hasDigit } from './terms.js';
+import { hasDigit, isDistinctive } from './terms.js';
 
 /**
  * @typedef {object} Comparison How one name of a vehicle answers a query.
@@ -18,8 +18,6 @@ const COSTS = {
   neededTermMissing: 10,
   contradiction: 25,
 };
-
-const isDistinctive = (term) => term.length > 2 && !hasDigit(term) && !isVariant(term);
 
 /** What it costs a name to lack a term of the query. "KQi3 Max" is closer to "KQi3 Pro" than "KQi2 Pro" is. */
 function costOfLacking(term) {

@@ -34,13 +34,15 @@ export function bestKnownModel({ models }) {
   );
 }
 
-/** The list writes "VICTOR" and "electric scooter". Short or mixed words stay as they are: GT, KQi, SW-RW. */
+/** The list writes "VICTOR" and "electric scooter 4Pro". Short or mixed words stay as they are: GT, KQi, SW-RW. */
 const inTitleCase = (text) =>
-  text.replace(/(?<![^ -])(?:[A-Z]{3,}|[a-z]{5,})(?![^ +-])/g, (word) =>
-    /[aeiou]/i.test(word) && (word.length > 3 || isVariant(word.toLowerCase()))
-      ? word[0].toUpperCase() + word.slice(1).toLowerCase()
-      : word,
-  );
+  text
+    .replace(/(?<=\d)(?=[A-Z][a-z]{2})/g, ' ')
+    .replace(/(?<![^ -])(?:[A-Z]{3,}|[a-z]{5,})(?![^ +-])/g, (word) =>
+      /[aeiou]/i.test(word) && (word.length > 3 || isVariant(word.toLowerCase()))
+        ? word[0].toUpperCase() + word.slice(1).toLowerCase()
+        : word,
+    );
 
 /** The name that people know, without the badge and in the list's own case. */
 export function bestKnownText(names) {

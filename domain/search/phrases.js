@@ -1,4 +1,4 @@
-import { isFiller } from '../names/index.js';
+import { isFiller, nameWords } from '../names/index.js';
 import { bestKnownModel, completingVersions, retailVersions } from './knownName.js';
 import { isColour } from './shopWords.js';
 import { hasDigit, partsOfName, termsOf } from './terms.js';
@@ -22,7 +22,7 @@ const GENERATION_ENDING = /(?:\bgen\b\.? ?\d?|\bIII?)\W*$/i;
 export const isOptional = (word, optionalWords) =>
   isFiller(word) || OFTEN_LEFT_OUT.includes(word) || optionalWords.includes(word) || REVISION.test(word);
 
-/** One of a brand's optional words that is its own, so that it tells the brand: "Bongo". */
+/** A word of a brand's own, which tells the brand: "Bongo". */
 export const isRange = (word) => word.length >= SHORTEST_RANGE && !isOptional(word, []);
 
 /** "D18E" is asked for as "D18" where the brand's names may lose an E. */
@@ -64,15 +64,19 @@ function withVersion(phrase, versionTerms) {
  * @returns {Phrase[]}
  */
 export function phrasesOf(names) {
-  const { models, versions, optionalWords } = names;
+  const { badge, models, versions, optionalWords } = names;
   const retail = retailVersions(names);
   const endings = completingVersions(names);
   const best = bestKnownModel(names);
   const codes = models.filter(({ isFactoryCode }) => isFactoryCode);
+  // Part of a brand's name is not read as the brand: "Xtreme F1", by Xtreme Motorsport.
+  const badgeWords = badge.includes(' ') ? nameWords(badge).filter(isRange) : [];
+
   function phraseFor(name, ending) {
     const phrase = phraseOf(name, ending, optionalWords);
     phrase.isBestKnown = name === best || retail.includes(name);
     for (const code of codes) if (code !== name) phrase.spare.push(...allTerms(code));
+    phrase.spare.push(...badgeWords);
     return phrase;
   }
   return [...models, ...retail].flatMap((name) => {

@@ -3,7 +3,7 @@
 import { isFiller, isVariant } from '../names/index.js';
 import { hasOptionalEnding, isOptional } from './phrases.js';
 import { isFeature, isSaidInPassing, isShopWord, startsShopWord } from './shopWords.js';
-import { hasDigit, termsOf } from './terms.js';
+import { hasDigit, isDistinctive, termsOf } from './terms.js';
 import { meantBy, startsAKey } from './typos.js';
 
 /**
@@ -55,6 +55,8 @@ function isUnfinishedAside(word, { terms: known, optionalWords }) {
   return completions.every((term) => isShopWord(term) || isOptional(term, optionalWords));
 }
 
+const isKnownCode = (word, known) => /^[a-z]+\d/.test(word) && termsOf(word).every((term) => known.has(term));
+
 function isAside({ kind, text }, next, { hasName, isInterrupted }, known) {
   if (kind !== 'word' || isFiller(text) || isSaidInPassing(text) || YEAR.test(text)) return true;
   if (ONE_LETTER_WORDS.includes(text)) return isInterrupted || (text === 'e' && next?.text === 'scooter');
@@ -72,10 +74,10 @@ function resumesName({ parts, text: wholeText }, at, known) {
   return !next || !isFeature(next.text) || next.text === 'motor';
 }
 
-/** @returns {'aside' | 'optional' | 'unfinished' | 'name' | 'strange' | 'description'} */
+/** @returns {'aside' | 'optional' | 'unfinished' | 'name' | 'strange' | 'ignored' | 'description'} */
 function roleOf(query, at, progress, shelf) {
   const { terms: known, brandNames, optionalWords } = shelf;
-  const { hasName, isInterrupted } = progress;
+  const { hasName, isSpecific, isInterrupted } = progress;
   const [previous, part, next] = [query.parts[at - 1], query.parts[at], query.parts[at + 1]];
   const { text, brand } = part;
 
@@ -83,8 +85,12 @@ function roleOf(query, at, progress, shelf) {
   // Another brand's name may be a range of this one: "smartGyro Xtreme".
   if (brand && (brandNames.includes(brand) || !known.has(text))) return 'optional';
   if (isOptional(text, optionalWords)) return 'optional';
-  if (hasName && isInterrupted && !resumesName(query, at, known)) return 'description';
-  if (hasName && isFeature(text) && !known.has(text)) return 'description';
+  const leavesName = isInterrupted ? !resumesName(query, at, known) : isFeature(text) && !known.has(text);
+  if (hasName && leavesName) {
+    if (isSpecific) return 'description';
+    // All that was read may be the "ultra" of "ultra ligero", with the name still to come.
+    return isKnownCode(text, known) ? 'name' : 'ignored';
+  }
   if (!hasName && (isFeature(text) || (text === 'max' && previous && isFeature(previous.text))))
     return 'aside';
   const mayBeUnfinished = !next && (!hasName || text.length >= SHORTEST_UNFINISHED_ASIDE);
@@ -101,7 +107,7 @@ function readFrom(start, query, shelf) {
       texts.filter((text) => known.has(text)),
       false,
     );
-  const progress = { hasName: false, isInterrupted: false };
+  const progress = { hasName: false, isSpecific: false, isInterrupted: false };
   let hasStrangeWord = false;
 
   for (let at = start; at < query.parts.length; at += 1) {
@@ -110,15 +116,19 @@ function readFrom(start, query, shelf) {
     if (role === 'description') break;
     if (role === 'strange') hasStrangeWord = true;
     else if (role === 'unfinished') offer([...known.atPrefix(text).keys()]);
-    else if (role !== 'name') offer([known.has(text) ? text : text.replace(NAMING_UNIT, '')]);
-    else {
+    else if (role === 'aside' || role === 'optional')
+      offer([known.has(text) ? text : text.replace(NAMING_UNIT, '')]);
+    else if (role === 'name') {
       const named = termsOf(text).flatMap((term) => splitInTwo(term, known));
       const ending = hasOptionalEnding(named, shelf.optionalWords) ? [named.pop()] : [];
       add(named, true);
       offer(ending);
+      progress.isSpecific ||= named.some(
+        (term) => hasDigit(term) || (isDistinctive(term) && known.has(term)),
+      );
     }
     progress.hasName ||= role === 'name';
-    progress.isInterrupted = role === 'aside' || role === 'strange';
+    progress.isInterrupted = role !== 'name' && role !== 'optional';
   }
   if (TWO_MOTORS.test(query.text)) offer(['dual', 'duo']);
   return { terms: terms.slice(0, MAX_TERMS), hasStrangeWord, namesBrand: query.brandNames.length > 0 };
@@ -127,17 +137,24 @@ function readFrom(start, query, shelf) {
 export const namesModel = ({ terms, hasStrangeWord }) =>
   hasStrangeWord || terms.some(({ isNeeded }) => isNeeded);
 
+/** A name is beside the brand, and what comes long before it is the shop's own talk. */
+function startOfName(parts, known) {
+  let start = parts.findIndex(({ brand }) => brand);
+  const followsName = parts[start + 1]?.kind !== 'word';
+  const mayBeInName = ({ kind, text }) =>
+    kind === 'word' &&
+    (followsName || isVariant(text) || hasDigit(text) || (text.length > 1 && known.has(text)));
+  if (start > 0 && isShopWord(parts[start - 1].text)) return start;
+  while (start > 0 && mayBeInName(parts[start - 1])) start -= 1;
+  return Math.max(start, 0);
+}
+
 /**
- * A name is looked for beside the brand first, since what comes long before it is the shop's own talk.
  * @param {Query} query
  * @returns {Asked}
  */
 export function readQuery(query, shelf) {
-  const { parts } = query;
-  const leadsBrand = ({ kind, text }) =>
-    kind === 'word' && (isVariant(text) || hasDigit(text) || (text.length > 1 && shelf.terms.has(text)));
-  let start = query.brandNames.length > 0 ? parts.findIndex(({ brand }) => brand) : 0;
-  while (start > 0 && leadsBrand(parts[start - 1])) start -= 1;
+  const start = startOfName(query.parts, shelf.terms);
   const asked = readFrom(start, query, shelf);
   return start === 0 || namesModel(asked) ? asked : readFrom(0, query, shelf);
 }

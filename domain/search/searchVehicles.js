@@ -67,7 +67,10 @@ function searchWithinBrands(query, content) {
     return found({ matches: agreed, similar: [...numbered, ...near] });
   }
   if (!asksForModel) return found({ listed: [...near, ...ofBrands] });
-  return found({ matches, listed: begun, similar: near.length > 0 ? near : ofBrands });
+  if (near.length > 0) return found({ matches, listed: begun, similar: near });
+  // A shop may sell another maker's model under its own name.
+  const elsewhere = searchNames({ ...query, brandNames: [] }, [shelfOf(catalogIndex(content).badges)]);
+  return found({ similar: [...elsewhere.matches, ...ofBrands] });
 }
 
 function searchEveryBrand(query, content) {

@@ -15,7 +15,7 @@ const IN_PASSING = wordSet(`
   foldable folding urbano todoterreno ligero potente portatil inteligente nuevo nueva novedad usado seminuevo
   reacondicionado refurbished comprar compra vendo venta oferta ofertas liquidacion outlet precio barato pack
   cupon envio gratis regalo ficha tecnica opiniones analisis review marca modelo version ref referencia
-  el la los las un una del en con para por tengo esta powered the my with for and http https www com html`);
+  el la los las un una del en con para por como muy poco tengo esta powered the my with for and html`);
 
 const FEATURES = wordSet(`
   potencia pot motor motores bateria autonomia alcance velocidad vel carga peso rueda ruedas neumatico neumaticos

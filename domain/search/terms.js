@@ -1,6 +1,6 @@
 // Names and queries are compared in terms: runs of letters or of digits, so that "KQi3" is "KQi 3".
 import { fold } from '../../utils/text.js';
-import { nameWords } from '../names/index.js';
+import { isVariant, nameWords } from '../names/index.js';
 
 const NUMBER = '\\d+(?:[.,]\\d+)?';
 const UNIT = `(?:(?:m?ah|k?wh?|kgs?|kms?(?:[/ ]?h)?|mph|v|vatios|voltios|euros?)\\b|€|v(?=${NUMBER}ah))`;
@@ -60,3 +60,6 @@ export const termsOf = (word) =>
   hasDigit(word) ? word.replace(/^0(?=\d{3})/, '').match(/[a-z]+|\d+/g) : [word];
 
 export const hasDigit = (text) => /\d/.test(text);
+
+/** "Victor" says which scooter is meant, as "Pro", "G" and "2" do not. */
+export const isDistinctive = (term) => term.length > 2 && !hasDigit(term) && !isVariant(term);
