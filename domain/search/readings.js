@@ -24,18 +24,19 @@ function howItStarts(term, typed) {
  * @param {import('./readQuery.js').Asked} asked
  * @returns {Map<string, Reading[]>} By the shelf's term.
  */
-export function readingsOf({ terms }, known) {
+export function readingsOf({ terms, namesBrand }, known) {
   const readings = new Map();
   const add = (term, bits, how) =>
     readings.set(term, [...(readings.get(term) ?? []), { bits, how, cost: COSTS[how] }]);
   const last = terms.findLastIndex(({ isNeeded }) => isNeeded);
+  const isLoneCharacter = !namesBrand && terms.length === 1 && terms[0].text.length === 1;
 
   terms.forEach(({ text, isNeeded }, at) => {
     const bit = 1 << at;
     const withNext = text + (terms[at + 1]?.text ?? ' ');
     if (known.has(text)) add(text, bit, isNeeded ? 'typed' : 'aside');
     if (known.has(withNext) && !hasDigit(withNext)) add(withNext, bit | (bit << 1), 'typed');
-    if (!isNeeded) return;
+    if (!isNeeded || isLoneCharacter) return;
     if (at === last || (text.length >= SHORTEST_ABBREVIATION && !hasDigit(text))) {
       for (const term of known.atPrefix(text).keys())
         if (term !== text) add(term, bit, howItStarts(term, text));

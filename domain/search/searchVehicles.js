@@ -52,6 +52,7 @@ const brandBeingTyped = (parts, byBrandName) =>
 function vehiclesStarting(word, content) {
   const brands = [...catalogIndex(content).byBrandName.atPrefix(word).values()];
   const badges = brands.map(([own]) => own).sort(largestFirst);
+  if (word.length === 1) return vehiclesOf(badges);
   const names = printedNames(content.vehicles);
   const start = ` ${word}`;
   return vehiclesOf(badges).concat(content.vehicles.filter((_vehicle, at) => names[at].includes(start)));
