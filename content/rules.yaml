@@ -1273,7 +1273,7 @@
       gist: En la DGT; la etiqueta se compra después
       body: >-
         Todo vehículo de movilidad personal debe inscribirse en el Registro de Vehículos Personales Ligeros de
-        la DGT. Para pedirlo necesitas tu DNI o NIE, la tasa y, si el patinete está certificado, la ficha
+        la DGT. Para inscribirlo necesitas tu DNI o NIE, la tasa y, si el patinete está certificado, la ficha
         técnica del fabricante. Según la prensa, la tasa de 2026 era de 8,67 €. La etiqueta se compra después,
         aparte, en un establecimiento autorizado de placas de matrícula.
 
@@ -1339,7 +1339,7 @@
 
     The law ties this duty to vehicles with a certificate, registration and label. Registration opened on 30
     January 2026, and DGT is reported to have said that the duty could not be enforced before then. Sources
-    differ on whether it reaches an older light scooter without a certificate.
+    differ on whether the duty reaches an older light scooter without a certificate.
   legalRef: Law 5/2025, on vehicle insurance, first additional provision
   keywords: >-
     insurance, insure, insurer, third party, policy, cover, accident, crash, damage, insurance cost,
@@ -1357,7 +1357,7 @@
 
         La ley liga esta obligación a los vehículos con certificado, inscripción y etiqueta. El registro abrió
         el 30 de enero de 2026 y, según lo publicado, la DGT indicó que el seguro no era exigible antes. Las
-        fuentes discrepan sobre si alcanza a un patinete ligero antiguo sin certificado.
+        fuentes discrepan sobre si la obligación alcanza a un patinete ligero antiguo sin certificado.
       legalRef: Ley 5/2025, sobre el seguro de vehículos, disposición adicional primera
       keywords: >-
         seguro, asegurar, aseguradora, póliza, terceros, RC, SOA, cobertura, accidente, atropello, siniestro,
