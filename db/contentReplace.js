@@ -18,11 +18,18 @@ async function run(database, sql, ...values) {
   }
 }
 
-/** The table's columns, and its rows as groups of equally long tuples. Columns left out take their default. */
-function toTuples(table, rows) {
-  if (table !== 'municipalities')
-    return { columns: ['id', 'data'], groups: [rows.map((row) => [row.id, row])] };
-  return municipalityTuples(rows);
+/**
+ * The table's columns, and its rows as groups of equally long tuples. Columns left out take their default.
+ * Rows are numbered from `firstPosition`, unless that is null.
+ */
+function toTuples(table, rows, firstPosition) {
+  if (table === 'municipalities') return municipalityTuples(rows);
+  return firstPosition === null
+    ? { columns: ['id', 'data'], groups: [rows.map((row) => [row.id, row])] }
+    : {
+        columns: ['id', 'position', 'data'],
+        groups: [rows.map((row, index) => [row.id, firstPosition + index, row])],
+      };
 }
 
 /** Writes the tuples that are new or differ from what is stored, and gives their number. */
@@ -46,15 +53,19 @@ async function reviseTable(database, table, rows, { ids, published }, onRowsDone
   const runOnIds = (sql) => run(database, sql, JSON.stringify(ids));
 
   const countBefore = await countStored();
+  const wasEmpty = countBefore === 0;
   let written = 0;
   for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
     const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
-    const { columns, groups } = toTuples(table, batch);
+    const { columns, groups } = toTuples(table, batch, wasEmpty ? start : null);
     for (const tuples of groups) {
       if (tuples.length > 0) written += await upsert(database, table, columns, tuples);
     }
     onRowsDone(batch.length);
   }
+  await run(database, 'REPLACE INTO publishedTables (name, published) VALUES (?, ?)', table, published);
+  if (wasEmpty) return { ...NO_CHANGES, added: written };
+
   const added = (await countStored()) - countBefore;
   const removed = countBefore + added - ids.length;
 
@@ -66,7 +77,6 @@ async function reviseTable(database, table, rows, { ids, published }, onRowsDone
       UPDATE ${table} SET position = listed.key FROM json_each(?) AS listed
       WHERE ${table}.id = listed.value AND position IS NOT listed.key`);
   }
-  await run(database, 'REPLACE INTO publishedTables (name, published) VALUES (?, ?)', table, published);
   return { added, changed: written - added, removed };
 }
 

@@ -19,8 +19,8 @@ function createPacer() {
   };
 }
 
-/** From received bytes to commit. Nothing is written until every check has passed. */
-export async function installRelease({ manifest, body }, publicKeys, report) {
+/** From received bytes to commit, for a manifest that `verifyManifest` gave. Nothing unchecked is written. */
+export async function installRelease({ manifest, body }, report) {
   report('verifying', 0);
   const sha256 = bytesToHex(new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, body)));
   const installed = await installedTables();
@@ -29,7 +29,8 @@ export async function installRelease({ manifest, body }, publicKeys, report) {
     report('verifying', progress);
     return pace();
   };
-  const release = await verifyRelease({ manifest, body, sha256 }, { publicKeys, installed, onStep });
+  // No keys: the signature, which is slow to check on a phone, was checked before the download.
+  const release = await verifyRelease({ manifest, body, sha256 }, { publicKeys: [], installed, onStep });
   if (release.fault) throw new UpdateError(release.fault);
 
   report('applying', 0);

@@ -32,7 +32,7 @@ async function installIfNeeded(installed, { evenOffline, lastFailure, report }) 
 
   const skipCaches = MAY_BE_CACHED.includes(lastFailure?.code);
   const body = await downloadBundle(manifest, { skipCaches }, (share) => report('downloading', share));
-  await installRelease({ manifest, body }, publicKeys, report);
+  await installRelease({ manifest, body }, report);
   return { outcome: 'updated', etag: manifest.etag };
 }
 

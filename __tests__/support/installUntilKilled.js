@@ -24,8 +24,4 @@ sqliteHooks.beforeStatement = async (sql) => {
 
 const body = readFileSync(bundleFile);
 const { version, publishedAt } = JSON.parse(body);
-await installRelease(
-  { manifest: { version, publishedAt, etag: 'killed', url: bundleFile }, body },
-  [],
-  () => {},
-);
+await installRelease({ manifest: { version, publishedAt, etag: 'killed', url: bundleFile }, body }, () => {});
