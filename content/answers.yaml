@@ -297,3 +297,43 @@
       headline: Si no tiene certificado, hasta el {lastDay}
       text: >-
         Puede circular si está inscrito y es anterior al {cutOff}. Después, multa de 200 €, según lo publicado.
+
+- id: allowance-if-slow
+  ruleIds: [ top-speed, no-certificate-allowance, no-certificate-last-day, no-certificate-ban ]
+  infractionId: no-certificate
+  headline: It may be ridden until {lastDay}
+  text: >-
+    Only if it is an older scooter, is registered and cannot pass {speedLimit}. Then a €200 fine, as reported.
+  translations:
+    es:
+      headline: Puede circular hasta el {lastDay}
+      text: >-
+        Solo si es antiguo, está inscrito y no pasa de {speedLimit}. Después, multa de 200 €, según lo
+        publicado.
+
+- id: allowance-if-slow-if-no-number
+  ruleIds: [ top-speed, no-certificate-allowance, no-certificate-last-day, no-certificate-ban ]
+  infractionId: no-certificate
+  headline: If it has no certificate, until {lastDay}
+  text: >-
+    It may be ridden if it is old, registered and cannot pass {speedLimit}. Then a €200 fine, as reported.
+  translations:
+    es:
+      headline: Si no tiene certificado, hasta el {lastDay}
+      text: >-
+        Puede circular si es antiguo, está inscrito y no pasa de {speedLimit}. Después, multa de 200 €, según
+        lo publicado.
+
+- id: may-be-too-fast
+  ruleIds: [ power, top-speed, no-certificate-allowance, no-certificate-last-day, no-certificate-ban ]
+  infractionId: no-certificate
+  headline: It might not be a VMP
+  text: >-
+    Its power is over a scooter’s limit. If it can pass {speedLimit}, it has no allowance, not even until
+    {lastDay}.
+  translations:
+    es:
+      headline: Puede que no sea un VMP
+      text: >-
+        Su potencia supera el límite de un patinete. Si pasa de {speedLimit}, no tiene moratoria, ni siquiera
+        hasta el {lastDay}.

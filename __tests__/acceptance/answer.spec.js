@@ -40,6 +40,7 @@ test('a scooter that is not listed gets its answer from a few questions, with no
   await phone.field(SEARCH_FIELD).fill('zzzzzz');
   await phone.tap('My scooter is not listed');
   await choose(phone, 'Does it have a certificate number?', 'No');
+  await phone.field('Top speed (km/h)').fill('25');
   await phone.field('Weight (kg)').fill('27,5');
   await phone.tap('See the answer');
 

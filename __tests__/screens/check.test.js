@@ -69,7 +69,7 @@ test('a verdict is announced, and recorded once for each town however the user c
 
 test('a late location fix does not overwrite a municipality chosen by hand', async () => {
   let giveFix;
-  Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', granted: true });
   Location.getCurrentPositionAsync.mockReturnValue(new Promise((resolve) => (giveFix = resolve)));
   await check('Brisa');
   await tap('Use my location');

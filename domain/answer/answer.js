@@ -50,7 +50,7 @@ export function answerFor({ subject, requirements, conditions }, content, day) {
       number,
       model: model && vehicleName(model),
       speed: subject.figures.maxSpeedKmh,
-      speedLimit: subject.brokenSpeedLimit,
+      speedLimit: subject.speedLimit,
       listDate: certifiedListDate(content.vehicles),
       deadline,
       lastDay,

@@ -77,6 +77,7 @@ export function repliesTo({ question, values }) {
     ],
     soldBeforeCutOff: ['yes', 'no'].map((name) => ({ name, gives: CHOICES.soldBeforeCutOff[name] })),
     speed: [{ name: 'correct', asks: {} }],
+    unknownSpeed: [{ name: 'enter', asks: {} }],
     misread: [{ name: 'correct', asks: { ...askNumber, plateNumber: values.number } }],
   }[question];
 }

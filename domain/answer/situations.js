@@ -1,7 +1,7 @@
 /**
  * @typedef {'notVmp' | 'doubtful' | 'unconfirmed' | 'certified' | 'noRiding' | 'lastDay' | 'allowance' | 'undated'} AnswerCode
  *   `undated` is a scooter with no certificate, when the content has no deadline to judge it by.
- * @typedef {'plateMatches' | 'hasNumber' | 'soldBeforeCutOff' | 'speed' | 'misread'} Question
+ * @typedef {'plateMatches' | 'hasNumber' | 'soldBeforeCutOff' | 'speed' | 'unknownSpeed' | 'misread'} Question
  */
 
 const situation = (code, tone, question = null, values = []) => ({ code, tone, question, values });
@@ -48,6 +48,9 @@ export const SITUATIONS = {
   'allowance-if-no-number': situation('allowance', 'warning', 'hasNumber'),
   'allowance-if-old': situation('allowance', 'warning', 'soldBeforeCutOff'),
   'allowance-if-old-if-no-number': situation('allowance', 'warning', 'hasNumber'),
+  'allowance-if-slow': situation('allowance', 'warning', 'unknownSpeed', ['speedLimit']),
+  'allowance-if-slow-if-no-number': situation('allowance', 'warning', 'hasNumber', ['speedLimit']),
+  'may-be-too-fast': situation('allowance', 'warning', 'unknownSpeed', ['speedLimit']),
 
   undated: situation('undated', 'warning'),
   'undated-if-no-number': situation('undated', 'warning', 'hasNumber'),
@@ -73,11 +76,13 @@ function ofNotVmp({ notVmpBecause, facts }) {
   return facts.maxSpeedKmh.source === 'catalog' ? 'too-fast-as-reported' : 'too-fast';
 }
 
-function ofUncertified(soldBeforeCutOff, { deadline, cutOff }, day) {
+function ofUncertified(facts, { deadline, cutOff }, day) {
+  const soldBeforeCutOff = facts.soldBeforeCutOff?.value;
   if (!deadline || !cutOff) return 'undated';
   if (soldBeforeCutOff === false) return 'sold-too-late';
   if (day > deadline) return 'ban';
   if (day === deadline) return 'last-day';
+  if (!facts.maxSpeedKmh) return 'allowance-if-slow';
   return soldBeforeCutOff ? 'allowance' : 'allowance-if-old';
 }
 
@@ -88,6 +93,9 @@ const isOutsideLimits = (requirements, facts) =>
       result === 'fail' || (caveat === 'dependsOnType' && facts[field].source !== 'catalog'),
   );
 
+const isTooPowerful = ({ field, result, caveat }) =>
+  field === 'powerW' && (result === 'fail' || caveat === 'dependsOnType');
+
 /** The id of the first situation that fits. */
 export function situationOf(subject, { requirements, limits, day }) {
   const { certainty, certificateStatus, facts } = subject;
@@ -96,6 +104,7 @@ export function situationOf(subject, { requirements, limits, day }) {
   if (certificateStatus === 'expired') return 'expired';
   if (certificateStatus === 'valid')
     return isOutsideLimits(requirements, facts) ? 'certified-but-fails' : OF_CERTIFIED[certainty];
-  const uncertified = ofUncertified(facts.soldBeforeCutOff?.value, limits, day);
+  const uncertified = ofUncertified(facts, limits, day);
+  if (uncertified === 'allowance-if-slow' && requirements.some(isTooPowerful)) return 'may-be-too-fast';
   return certificateStatus === 'none' ? uncertified : `${uncertified}-if-no-number`;
 }

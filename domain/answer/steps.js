@@ -8,9 +8,9 @@ import { limitsOf } from './limits.js';
 
 export const INSURANCE_KINDS = ['light', 'motor', 'either'];
 
-function insuranceKind({ figures, facts, brokenSpeedLimit }, { insuranceMassKg, insuranceSpeedKmh }) {
+function insuranceKind({ figures, facts, notVmpBecause }, { insuranceMassKg, insuranceSpeedKmh }) {
   const massKg = facts.massKg?.value ?? null;
-  if (brokenSpeedLimit) return 'motor';
+  if (notVmpBecause === 'speed') return 'motor';
   // The law defines "under" and "over" the mass, and leaves out the mass itself.
   if (massKg === null || !insuranceMassKg || !insuranceSpeedKmh || massKg === insuranceMassKg)
     return 'either';

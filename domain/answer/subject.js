@@ -26,7 +26,7 @@ import { limitsOf } from './limits.js';
  * @property {Record<string, Fact | null>} facts Those of `FACT_NAMES`, and `soldBeforeCutOff`.
  * @property {object} figures The values that rules test, in the shape of a catalog row.
  * @property {boolean} massIncludesBattery
- * @property {number | null} brokenSpeedLimit
+ * @property {number | null} speedLimit The one that it exceeds, or else the one that it must keep to.
  * @property {'speed' | 'seat' | 'category' | null} notVmpBecause
  */
 
@@ -93,7 +93,7 @@ export function buildSubject(clues, content, day) {
     facts,
     figures,
     massIncludesBattery,
-    brokenSpeedLimit,
+    speedLimit: brokenSpeedLimit ?? limits.brokenSpeedLimit(Infinity),
     notVmpBecause: notVmpBecause(figures, brokenSpeedLimit !== null),
   };
 }
