@@ -23,7 +23,7 @@
 
     From the [council's notice of 7 December 2018](https://www.barcelona.cat/infobarcelona/ca/un-patinet-electric-no-es-una-joguina-i-ha-de-respectar-les-normes-de-circulacio-2_745293.html) (in Catalan), also older:
 
-    - You must be **16** or over. Whether a local age of 16 still stands beside the reported national age of 15 is unresolved.
+    - You must be **16** or over. Whether a local age of 16 still stands beside the national age of 15 is unresolved.
   translations:
     es:
       localRules: |-
@@ -41,7 +41,7 @@
 
         Según el [aviso municipal del 7 de diciembre de 2018](https://www.barcelona.cat/infobarcelona/ca/un-patinet-electric-no-es-una-joguina-i-ha-de-respectar-les-normes-de-circulacio-2_745293.html) (en catalán), también anterior:
 
-        - Tienes que haber cumplido **16** años. No está resuelto si una edad local de 16 sigue valiendo junto a la estatal, que según lo publicado es de 15.
+        - Tienes que haber cumplido **16** años. No está resuelto si una edad local de 16 sigue valiendo junto a la estatal de 15.
 
 # The notice's only date is the day on which the by-law took effect.
 - ineCode: "45176"
@@ -52,7 +52,7 @@
   localRules: |-
     A partial summary of the [local police's notice](https://www.ugena.es/2817-2) on the by-law in force from 24 October 2024. The by-law may have more rules, and they may have changed since.
 
-    - You must be **16** or over. Whether a local age of 16 still stands beside the reported national age of 15 is unresolved.
+    - You must be **16** or over. Whether a local age of 16 still stands beside the national age of 15 is unresolved.
     - You must wear a **helmet**, and use **lights** at night.
     - You may not ride on **pavements**, in pedestrian zones or on interurban roads.
     - No **passengers**, **phones** or **earphones**.
@@ -61,7 +61,7 @@
       localRules: |-
         Resumen parcial del [aviso de la Policía Local](https://www.ugena.es/2817-2) sobre la ordenanza vigente desde el 24 de octubre de 2024. La ordenanza puede tener más normas, y pueden haber cambiado desde entonces.
 
-        - Tienes que haber cumplido **16** años. No está resuelto si una edad local de 16 sigue valiendo junto a la estatal, que según lo publicado es de 15.
+        - Tienes que haber cumplido **16** años. No está resuelto si una edad local de 16 sigue valiendo junto a la estatal de 15.
         - Tienes que llevar **casco**, y **luces** de noche.
         - No puedes circular por **aceras**, zonas peatonales ni vías interurbanas.
         - Sin **pasajeros**, **móvil** ni **auriculares**.
