@@ -2,7 +2,7 @@
 import * as ort from './ocr/onnxruntime.js';
 import { DetectionService, normalizeInputToRgb, RecognitionService } from './ocr/paddleocr.js';
 
-const MOST_PIXELS_DECODED_WHOLE = 25e6;
+const MOST_PIXELS_KEPT = 20e6;
 
 let detector;
 let recognizer;
@@ -16,11 +16,13 @@ function startModel(files, name) {
   return ort.InferenceSession.create(URL.createObjectURL(files[name]), options);
 }
 
-/** Where it can, the browser decodes a huge JPEG straight to half its sides: 50 megapixels are 200 MB whole. */
+/** 50 megapixels are 200 MB, so a huge picture is kept at half its sides. A JPEG need never be decoded whole. */
 async function decode(file, { width, height }) {
-  const isHuge = width * height > MOST_PIXELS_DECODED_WHOLE;
-  if (!isHuge || file.type !== 'image/jpeg' || !self.ImageDecoder) return createImageBitmap(file);
+  if (width * height <= MOST_PIXELS_KEPT) return createImageBitmap(file);
   const half = { desiredWidth: Math.ceil(width / 2), desiredHeight: Math.ceil(height / 2) };
+  if (file.type !== 'image/jpeg' || !self.ImageDecoder) {
+    return createImageBitmap(file, { resizeWidth: half.desiredWidth });
+  }
   const decoder = new ImageDecoder({ data: await file.arrayBuffer(), type: file.type, ...half });
   const { image } = await decoder.decode().finally(() => decoder.close());
   return createImageBitmap(image).finally(() => image.close());

@@ -37,7 +37,7 @@ export const savePicture = (folder, { format = 'jpg', ...content }) =>
 
 export const picturesOnDisk = () =>
   FOLDERS.map((name) => new Directory(Paths.cache, name)).flatMap((folder) =>
-    folder.exists ? folder.list() : [],
+    folder.exists ? folder.list().map(({ uri }) => uri) : [],
   );
 
 /** ML Kit gives lines in no dependable order. */
@@ -60,7 +60,7 @@ export function pointCameraAt(...sights) {
 }
 
 export function resetCamera() {
-  for (const picture of picturesOnDisk()) picture.delete();
+  for (const uri of picturesOnDisk()) new File(uri).delete();
   Object.assign(camera, {
     permission: 'granted',
     answerToPrompt: 'granted',

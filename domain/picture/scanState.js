@@ -1,4 +1,4 @@
-import { addFrame, isSameLabel, labelFor, NO_EVIDENCE } from '../scan/index.js';
+import { addFrame, isSameLabel, NO_EVIDENCE } from '../scan/index.js';
 import { STRENGTH } from './search.js';
 
 /**
@@ -57,7 +57,10 @@ const leadersOf = ({ matches }) =>
 /** Going back from a review, the camera is usually still on its label. */
 function wasReviewed({ reviewed }, frame) {
   if (!reviewed || frame.strength === 0) return false;
-  if (frame.strength >= STRENGTH.number && !labelFor(reviewed.reading, null).plateNumber) return false;
+  const bringsNumber = frame.reading.facts.plateNumber && !reviewed.reading.facts.plateNumber;
+  // Another unit may carry the same number. Its warning must not hide behind "already read".
+  const bringsWarning = reviewed.reading.confident && frame.reading.notices.length > 0;
+  if (bringsNumber || (bringsWarning && !isSameLabel(reviewed, frame))) return false;
   const leaders = leadersOf(reviewed.reading);
   if (leadersOf(frame.reading).some((vehicleId) => leaders.includes(vehicleId))) return true;
   return !frame.reading.confident && isSameLabel(reviewed, frame);

@@ -2,7 +2,8 @@ import { downloadReaderFiles } from './download.js';
 
 const ANSWER_DEADLINE_MS = 60_000;
 // WebAssembly threads need headers that not every host sends, so lines are shared among workers instead.
-const MAX_WORKERS = 3;
+// Each costs about 90 MB.
+const MAX_WORKERS = 2;
 
 /** Gives a function that runs a command of public/readerWorker.js. Each must end before the next is given. */
 function startWorker(life) {
