@@ -8,14 +8,13 @@ import { LOCAL_KEYS } from './localKeys.js';
 
 // No hosted services, and no tsconfig.json on account of the Edge Function's one-line entry.
 const EXPO_SWITCHES = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' };
-const WITHOUT_SECRETS = { SUPABASE_SECRET_KEY: undefined, CONTENT_SIGNING_KEY: undefined };
 
 /** For an app that talks to the emulator and trusts the local key, whatever .env says. */
 export const localAppSettings = (settings) => ({ ...LOCAL_KEYS, ...settings, EXPO_NO_DOTENV: '1' });
 
 /** Runs an Expo command and gives its exit code. */
 export async function runExpo(words, settings) {
-  const env = { ...process.env, ...settings, ...EXPO_SWITCHES, ...WITHOUT_SECRETS };
+  const env = { ...process.env, ...settings, ...EXPO_SWITCHES };
   const expo = spawn('npx', ['expo', ...words], {
     env,
     stdio: 'inherit',
@@ -27,7 +26,7 @@ export async function runExpo(words, settings) {
 
 export const TEST_BUILD_FOLDER = '.cache/build';
 
-/** Exports release bundles that talk to the emulator. */
+/** Exports release bundles that talk to the emulator. The secrets are set, so that a test can look for a leak. */
 export async function exportTestBuild(platforms, settings) {
   // Metro caches code with the settings already inside, so these builds must not share a release's cache.
   const cache = path.resolve('.cache/metro', new URL(settings.EXPO_PUBLIC_SUPABASE_URL).port);

@@ -20,7 +20,8 @@ function prepareEmulator() {
   console.log('No Supabase settings: starting the local emulator and publishing the content there.');
   const settings = startOrExplain();
   publishRealContent(settings);
-  return localAppSettings(settings);
+  const { SUPABASE_SECRET_KEY, CONTENT_SIGNING_KEY, ...appSettings } = localAppSettings(settings);
+  return appSettings;
 }
 
 await withPlainFailures(async () => {

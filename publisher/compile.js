@@ -1,4 +1,7 @@
+import * as v from 'valibot';
+
 import { CONTENT_TABLES } from '../domain/bundle/format.js';
+import { ruleSchema } from '../domain/bundle/tables/rules.js';
 import { validateBundle } from '../domain/bundle/validate.js';
 import { compareKeys } from '../utils/text.js';
 import { contentProblems, misnamedTowns } from './checks/index.js';
@@ -19,10 +22,11 @@ const byTable = (valueFor) => Object.fromEntries(CONTENT_TABLES.map((table) => [
 export function compileFiles(folder, files) {
   const written = byTable((table) => withLegalDates(files[table].rows, files.limits.rows));
   const photos = readPhotos(folder, written.vehicles);
+  const validRules = written.rules.filter((rule) => v.is(ruleSchema, rule));
   const draft = {
     ...UNRELEASED,
     ...written,
-    vehicles: publishedVehicles(written.vehicles, written.rules).map((row) => ({
+    vehicles: publishedVehicles(written.vehicles, validRules).map((row) => ({
       ...row,
       photoUrl: photos.get(row.id)?.name,
     })),

@@ -58,6 +58,7 @@ it.each([
   ],
   ['kind: Invalid type', rule({ kind: 'advice' })],
   ['appliesTo.ineCodes: There is no such field', rule({ appliesTo: { ineCodes: ['08019'] } })],
+  ['appliesTo.categories: Invalid type', rule({ appliesTo: { categories: 5 } })],
   ['would apply to no vehicle', rule({ appliesTo: { categories: [] } })],
   ['does not fit the values of hasBell', rule({ field: 'hasBell' })],
   ['topic: Expected certificate, ', rule({ topic: 'certificat' })],

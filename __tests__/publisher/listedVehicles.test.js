@@ -31,6 +31,7 @@ it.each([
   ['ZR-85-ES - Version Eco 8.5"', 'ZR-85-ES', 'Eco 8.5"'],
   [' Conversion\u00a0 Y1000\0 ', 'Conversion Y1000', null],
   ['051501E', '051501E', null],
+  ["'07304", '07304', null],
 ])('reads the model cell %j', async (cell, model, version) => {
   expect(await read(`${HEADER}\nZorzal,${cell},Q9001`)).toEqual([
     { brand: 'Zorzal', model, version, certificateNo: 'Q9001' },
@@ -119,6 +120,7 @@ it.each([
   ['Zorzal,"Brisa,Q9001', 'Quote Not Closed'],
   ['Zorzal,"Brisa,Q9001\nZorzal,Pluma 8",Q9002', 'is not closed'],
   ['Zorzal,MontaÃ±a,Q9001', 'is garbled'],
+  ['Zorzal,5.15E+04,Q9001', 'out of a code'],
   ['', 'The list has no vehicles'],
 ])('refuses %j', async (lines, words) => {
   await expect(read(`${HEADER}\n${lines}`)).rejects.toThrow(words);

@@ -71,7 +71,7 @@ describe('publish', () => {
   });
 
   it('says to apply the migrations when the project has no bucket', async () => {
-    await project.bucket.remove(['manifest.json', 'bundle-1.json']);
+    await project.bucket.remove(['manifest.json', 'manifest-1.json', 'bundle-1.json']);
     await editorClient(project.settings).storage.deleteBucket(CONTENT_BUCKET);
     desk.write('content/photos/q9001.jpg', JPEG);
     expect(await desk.run('publish')).toMatchObject(refused('Apply the migrations'));

@@ -7,11 +7,18 @@ const MONTHS =
   'sept?(ember|iembre)?|oct(ober|ubre)?|nov(ember|iembre)?|dec(ember)?|dic(iembre)?|ene(ro)?';
 const WORD_OF_A_VALUE = new RegExp(`^([etz]|[ap]m?|true|false|verdadero|falso|${MONTHS})$`, 'i');
 const STARTS_LIKE_A_CODE = /^\p{L}\d/u;
+const REWRITTEN_CODE = /^\d([.,]\d+)?E[+-]\d+$|^\d{1,4}([/-])\d{1,2}\2\d{2,4}$|^\d{1,2}-\p{L}{3,4}\.?$/iu;
 
 export const looksLikeValue = (text) =>
   text !== '' &&
   !STARTS_LIKE_A_CODE.test(text) &&
   (text.match(/\p{L}+/gu) ?? []).every((word) => WORD_OF_A_VALUE.test(word));
+
+/** Scientific notation or a date, which is no model's name. */
+export const looksRewritten = (cell) => REWRITTEN_CODE.test(cell);
+
+export const rewrittenFault = (cell) =>
+  `The spreadsheet may have made "${cell}" out of a code. Write the code with ' before it, as in '07304.`;
 
 export const guarded = (text) => (FORMULA_OR_GUARD.test(text) || looksLikeValue(text) ? `'${text}` : text);
 

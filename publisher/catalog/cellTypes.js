@@ -4,7 +4,7 @@ import { day } from '../../domain/bundle/fields.js';
 import { parseCertificateNumber } from '../../domain/certificateNumber.js';
 import { fold } from '../../utils/text.js';
 import { EditorError } from '../terminal.js';
-import { guarded, looksLikeValue, unguarded } from './cellGuard.js';
+import { guarded, looksLikeValue, looksRewritten, rewrittenFault, unguarded } from './cellGuard.js';
 import { garbledFault, tidy } from './csvTable.js';
 
 /**
@@ -20,7 +20,6 @@ import { garbledFault, tidy } from './csvTable.js';
 
 const TEXT_AS_FORMULA = /^="([^"]+)"$/;
 const FORMULA_OR_ITS_ERROR = /^=|^#[¿¡]?[\p{Lu}/0]+[!?]$|^#N\/[AD]$|^Err:\d/u;
-const REWRITTEN_CODE = /^\d([.,]\d+)?E[+-]\d+$|^\d{1,4}([/-])\d{1,2}\2\d{2,4}$|^\d{1,2}-\p{L}{3,4}\.?$/iu;
 const FLAG_WORDS = new Map([
   ...['yes', 'y', 'si', 's', 'true', 'verdadero', '1'].map((word) => [word, true]),
   ...['no', 'n', 'false', 'falso', '0'].map((word) => [word, false]),
@@ -34,11 +33,9 @@ function checkUnguarded(cell, { current, warn }) {
   if (FORMULA_OR_ITS_ERROR.test(cell))
     refuse(`"${cell}" comes from a formula. Write an apostrophe before the text.`);
   if (!looksLikeValue(cell)) return;
-  const doubt = `The spreadsheet may have made "${cell}" out of a code`;
   const wasCode = [current].flat().some((each) => looksLikeValue(each?.name ?? each ?? ''));
-  if (wasCode || REWRITTEN_CODE.test(cell))
-    refuse(`${doubt}. Write the code with ' before it, as in '07304.`);
-  warn(`${doubt}. Check that it has lost no zero.`);
+  if (wasCode || looksRewritten(cell)) refuse(rewrittenFault(cell));
+  warn(`A spreadsheet takes "${cell}" for a number or a date. Check that it has lost no zero.`);
 }
 
 /** @type {CellType} */

@@ -2,6 +2,7 @@ import { findCertificateNumbers } from '../../domain/certificateNumber.js';
 import { compact, fold } from '../../utils/text.js';
 import { nameWithVersion } from '../difference.js';
 import { EditorError, indented, progress, shortened } from '../terminal.js';
+import { looksRewritten, rewrittenFault, unguarded } from './cellGuard.js';
 import { garbledFault, nameColumns, tidy, TOO_MANY_CELLS } from './csvTable.js';
 
 export const NAME_FIELDS = ['brand', 'model', 'version'];
@@ -49,7 +50,10 @@ function faultIn(row, { brand, model, certificates }) {
   if (!holdsOnlyCertificates(certificates)) {
     return `Expected certificate numbers such as A1055, but found "${certificates}".`;
   }
-  return NAME_FIELDS.map((field) => garbledFault(tidy(row[field]))).find(Boolean);
+  const names = NAME_FIELDS.map((field) => tidy(row[field]));
+  return names
+    .map((name) => (looksRewritten(name) ? rewrittenFault(name) : garbledFault(name)))
+    .find(Boolean);
 }
 
 function vehiclesIn({ brand, model: modelCell, version: versionCell, certificates }) {
@@ -75,7 +79,9 @@ export function readListedVehicles(table) {
   const listed = new Map();
   const faults = [];
   for (const row of namedRows(table)) {
-    const cells = Object.fromEntries([...NAME_FIELDS, 'certificates'].map((name) => [name, tidy(row[name])]));
+    const cells = Object.fromEntries(
+      [...NAME_FIELDS, 'certificates'].map((name) => [name, unguarded(tidy(row[name]))]),
+    );
     const { place } = row;
     if (!cells.model && certificatesIn(`${cells.brand} ${cells.certificates}`).length === 0) {
       progress(`${place}: Skipped "${cells.brand}", which has no model or certificate number.`);
