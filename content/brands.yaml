@@ -345,6 +345,7 @@
 
 - id: xtreme-motorsport
   name: Xtreme Motorsport
+  spellings: [Xtreme]
 
 - id: yadea
   name: Yadea

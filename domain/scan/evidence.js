@@ -22,6 +22,8 @@ const SERIAL_WEAR = 0.3;
 export const NO_EVIDENCE = { frames: [], strayFrames: 0, reading: EMPTY_READING };
 
 const withinOneEdit = (left, right) => distance(left, right) <= 1;
+// Glare can hide the end of a name.
+const isSameName = (left, right) => left.startsWith(right) || right.startsWith(left);
 const isSameSerial = (left, right) =>
   distance(left, right) - Math.abs(left.length - right.length) <
   SERIAL_WEAR * Math.min(left.length, right.length);
@@ -44,10 +46,9 @@ const MARKS = [
   { of: (frame) => bestNames(frame).map(({ entry }) => entry.family), same: Object.is, links: () => false },
   {
     of: (frame) => bestNames(frame).flatMap(({ model }) => (model.whole ? model.name.key : [])),
-    // Glare can hide the end of a name.
-    same: (left, right) => left.includes(right) || right.includes(left),
+    same: isSameName,
     // Two scooters of one model are two labels, so a name alone never vouches for a number.
-    links: (left, right, hasNumber) => left === right && !hasNumber,
+    links: (left, right, hasNumber) => isSameName(left, right) && !hasNumber,
   },
 ];
 

@@ -100,6 +100,7 @@ function byName(frames, numbered) {
   });
   const bestFit = Math.max(...found.map(({ name }) => name.fit));
   const bestShare = Math.max(...found.map(({ name }) => (name.fit === bestFit ? name.model.share : 0)));
+  const bestWholeFit = Math.max(...found.map(({ name }) => (name.model.whole ? name.fit : 0)));
   const misses = nearMisses(
     frames,
     numbered.filter(isNamed).flatMap(({ sightings }) => sightings),
@@ -111,7 +112,7 @@ function byName(frames, numbered) {
       const { number } = name.entry;
       // A brand has many numbers in a row, so one of them is near any other well-formed number.
       const isNear = ({ shape, exact }) =>
-        name.fit === bestFit
+        name.fit >= bestWholeFit
           ? !(exact && reason === 'brandOnly') && distance(shape, shapeOf(number.toLowerCase())) <= 1
           : name.fit > 0 && shape === shapeOf(number.slice(1));
       const finalReason = number && misses.some(isNear) ? 'numberNear' : reason;

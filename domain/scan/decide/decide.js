@@ -67,7 +67,7 @@ function isBacked(candidate, isVouchedFor) {
 function isContested([first, ...others], unlisted) {
   const { sightings, stance, reason, name } = first;
   const isRival = (other) =>
-    other.sightings.length >= sightings.length &&
+    other.sightings.length >= Math.max(1, sightings.length - Number(stance === 'silent')) &&
     (isNamed(other) === isNamed(first) || other.sightings.some(({ exact, expected }) => exact && expected)) &&
     (other.reason === 'numberExact' || reason !== 'numberExact');
   const isUnlistedRival = ({ kind, expected, number }) =>

@@ -87,9 +87,10 @@ export function stanceOfFrames(allFrames, entry) {
   );
   const framesThat = (stance) => frames.filter((frame) => frame.stanceOf(entry) === stance);
   const isOverruled = (frame) =>
-    [...framesThat('agrees'), ...(frame.label.isWorn ? framesThat('backs') : [])].some(
-      (other) => nameLength(other, entry) >= nameLength(frame, entry),
-    );
+    [...framesThat('agrees'), ...framesThat('backs')].some((other) => {
+      const lead = nameLength(other, entry) - nameLength(frame, entry);
+      return lead > 0 || (lead === 0 && (frame.label.isWorn || other.stanceOf(entry) === 'agrees'));
+    });
   const doubt = ['disagrees', 'unclear'].find((stance) => !framesThat(stance).every(isOverruled));
   return doubt ?? ['agrees', 'backs'].find((stance) => framesThat(stance).length > 0) ?? 'silent';
 }

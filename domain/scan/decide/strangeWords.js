@@ -31,12 +31,16 @@ function isNoise(label, word) {
   if (value === '0') return true;
   if (
     !isCaptioned(label, word) &&
-    (text[word.end] === ':' || isWornCaption(value, label.isWorn && value.length > 5 ? 0.5 : 0.8))
+    (text[word.end] === ':' ||
+      isWornCaption(
+        value,
+        (label.isWorn || sharesALineWithAnotherField(label, word)) && value.length > 5 ? 0.5 : 0.8,
+      ))
   )
     return true;
   const isCapitals = !/[a-z]/.test(textAt(text, word));
   if (sharesALineWithAnotherField(label, word)) {
-    const looksLikeABrand = /^[A-Z][A-Za-z]{3,}$/.test(textAt(text, word));
+    const looksLikeABrand = /^[A-Z][a-z]{3,}$|[A-Z]{4}/.test(textAt(text, word));
     if (DOCUMENTS.includes(label.kind) || (label.isWorn && !looksLikeABrand)) return true;
   }
   if (value === '+' || isVariant(value) || isCode(value)) return false;
@@ -77,7 +81,7 @@ export function wordsBeside(label, name) {
       isWornFormOf(label, word, [...entry.brands, ...entry.versions])
     )
       return false;
-    return (follows && isVariant(word.value) ? /^[\s§(-]*$/ : /^[ §(-]*$/).test(
+    return (follows && isVariant(word.value) ? /^[\s§()-]*$/ : /^[ §()-]*$/).test(
       textBetween(text, whole, word),
     );
   });
@@ -87,22 +91,29 @@ export function wordsBeside(label, name) {
 export function wordsInstead(label, name) {
   const { brands = [], model = { hits: [] }, entry } = name ?? {};
   const hasModel = model.whole && !brands.some((brand) => overlap(brand, model.whole) > 1);
-  const places = [...(brands.length > 0 ? [] : [label.brand]), ...(hasModel ? [] : [label.model])];
+  const hasBrand = brands.some((brand) => !label.brand || label.isWorn || overlap(brand, label.brand));
+  const places = [...(hasBrand ? [] : [label.brand]), ...(hasModel ? [] : [label.model])];
   if (places.length === 0 || (label.kind === 'registerLabel' && !label.isTyped)) return [];
 
   const known = [...brands, ...model.hits.filter(({ term }) => term.length > 1)];
   const text = strikeOut(label.rest, name?.hits ?? []);
   const isNextTo = (hits, word) => hits.some((hit) => /^\W+$/.test(textBetween(text, hit, word)));
+  const missingTerms = entry ? [...entry.brands, ...(hasModel || known.length === 0 ? [] : entry.terms)] : [];
   const words = strangeWords(label, name).filter((word) => {
-    if (known.length > 0 && isWornFormOf(label, word, [...entry.brands, ...(hasModel ? [] : entry.terms)]))
-      return false;
+    if ((known.length > 0 || word.value.length > 5) && isWornFormOf(label, word, missingTerms)) return false;
     // Wear leaves odd words all over a label, so there only those next to the rest of the name count.
     const mayBeAnywhere = !label.isWorn || known.length === 0;
     return places.some((place) => (place ? overlap(place, word) : mayBeAnywhere || isNextTo(known, word)));
   });
   // A bare figure or a letter or two is a name only where a name is due: "NIU 300", "Marca: HX".
+  const fillsABox = (word) =>
+    label.year &&
+    !label.isWorn &&
+    word.value.length > 1 &&
+    textAt(label.rest, lineAround(label.rest, word.start)) === word.value;
   const isDue = (word) =>
     isCaptioned(label, word) ||
+    fillsABox(word) ||
     isNextTo(/[a-z]{2}/.test(word.value) ? known : brands.filter(({ end }) => end < word.start), word);
   const isAName = ({ value }) =>
     isCode(value) || (/[a-z]/.test(value) && value.length > (known.length > 0 ? 2 : 1));

@@ -1,8 +1,9 @@
 // Stage 2: how much of each vehicle's name a label holds.
 import { oncePer } from '../../../utils/oncePer.js';
-import { compact } from '../../../utils/text.js';
+
 import { isVariant } from '../../names/index.js';
 import { lineAround, overlap, textAt } from '../page.js';
+import { wordsOf } from '../read/readLabel.js';
 import { findNameHits, isClear, isCode, mayRunOn, SAFE_LENGTH, standsApart } from './nameHits.js';
 
 /**
@@ -51,15 +52,15 @@ function readModel(label, name, hits, neighbours) {
   return { name, hits: words, fit, share: fit / name.key.length };
 }
 
-const isAllOfModelField = ({ rest, model }, hit) =>
-  Boolean(model) && compact(textAt(rest, model)) === hit.term;
+const followsModelCaption = ({ rest, model }, hit) =>
+  Boolean(model) && wordsOf(textAt(rest, model))[0]?.value === hit.term;
 
 function reasonFor(index, label, brands, model) {
   const hasClearBrand = brands.some(
     (hit) => isClear(label, hit) || (hit.fit > SAFE_LENGTH && hit.edits === 0 && hit.opens),
   );
   const hasClearModel = model.hits.some(
-    (hit) => (index.distinctive.has(hit.term) || isAllOfModelField(label, hit)) && isClear(label, hit),
+    (hit) => (index.distinctive.has(hit.term) || followsModelCaption(label, hit)) && isClear(label, hit),
   );
   if (brands.length === 0) return hasClearModel ? 'modelOnly' : null;
   if (model === NO_MODEL) return hasClearBrand ? 'brandOnly' : null;
@@ -74,14 +75,17 @@ function readName(index, label, entry, brandHits, familyHits) {
   const all = [...ownBrands, ...ownTerms];
   const anchors = all.filter((hit) => hit.fit > 2 || hit.opens || hit.closes);
   const isPrinted = (hit) => standsApart(hit, anchors) || mayRunOn(label, hit);
-  const brands = ownBrands.filter((hit) => isPrinted(hit) || (hit.opens && hit.read === hit.term));
+  const printedBrands = ownBrands.filter((hit) => isPrinted(hit) || (hit.opens && hit.read === hit.term));
   const terms = ownTerms.filter(isPrinted);
-  const hits = [...brands, ...terms];
 
   const model = entry.models
-    .map((name) => readModel(label, name, terms, hits))
+    .map((name) => readModel(label, name, terms, [...printedBrands, ...terms]))
     .reduce((best, next) => (next.fit > best.fit ? next : best), NO_MODEL);
-  const version = terms.find(
+  // A looser reading of a name that is there exactly would explain away the word next to it.
+  const isNeeded = (hit) => hit.edits === 0 || model.whole?.edits !== 0 || !overlap(hit, model.whole);
+  const brands = printedBrands.filter(isNeeded);
+  const hits = [...brands, ...terms.filter(isNeeded)];
+  const version = hits.find(
     (hit) =>
       hit.term.length > 1 &&
       entry.versions.includes(hit.term) &&

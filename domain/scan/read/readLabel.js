@@ -62,7 +62,9 @@ function partHeading({ folded }, captions, fields) {
 function findAsides(page, captions) {
   const partsStart = partHeading(page, captions, ['part', 'motor']);
   return captions.flatMap((caption, at) => {
-    const { field, start, value } = caption;
+    const { field, start, end, value } = caption;
+    // "Motorsport"
+    if (field === 'motor' && /[a-z]/.test(page.folded.charAt(end))) return [];
     if (
       ['maker', 'part', 'motor'].includes(field) ||
       (['brand', 'model'].includes(field) && start > partsStart)
@@ -74,6 +76,18 @@ function findAsides(page, captions) {
     const next = captions.slice(at + 1).find((other) => other.field === 'certificate');
     return { ...place, end: Math.min(place.end, next?.start ?? Infinity) };
   });
+}
+
+/** Names hold words such as "Electric" and "Serie", so only the other name's caption ends one. */
+function findNameField(rest, captions, field) {
+  const ofNames = captions.filter(({ fields }) => fields.includes('brand') || fields.includes('model'));
+  return ofNames
+    .flatMap(({ fields, end }, at) =>
+      fields.includes(field)
+        ? { start: end, end: Math.min(lineAround(rest, end).end, ofNames[at + 1]?.start ?? Infinity) }
+        : [],
+    )
+    .find((place) => /\w/.test(textAt(rest, place)));
 }
 
 function findResult(captions) {
@@ -124,8 +138,6 @@ export function readLabel(text) {
   const serials = [...rest.matchAll(SERIAL)].map((match) => ({ ...placeOf(match), value: match[0] }));
   rest = strikeOut(rest, [...serials, ...[...rest.matchAll(MEASUREMENT)].map(placeOf), year]);
 
-  const valueOf = (field) =>
-    captions.find(({ fields, value }) => fields.includes(field) && /\w/.test(textAt(rest, value)))?.value;
   const [maxSpeedKmh] = speeds.filter(({ value }) => value).sort((left, right) => right.value - left.value);
   return {
     page,
@@ -133,8 +145,8 @@ export function readLabel(text) {
     numbers,
     registerNumber,
     serials,
-    brand: valueOf('brand'),
-    model: valueOf('model'),
+    brand: findNameField(rest, captions, 'brand'),
+    model: findNameField(rest, captions, 'model'),
     maxSpeedKmh,
     year,
     massKg: findQuantity(page, captionsAbove('part', 'motor'), 'mass'),
