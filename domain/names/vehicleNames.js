@@ -109,7 +109,8 @@ export function namesOf(vehicle, brands) {
     const words = nameWords(text);
     // "ES-400D" starts with what is a market suffix anywhere else.
     const isTelling = (word, at) =>
-      (at === 0 && word === 'es') || !(isFiller(word) || optionalWords.includes(word));
+      (at === 0 && word === 'es') ||
+      !(isFiller(word) || optionalWords.includes(word) || brandKeys.includes(word));
     const telling = words.some(isTelling) ? words.filter(isTelling) : words;
     return {
       text,

@@ -41,8 +41,11 @@ function mayBeASister(label, { whole, name, hits }) {
     read.length === term.length &&
     [...term].some((char, at) => char !== read[at] && /\d\d/.test(char + read[at]));
   const isShort = (word) => word.length <= (/\d/.test(word) ? MAX_SHORT_CODE_LENGTH : 2);
-  const changesAShortWord = telling.some((word) => isShort(word) && !shapeOf(read).includes(shapeOf(word)));
-  return swapsADigit || (changesAShortWord && !label.isWorn);
+  const changed = telling.filter((word) => !shapeOf(read).includes(shapeOf(word)));
+  const changesASisterWord = changed.some(
+    (word) => isShort(word) || (whole.edits > 1 && tellsSistersApart(word)),
+  );
+  return swapsADigit || (changesASisterWord && !label.isWorn);
 }
 
 /** @returns {Stance} */
