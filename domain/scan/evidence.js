@@ -72,7 +72,13 @@ export function addFrame(index, evidence, frame) {
   const outcome = compareLabels(evidence, frame);
   if (outcome === 'same') {
     const frames = [...evidence.frames, frame].slice(-MAX_FRAMES);
-    return { frames, strayFrames: 0, reading: decide(index, frames) };
+    const together = decide(index, frames);
+    // A name read earlier never overrules a disagreement that is in view.
+    const overrules =
+      together.confident &&
+      together.facts.kind !== 'registerLabel' &&
+      frame.reading.facts.identity === 'mismatch';
+    return { frames, strayFrames: 0, reading: overrules ? frame.reading : together };
   }
   const showsAnother = outcome === 'other' && frame.strength >= SCORES.brandAndModel.least;
   const isStray = !showsAnother && evidence.frames.some(({ strength }) => strength > frame.strength);

@@ -53,7 +53,11 @@ export function matchFrame(index, text) {
 /** Reads text typed by hand, or an edit of the `scanned` reading's text. */
 export function readTypedText(index, text, scanned = null) {
   if (text.length > MAX_SCAN_TEXT_LENGTH) return { ...TOO_LONG_READING, text };
-  const label = { ...readLabel(text.normalize()), ...(!scanned && { isTyped: true, isWorn: false }) };
+  const label = {
+    ...readLabel(text.normalize()),
+    isTyped: !scanned,
+    isWorn: readLabel(scanned?.text ?? '').isWorn,
+  };
   // A number that the camera read gets no surer by deleting what stood around it.
   const isVouchedFor = ({ name, sightings }) =>
     !compact(scanned?.text ?? '').includes(compact(textAt(label.page.text, sightings[0]))) ||

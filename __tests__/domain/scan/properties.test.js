@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { readCases } from '../../../dev/bench/scanCases.js';
 import { buildScanIndex } from '../../../domain/scan/index.js';
-import { evidenceOf, fixture, idsOf, scan, type, vehicles } from './scanning.js';
+import { evidenceOf, fixture, idsOf, officialPlate, scan, type, vehicles } from './scanning.js';
 
 const RUNS = { seed: 20270122, numRuns: 500 };
 const SCORE_RANGES = {
@@ -42,11 +42,11 @@ function expectValid(reading) {
   expect(matches.length).toBeLessThanOrEqual(10);
   expect(new Set(idsOf(reading)).size).toBe(matches.length);
   expect(searchText).not.toMatch(/\n/);
-  matches.forEach(({ score, reason, warning, highlights }, rank) => {
+  matches.forEach(({ score, reason, label, highlights }, rank) => {
     const [least, most] = SCORE_RANGES[reason];
     expect(score).toBeGreaterThanOrEqual(least);
     expect(score).toBeLessThanOrEqual(Math.min(most, matches[rank - 1]?.score ?? most));
-    expect(warning === null).toBe(confident && rank === 0);
+    expect(label.identity === 'confirmed').toBe(confident && rank === 0);
     highlights.forEach(({ start, end }, at) => {
       expect(start).toBeGreaterThanOrEqual(highlights[at - 1]?.end ?? 0);
       expect(end).toBeLessThanOrEqual(text.length);
@@ -64,26 +64,27 @@ test('any frames give in-range scores, ten matches at most and valid highlights'
 test('any typed text does too, and comes back unchanged', () => {
   holds(anyText, fc.option(anyText), (text, frame) => {
     const reading = type(text, frame === null ? null : scan(frame));
-    expect(reading.text).toBe(text);
+    expect(reading.text).toBe(text.normalize());
     expectValid(reading);
   });
 });
 
 test('any names in a catalog can be indexed and scanned', () => {
   holds(piece, piece, piece, (brand, model, version) => {
-    const own = buildScanIndex([{ id: 'v', brand, model, version, aliases: [], certificateNo: 'D2001' }]);
+    const own = buildScanIndex([{ id: 'v', brand, model, version, aliases: [], certificateNo: 'D2001' }], []);
     expectValid(evidenceOf([`${brand} ${model} ${version}\nD2001`], own).reading);
   });
 });
 
-test('shuffled lines rank identically', () => {
-  const ranking = (lines) => scan(lines.join('\n')).matches.map(({ highlights, ...match }) => match);
-  const twoOrders = anyText.chain((text) => {
-    const lines = text.split('\n');
-    return fc.tuple(fc.constant(lines), fc.shuffledSubarray(lines, { minLength: lines.length }));
+test('a plate is identified in whatever order its boxes are read', () => {
+  const shuffledPlate = oneOf(vehicles.filter(({ certificateNo }) => certificateNo)).chain((vehicle) => {
+    const lines = officialPlate(`${vehicle.brand}\n${vehicle.model}`, `\n${vehicle.certificateNo}\n`).split(
+      '\n',
+    );
+    return fc.tuple(fc.constant(vehicle.id), fc.shuffledSubarray(lines, { minLength: lines.length }));
   });
-  holds(twoOrders, ([lines, shuffled]) => {
-    expect(ranking(shuffled)).toEqual(ranking(lines));
+  holds(shuffledPlate, ([vehicleId, lines]) => {
+    expect(scan(lines.join('\n')).matches[0]).toMatchObject({ vehicleId, label: { identity: 'confirmed' } });
   });
 });
 

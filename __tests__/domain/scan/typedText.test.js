@@ -1,19 +1,27 @@
 import { MAX_SCAN_TEXT_LENGTH } from '../../../domain/scan/index.js';
-import { scan, type } from './scanning.js';
-
-const warningOf = (reading) => reading.matches[0].warning;
+import { identityOf, scan, type } from './scanning.js';
 
 describe('typed by hand', () => {
-  test.each(['A1055', ' a 1055 ', 'a-1055', 'certificado A1055'])('%j needs no backing', (text) => {
-    expect(type(text)).toMatchObject({
-      text,
-      confident: true,
-      matches: [{ vehicleId: 'a1055', score: 100 }],
-    });
-  });
+  test.each(['A1055', ' a 1055 ', 'a-1055', 'certificado A1055', 'Nº A1055'])(
+    '%j needs no backing',
+    (text) => {
+      expect(type(text)).toMatchObject({
+        text,
+        confident: true,
+        matches: [{ vehicleId: 'a1055', score: 100 }],
+      });
+    },
+  );
 
-  test('a number that disagrees with the typed name still warns', () => {
-    expect(type('xiaomi A1055')).toMatchObject({ confident: false, notices: [{ code: 'numberDisagrees' }] });
+  test.each(['xiaomi A1055', 'NIU A1055', 'vmax a1055', 'hx mv a1055', 'sxt a1055 M 1234 BCD'])(
+    '%j is a mismatch',
+    (text) => {
+      expect(type(text)).toMatchObject({ confident: false, notices: [{ code: 'numberDisagrees' }] });
+    },
+  );
+
+  test('an unknown name is searched for as typed', () => {
+    expect(type('lumbre viento').searchText).toBe('lumbre viento');
   });
 
   test('text past the limit is refused, and kept for the user to shorten', () => {
@@ -23,31 +31,27 @@ describe('typed by hand', () => {
 });
 
 describe('an edit of scanned text', () => {
-  test.each(['A1055 x', 'A1055\n', 'a 1055', 'Cecotec Y45 A1055'])(
-    '%j leaves a scanned number unconfirmed',
-    (text) => {
-      expect(warningOf(type(text, scan('A1055')))).toBe('numberUnconfirmed');
-    },
-  );
-
-  test('deleting the name that disagreed keeps the warning', () => {
-    const edited = type('A1055', scan('ZWHEEL ZRINO-03\nA1055'));
-    expect(warningOf(edited)).toBe('numberDisagrees');
-    expect(edited.notices).toEqual([{ code: 'numberDisagrees', value: 'A1055' }]);
+  test.each([
+    ['A1055', 'A1055\n'],
+    ['A1055', 'a 1055'],
+    ['ZWHEEL ZRINO-03\nA1055', 'A1055'],
+    ['XKJL6371A1055', 'A1055'],
+  ])('from %j to %j does not confirm the number', (scanned, edited) => {
+    expect(identityOf(type(edited, scan(scanned)))).toBe('numberUnconfirmed');
   });
 
-  test('cutting a serial number down to a certificate does not confirm it', () => {
-    expect(warningOf(type('A1055', scan('XKJL6371A1055')))).toBe('numberUnconfirmed');
-  });
-
-  test('a corrected number counts as typed', () => {
-    expect(type('ZWHEEL ZRINO-03\nA1070', scan('ZWHEEL ZRINO-03\nA1078')).confident).toBe(true);
-    expect(type('A1055', scan('A1O55')).confident).toBe(true);
+  test.each([
+    ['MIU KQi1 Pro B1041', 'NIU KQi2 Pro B1041'],
+    ['ZWHEEL ZRINO-03\nA1078', 'ZWHEEL ZRINO-03\nA1070'],
+    ['A1O55', 'A1055'],
+  ])('from %j to %j does', (scanned, edited) => {
+    expect(scan(scanned).confident).toBe(false);
+    expect(type(edited, scan(scanned))).toMatchObject({ confident: true, notices: [] });
   });
 
   test('a confirmed number stays so, until another name is typed beside it', () => {
     const scanned = scan('A1055', 'A1055');
     expect(type('A1055 2025', scanned).confident).toBe(true);
-    expect(warningOf(type('A1055 ZWHEEL', scanned))).toBe('numberDisagrees');
+    expect(identityOf(type('A1055 ZWHEEL', scanned))).toBe('mismatch');
   });
 });

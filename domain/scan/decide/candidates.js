@@ -113,7 +113,7 @@ function byName(frames, numbered) {
       // A brand has many numbers in a row, so one of them is near any other well-formed number.
       const isNear = ({ shape, exact }) =>
         name.fit >= bestWholeFit
-          ? !(exact && reason === 'brandOnly') && distance(shape, shapeOf(number.toLowerCase())) <= 1
+          ? !(exact && reason === 'brandOnly') && distance(shape, shapeOf(number.toLowerCase())) === 1
           : name.fit > 0 && shape === shapeOf(number.slice(1));
       const finalReason = number && misses.some(isNear) ? 'numberNear' : reason;
       // Measured against the best name, so that "K2 Pro" ranks below "K2 Pro XL" where the label says the latter.

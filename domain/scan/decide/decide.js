@@ -143,9 +143,8 @@ export function decide(index, frames, isVouchedFor = () => false) {
   const shown = clearestFrame(frames, candidates[0]);
   const printed = candidates
     .filter((candidate) => !disagrees || candidate !== numbered)
-    .map(({ name }) => shown.names.nameOf(name.entry))
-    .find(({ reason }) => reason);
-  const name = nameAsRead(shown.label, printed);
+    .find(({ name }) => name.reason)?.name;
+  const name = nameAsRead(printed?.label ?? shown.label, printed);
 
   function identityOf(candidate) {
     if (disagrees || (confident && candidate && candidate !== numbered)) return 'mismatch';

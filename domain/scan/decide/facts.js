@@ -19,6 +19,7 @@ import { isCaptioned, wordsBeside, wordsInstead } from './strangeWords.js';
  */
 
 const MAX_NAME_LENGTH = 60;
+const BRAND_AND_FIGURE = /^\w+ \d{2,4}$/;
 
 /** The values that most frames read: more than one where they tie. */
 export function mostRead(values) {
@@ -42,9 +43,10 @@ export function joinPlaces(text, places, bridge) {
 function unknownNameWords(label, name) {
   if (label.namesAPerson) return [];
   const words = [...wordsInstead(label, name), ...wordsBeside(label, name)];
-  if (label.kind === 'plate' || label.isTyped || words.length === 1) return words;
+  if (label.kind === 'plate' || label.isTyped || (words.length === 1 && !name)) return words;
   const isProduct = (phrase) =>
     isCaptioned(label, phrase) ||
+    BRAND_AND_FIGURE.test(textAt(label.page.text, phrase)) ||
     words.some((word) => overlap(word, phrase) && (isVariant(word.value) || isCode(word.value)));
   return joinPlaces(label.page.text, words, /^[ .-]*$/).filter(isProduct);
 }

@@ -11,6 +11,12 @@ import { wordsOf } from '../read/readLabel.js';
 
 const DOCUMENTS = ['dataSheet', 'certificate'];
 
+// Scratches are read as short words, mostly in lower case, and a rivet as a zero.
+const SCRATCH = /^(?:\w?[a-z]|0)$/;
+const SCRATCH_ON_A_WORN_LABEL = /^(?:..?|.[^A-Z\d].|[^A-Z\d].{2,3})$/;
+
+const LOOKS_LIKE_A_NAME = /^[A-Z][a-z]{3,}$|[A-Z]{4}|^[A-Z]{3}$|^[A-Y]{1,3}\d{1,2}$/;
+
 const textBetween = (text, left, right) =>
   text.slice(Math.min(left.end, right.end), Math.max(left.start, right.start));
 
@@ -27,25 +33,28 @@ function isNoise(label, word) {
   if (label.isTyped) return false;
   const { text } = label.page;
   const { value } = word;
-  // A rivet.
-  if (value === '0') return true;
+
   if (
     !isCaptioned(label, word) &&
     (text[word.end] === ':' ||
       isWornCaption(
         value,
-        (label.isWorn || sharesALineWithAnotherField(label, word)) && value.length > 5 ? 0.5 : 0.8,
+        (label.isWorn || sharesALineWithAnotherField(label, word)) && value.length > 5 ? 0.55 : 0.8,
       ))
   )
     return true;
-  const isCapitals = !/[a-z]/.test(textAt(text, word));
+
   if (sharesALineWithAnotherField(label, word)) {
-    const looksLikeABrand = /^[A-Z][a-z]{3,}$|[A-Z]{4}/.test(textAt(text, word));
-    if (DOCUMENTS.includes(label.kind) || (label.isWorn && !looksLikeABrand)) return true;
+    if (DOCUMENTS.includes(label.kind) || (label.isWorn && !LOOKS_LIKE_A_NAME.test(textAt(text, word))))
+      return true;
   }
-  if (value === '+' || isVariant(value) || isCode(value)) return false;
-  // Scratches are read as short words, and mostly in lower case.
-  return label.isWorn ? value.length < (isCapitals ? 3 : 5) : value.length < 3 && !isCapitals;
+  const opensAField =
+    isCaptioned(label, word) &&
+    /^\W*$/.test(label.rest.slice(lineAround(text, word.start).start, word.start)) &&
+    value.length > 1;
+  if (opensAField || value === '+' || isVariant(value) || isCode(value)) return false;
+
+  return (label.isWorn ? SCRATCH_ON_A_WORN_LABEL : SCRATCH).test(textAt(text, word));
 }
 
 /** The words that this vehicle's name, if any, does not explain. */
@@ -57,11 +66,15 @@ function strangeWords(label, name) {
 }
 
 function isWornFormOf(label, word, terms) {
-  if (word.value.length < 3 || (label.isWorn ? isVariant(word.value) : isSisterWord(word))) return false;
+  if (
+    word.value.length < 3 ||
+    (label.isWorn && word.value.length > 3 ? isVariant(word.value) : isSisterWord(word))
+  )
+    return false;
   const shapes = terms.map(shapeOf);
   return (
     shapes.some((shape) => distance(shape, shapeOf(word.value)) <= 1) ||
-    resembles(word.value, shapes, label.isWorn ? 0.25 : 0.7)
+    resembles(word.value, shapes, label.isWorn ? 0.4 : 0.7)
   );
 }
 

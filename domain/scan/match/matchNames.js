@@ -11,6 +11,7 @@ import { findNameHits, isClear, isCode, mayRunOn, SAFE_LENGTH, standsApart } fro
  *
  * @typedef {object} Name What one label holds of one vehicle's name.
  * @property {import('./scanIndex.js').Entry} entry
+ * @property {import('../read/readLabel.js').Label} label
  * @property {NameHit[]} brands
  * @property {{ name?: object, whole?: NameHit, hits: NameHit[], fit: number, share: number }} model Its best model
  *   name, read `whole` or word by word. `share` is how much of that name was read.
@@ -30,8 +31,9 @@ const totalFit = (hits) => hits.reduce((sum, hit) => sum + hit.fit, 0);
 /** A lone digit, letter or "Pro" is a model only after its brand or a caption, or at the start of a line. */
 function isInPlace(label, hit, neighbours) {
   const { term, read, start } = hit;
-  if (term.length === 1 && read !== term) return false;
-  if (isCode(term) ? read === term || term.length > 2 : term.length > 3 && !isVariant(term)) return true;
+
+  if (isCode(term) ? read === term || term.length > 2 : /[a-z]{3}|\d{4}/.test(term) && !isVariant(term))
+    return true;
   const line = lineAround(label.rest, start);
   const from = Math.max(line.start, ...neighbours.map(({ end }) => (end <= start ? end : 0)));
   const isFirst = !/[a-z0-9]/.test(label.rest.slice(from, start));
@@ -71,7 +73,9 @@ function reasonFor(index, label, brands, model) {
 /** @returns {Name} */
 function readName(index, label, entry, brandHits, familyHits) {
   const ownBrands = brandHits.filter(({ term }) => entry.brands.includes(term));
-  const ownTerms = familyHits.filter(({ term }) => entry.terms.has(term));
+  const ownTerms = familyHits.filter(
+    ({ term, read }) => entry.terms.has(term) && (term.length > 1 || read === term),
+  );
   const all = [...ownBrands, ...ownTerms];
   const anchors = all.filter((hit) => hit.fit > 2 || hit.opens || hit.closes);
   const isPrinted = (hit) => standsApart(hit, anchors) || mayRunOn(label, hit);
@@ -82,7 +86,9 @@ function readName(index, label, entry, brandHits, familyHits) {
     .map((name) => readModel(label, name, terms, [...printedBrands, ...terms]))
     .reduce((best, next) => (next.fit > best.fit ? next : best), NO_MODEL);
   // A looser reading of a name that is there exactly would explain away the word next to it.
-  const isNeeded = (hit) => hit.edits === 0 || model.whole?.edits !== 0 || !overlap(hit, model.whole);
+  const exact = [...printedBrands, ...model.hits].filter(({ edits }) => edits === 0);
+  const isNeeded = (hit) =>
+    hit.edits === 0 || model.hits.includes(hit) || !exact.some((other) => overlap(hit, other));
   const brands = printedBrands.filter(isNeeded);
   const hits = [...brands, ...terms.filter(isNeeded)];
   const version = hits.find(
@@ -92,7 +98,7 @@ function readName(index, label, entry, brandHits, familyHits) {
       !model.hits.some((other) => overlap(hit, other)),
   );
   const fit = model.fit + (version?.fit ?? 0) * (model.whole ? 1 : SCATTERED_WORDS_WEIGHT);
-  return { entry, brands, model, hits, fit, reason: reasonFor(index, label, brands, model) };
+  return { entry, label, brands, model, hits, fit, reason: reasonFor(index, label, brands, model) };
 }
 
 /**

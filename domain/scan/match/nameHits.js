@@ -33,10 +33,14 @@ export function findNameHits(lexicon, { page, explained, asides, numbers }) {
   const isEdge = (offset) =>
     !WORD_CHARACTER.test(page.folded.charAt(offset)) ||
     [...explained, ...numbers].some(({ start, end }) => offset === start || offset === end - 1);
+  // A model may have a number's shape (ENGWE Y1000), so a name may be all of one.
+  const fields = [
+    ...explained,
+    ...numbers.filter(({ exact, firm }) => exact && firm).map((place) => ({ ...place, edits: 1 })),
+  ];
   return findTerms(lexicon, page)
     .filter(
-      (hit) =>
-        !explained.some((place) => cutsInto(hit, place)) && !asides.some((place) => overlap(hit, place)),
+      (hit) => !fields.some((place) => cutsInto(hit, place)) && !asides.some((place) => overlap(hit, place)),
     )
     .map((hit) => ({
       ...hit,

@@ -20,7 +20,7 @@ const EVERYDAY_WORDS = new Set(
     ' ',
   ),
 );
-const MIN_DISTINCTIVE_LENGTH = 4;
+
 const MAX_SPELLINGS = 16;
 
 function spellingsOf({ words, telling }) {
@@ -34,9 +34,11 @@ function spellingsOf({ words, telling }) {
   return [...spell(telling), ...(/^\d{4}$/.test(words.join('')) ? [`0${words[0]}`] : [])];
 }
 
-const isDistinctive = (words) =>
-  words.filter((word) => !isVariant(word) && !EVERYDAY_WORDS.has(word) && /[a-z]/.test(word)).join('')
-    .length >= MIN_DISTINCTIVE_LENGTH;
+/** "KQi2" and "V70 Connected" are, but not "V70" or "Urban Pro". */
+function isDistinctive(words) {
+  const own = words.filter((word) => !isVariant(word) && !EVERYDAY_WORDS.has(word) && /[a-z]/.test(word));
+  return own.join('').length >= 3 && words.join('').length >= 4;
+}
 
 /** The terms that point to a vehicle even where its brand is not read. */
 const distinctiveTerms = ({ models }) =>

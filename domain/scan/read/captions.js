@@ -7,7 +7,7 @@ import { lineAround, overlap, shapeOf, textAt } from '../page.js';
  */
 const CAPTION_WORDS = {
   person:
-    'titular propietario apellidos solicitante comprador vendedor cliente domicilio firmado dni nie owner holder surname applicant customer buyer seller',
+    'titular propietario apellidos solicitante comprador vendedor cliente domicilio firmado inscripcion dni nie owner holder surname applicant customer buyer seller',
   refused: 'negativo negative desfavorable denegado rechazado refused rejected',
   granted: 'positivo positive favorable',
   result: 'resultado result',
@@ -19,7 +19,7 @@ const CAPTION_WORDS = {
   speed: 'velocidad velocidadmax velmax speed maxspeed',
   otherFigure:
     'maxima maximo maximum maxload maxweight maxpower load carga cargamax pesomax masamax potenciamax pico peak mmta ' +
-    'usuario input output entrada salida autonomia longitud anchura altura manillar distancia fecha date tipologia',
+    'usuario input output entrada salida autonomia longitud anchura altura manillar distancia capacidad capacity tension voltage fecha date tipologia',
   mass: 'masa peso mass weight',
   power: 'nominal rated continua',
   motor: 'motor',
@@ -29,8 +29,9 @@ const CAPTION_WORDS = {
   version: 'version',
   dataSheet: 'ficha caracteristicas tecnicas datasheet',
   scooter: 'vehiculo movilidad personal vmp dgt patinete scooter escooter kickscooter vehicle mobility',
+  name: 'nombre name',
   plain:
-    'numero number num nombre name ano year fabricacion construccion marcadounico marcaje placa electrico electric ' +
+    'numero number num ano year fabricacion construccion marcadounico marcaje placa electrico electric ' +
     'potencia power total neto net ordendemarcha runningorder kmh',
 };
 
@@ -100,7 +101,10 @@ export function findCaptions(page) {
     else runs.push([word]);
   });
   return runs.map((run, at) => {
-    const fields = run.map(({ term }) => FIELD_OF.get(term));
+    // "Nombre" by itself is a person's.
+    const fields = run
+      .map(({ term }) => FIELD_OF.get(term))
+      .map((field) => (field === 'name' && run.length === 1 ? 'person' : field));
     const { end } = run.at(-1);
     const value = {
       start: end,

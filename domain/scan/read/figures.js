@@ -70,6 +70,7 @@ export function findSelfBalancing({ folded }, captions) {
 
 /** A year that is no part of a date or a code, with its caption: the ñ of "Año" is seldom read right. */
 export function findYear(rest) {
-  const match = /(?<![a-z0-9/-])(?:a.{0,2}o\W{0,3})?([2z][0o][1-3z][\ds])(?![a-z0-9/-])/.exec(rest);
+  const match =
+    /(?<![a-z0-9/-]|\d\.|\b(?:en|de|in) )(?:a.{0,2}o\W{0,3})?([2z][0o][1-3z][\ds])(?![a-z0-9/-])/.exec(rest);
   return match ? { ...placeOf(match), value: Number(asDigits(match[1])) } : undefined;
 }

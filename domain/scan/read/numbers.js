@@ -30,9 +30,9 @@ const LETTERS_LIKE = {
 };
 const DIGIT = `[0-9${Object.keys(DIGITS_LIKE).join('')}]`;
 
-// Finds runs for `parseCertificateNumber` to judge. A year or stray letters may be run into either end.
+// Finds runs for `parseCertificateNumber` to judge. A year or a word may be run into either end.
 const NUMBER_LIKE = new RegExp(
-  `\\b(20\\d\\d|[a-z]*?)([a-z](?: ?u)?[ .-]{0,3}\\d[ .]?\\d ?\\d ?\\d|(?:[a-z][ -]|[a-z0-9]u?)(?=[a-z]{0,3}\\d)${DIGIT}{4}|z[ -]?(?=o*\\d)[\\do]{3}|zo{4})(20\\d\\d|[a-z]*)\\b`,
+  `\\b(20\\d\\d|[a-z]*?|[a-z]{5,}\\d{1,2})([a-z](?: ?u)?[ .-]{0,3}\\d[ .]?\\d ?\\d ?\\d|(?:[a-z][ -]|[a-z0-9]u?)(?=[a-z]{0,3}\\d)${DIGIT}{4}|z[ -]?(?=o*\\d)[\\do]{3}|zo{4})(20\\d\\d|[a-z]*|[a-z]{5,}\\d{1,2})\\b`,
   'g',
 );
 const CODE_BEFORE = /\d[a-z]*[-/_.]$/;
@@ -43,7 +43,7 @@ const OTHER_CODES = ['serial', 'otherCode', 'model'];
 
 const REGISTER_LETTERS = '[b-df-hj-npr-tv-z]{3}';
 const REGISTER_IN_ORDER = new RegExp(`\\bm[\\s§-]*(${DIGIT}{4})[\\s-]*(${REGISTER_LETTERS})\\b`);
-const MARKED_REGISTER_DIGITS = new RegExp(`\\bm[\\s§]*(?=.?.?\\d)(${DIGIT}{4})\\b`);
+const MARKED_REGISTER_DIGITS = new RegExp(`\\bm[\\s§]*(?=.?.?\\d)(${DIGIT}{4})[a-z]{0,3}\\b`);
 const LONE_REGISTER_DIGITS = new RegExp(`(?<!\\S)(?=.?\\d)(${DIGIT}{4})(?![\\w/-])`);
 const LONE_REGISTER_LETTERS = new RegExp(`\\b${REGISTER_LETTERS}\\b`);
 
@@ -99,7 +99,7 @@ export function findCertificateSightings({ folded }, rest, captions, isRegisterL
     const exact = repairs[0] === chars.toUpperCase();
     const expected = isRegisterLabel || (Boolean(gap) && caption.field === 'certificate');
     // With a year run into it and no speed after that, it has the shape of a company's tax number.
-    const standsAlone = !/[a-z]/.test(lead + tail) && (!tail || rest[end + tail.length] === '§');
+    const standsAlone = !/[a-z]/.test(lead + tail) && (!tail || /^ ?§/.test(rest.slice(end + tail.length)));
     const looksRight = /^[a-z].*\d.*\d/.test(chars) && !UNIT_AFTER.test(folded.slice(end));
     const firm = expected || (standsAlone && looksRight && !isOtherCode);
     return { ...parsed, start, end, repairs, exact, expected, firm };

@@ -10,7 +10,7 @@ import { findCertificateSightings, findRegisterNumber } from './numbers.js';
  *
  * @typedef {object} Label A field that was not read is undefined.
  * @property {import('../page.js').Page} page
- * @property {'plate' | 'dataSheet' | 'certificate' | 'registerLabel' | 'other'} kind
+ * @property {(typeof LABEL_KINDS)[number]} kind
  * @property {import('./numbers.js').Sighting[]} numbers
  * @property {{ value: string, places: Place[] }} [registerNumber]
  * @property {Field[]} serials
@@ -28,12 +28,15 @@ import { findCertificateSightings, findRegisterNumber } from './numbers.js';
  * @property {string} rest The folded text with all of the above struck out: the words left unexplained.
  * @property {boolean} namesAPerson
  * @property {boolean} isAboutScooters
+ * @property {boolean} [isTyped] Nothing in it is dirt.
  * @property {boolean} isWorn Much of it was misread, so an odd word may be too.
  */
 
+export const LABEL_KINDS = ['plate', 'dataSheet', 'certificate', 'registerLabel', 'other'];
+
 const SERIAL = /\b(?=[a-z]{0,6}\d(?:[a-z/-]{0,2}\d){6})[a-z0-9/-]+/g;
 const MEASUREMENT = /\b(?:\d+(?:[.,]\d+)? ?(?:kg|k?wh?|v|m?ah|[ckm]m|hz)|ipx?\d+)\b/g;
-const SPECK = /(?<!\S)(?:[a-z0O]|[A-Za-z][a-z]|[^\w\s:/|+€·-]+)(?!\S)|[[\]{}<>=_$«»¿]/g;
+const SPECK = /(?<!\S)(?:[a-z0O]|[A-Za-z][a-z]|[^\w\s:/|+€·-]+)(?!\S)|[[\]{}<>=_$«»¿]|^\||\|$/gm;
 const FLAWS_OF_A_WORN_LABEL = 2;
 const SHORT_WORD = /^(?:de|la|el|en|un|of|in|by|no|y|mi|go|kg)$/i;
 const HAS_WORD = /[a-z0-9]{2}/;
@@ -52,10 +55,7 @@ function textAfter({ folded }, { end }) {
 
 /** On the back of a data sheet, "Marca" and "Masa" recur under headings such as "Batería". */
 function partHeading({ folded }, captions, fields) {
-  const isHeading = ({ field, start, value }) =>
-    fields.includes(field) &&
-    start === lineAround(folded, start).start &&
-    !HAS_WORD.test(textAt(folded, value));
+  const isHeading = ({ field, value }) => fields.includes(field) && !HAS_WORD.test(textAt(folded, value));
   return captions.find(isHeading)?.start ?? folded.length;
 }
 
@@ -93,7 +93,10 @@ function findNameField(rest, captions, field) {
 function findResult(captions) {
   const caption =
     captions.find(({ field }) => field === 'refused') ?? captions.find(({ field }) => field === 'granted');
-  if (!caption) return undefined;
+  const isAboutACertificate = ['result', 'certificate', 'otherCode'].some((field) =>
+    mentions(captions, field),
+  );
+  if (!caption || !isAboutACertificate) return undefined;
   const value = caption.field === 'refused' && mentions(captions, 'granted') ? 'unclear' : caption.field;
   return { start: caption.start, end: caption.end, value };
 }
@@ -107,9 +110,15 @@ function kindOf(captions, { registerNumber, numbers, maxSpeedKmh }) {
 }
 
 /** Dirt that was read as characters, and captions that were misread. */
-function countFlaws(text, captions) {
+function countFlaws(text, rest, captions) {
   const specks = (text.match(SPECK) ?? []).filter((speck) => !SHORT_WORD.test(speck));
-  return specks.length + captions.flatMap(({ words }) => words).filter(({ edits }) => edits > 0).length;
+  // "Nº" and "V." are parts of captions.
+  const strays = rest.match(/^[^\Wnv] +§|§ +\w$/gm) ?? [];
+  return (
+    specks.length +
+    strays.length +
+    captions.flatMap(({ words }) => words).filter(({ edits }) => edits > 0).length
+  );
 }
 
 /** @returns {Label} */
@@ -162,6 +171,6 @@ export function readLabel(text) {
       Boolean(maxSpeedKmh) ||
       mentions(captions, 'scooter') ||
       numbers.some(({ firm, exact }) => firm && exact),
-    isWorn: countFlaws(text, captions) >= FLAWS_OF_A_WORN_LABEL,
+    isWorn: countFlaws(text, rest, captions) >= FLAWS_OF_A_WORN_LABEL,
   };
 }

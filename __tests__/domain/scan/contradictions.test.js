@@ -1,0 +1,112 @@
+import { labelFor } from '../../../domain/scan/index.js';
+import { identityOf, officialPlate, scan, type, worn } from './scanning.js';
+
+const thrice = (text) => scan(text, text, text);
+
+test('a number that disagrees with the name keeps its 100, with the named vehicle beside it', () => {
+  const reading = scan('ZWHEEL ZRINO-03\nB1129');
+  expect(reading).toMatchObject({ confident: false, notices: [{ code: 'numberDisagrees', value: 'B1129' }] });
+  const label = { identity: 'mismatch', plateNumber: 'B1129', name: 'ZWHEEL ZRINO-03' };
+  expect(reading.matches.slice(0, 2)).toMatchObject([
+    { vehicleId: 'b1129', score: 100, label },
+    { vehicleId: 'a1070', score: 90, label },
+  ]);
+});
+
+test.each([
+  ['a short brand that we do not list', officialPlate('SXT 300', 'B1041')],
+  ['a brand of two letters', officialPlate('HX', 'B1041')],
+  ['a short brand that looks like the model', officialPlate('SXT XT5 Pro', 'C1009')],
+  ['a brand that looks like a caption', officialPlate('Yume 300', 'B1041')],
+  ['another brand before the right model', officialPlate('HX Bongo D30 XL Connected', 'A1100')],
+  ['another brand, lines away from the right model', `HX\n${officialPlate('KQi2 Pro', 'B1041')}`],
+  ['a listed brand beside the right name', `NAVEE\n${officialPlate('NIU KQi2 Pro', 'B1041')}`],
+  ['a captioned brand', 'Marca: Zumbido\nModelo: Urban\nA1092'],
+  ['a captioned brand, with the right one in the model', 'Marca: TAB\nModelo: TIER 6\nA1007'],
+  ['a captioned model', 'Marca: DUALTRON\nModelo: Spike\nB1057'],
+  ['a captioned figure', 'Modelo: 300\nB1041\nMarca: NIU'],
+  ['a figure for a model', 'NIU 300\nB1041'],
+  ['a model, lines away from the right brand', 'T77\nB1041 25 km/h\n4171494477092 12\nNIU'],
+  ['a model that the brand name holds', officialPlate('NUWA AVATAR EXCELLENCE\nT77', 'A1168')],
+  ['a listed sister', officialPlate('Xiaomi Electric Scooter 5 Max', 'B1008')],
+  ['a longer sister', 'KuKirin G2 Max\nC1011'],
+  ['a shorter sister', 'KuKirin G2\nA1156'],
+  ['an unlisted sister', 'KuKirin G2 Master\nC1011'],
+  ['an unlisted sister, over two lines', 'KuKirin G2\nMaster\nC1011'],
+  ['an unlisted sister with a plus', 'KuKirin G2+\nC1011'],
+  ['a code where a market suffix may be', 'NAVEE XT5 Ultra R9\nC1010'],
+  ['another version', 'MINIMOTORS MINI SPECIAL 21AH\nA1145'],
+  ['a name on the line of the number', 'SXT 300 Certificado B1041'],
+])('%s is a mismatch, however often it is read', (_, text) => {
+  expect(thrice(text).matches[0]).toMatchObject({ score: 100, label: { identity: 'mismatch' } });
+});
+
+test.each([
+  ['a model one digit away', 'KuKirin G3 Pro\nA1156'],
+  ['a worn model one digit away', worn('KuKirin G3 Pro\nA1156')],
+  ['a model one letter away', 'SMARTGYRO ROCKWAY GL\nA1190'],
+  ['another variant word in a long name', 'HIKERBOY CURTIS DUO PRO\nC1016'],
+  ['a model without its variant word', 'NIU KQi2\nB1041'],
+  ['an unknown word after the model', 'HILEY TIGER EVO Titan\nB1142'],
+  ['an unknown word before the model', 'HILEY Super TIGER EVO\nB1142'],
+  ['a retail name that we lack, for a factory code', 'SEGWAY ZT3\nB1078'],
+  ['an unknown name on a worn plate', worn('VELOTRA\nB1041')],
+  ['an unknown name beside another field of a worn plate', worn('VELOTRA Max speed 25 km/h\nB1041')],
+  ['an unknown model on a worn plate', worn('NIU TRAMUN\nB1041')],
+  ['a variant word on a worn plate', worn('KuKirin G2 Master\nC1011')],
+  ['a number among other text', 'Vendo barato casi nuevo poco uso entrega rápida\nB1041'],
+  ['two numbers of one name', 'NIU KQi 300P\nB1053 B1129'],
+  ['a second captioned number', 'NIU KQi2 Pro B1041\nCertificado A1055'],
+  ['a second captioned number that we lack', 'NIU KQi2 Pro B1041\nCertificado B1999'],
+  ['a Z code', 'NIU KQi2 Pro\nB1041\nZ0000'],
+  ['a form that prints both results', 'Resultado: POSITIVO / NEGATIVO\nNIU KQi2 Pro\nB1041'],
+])('%s leaves the number unconfirmed', (_, text) => {
+  expect(thrice(text).matches[0]).toMatchObject({ score: 100, label: { identity: 'numberUnconfirmed' } });
+});
+
+test.each([
+  ['a missing market suffix', officialPlate('Xiaomi 5 Pro', 'B1081')],
+  ['another market suffix', officialPlate('Xiaomi Electric Scooter 5 Pro ES', 'B1081')],
+  ['a market suffix before the year', 'NAVEE XT5 Pro EU 2023\nC1009'],
+  ['a generation in Spanish', officialPlate('Xiaomi 4 Pro 2ª generación', 'B1030')],
+  ['a missing revision', officialPlate('ZWHEEL ZRINO', 'A1070')],
+  ["the family's other brand", 'SEGWAY F2 B1002'],
+  ['the badge for the listed brand', 'Ducati PRO-I Max B1102'],
+  ['a brand that is also a caption', officialPlate('VMAX VX4 ST', 'A1177')],
+  ['a misread short brand', 'MIU KQi2 Pro B1041'],
+  ['a misread long word', 'SMARTGYRO ROCKWAY PRC EVO\nA1162'],
+  ['a model cut short', 'Ecoxtrem XANZ\nA1221'],
+  ['a badly worn model', worn('Ecoxtrem XANRAB\nA1221')],
+  ['a digit before the year', 'EmTransit SO-03 2022\nA1010'],
+  ['a digit before a measurement', 'EmTransit SO-03 21Ah\nA1010'],
+  ['a speck after the model', 'NIU KQi2 Pro e\nB1041'],
+  ['a rivet after the model', 'NIU KQi2 Pro 0\nB1041'],
+  ['a letter before the model', 'NIU\nE KQi2 Pro\nB1041'],
+  ['dirt after the model', worn('NIU KQi2 Pro AE pale\nB1041')],
+  ['an odd word far from the brand', worn('TRAMUN\nB1041 25 km/h 12\nNIU')],
+  ['a stray figure', 'Certificado B1041 024\nNIU'],
+  ['an unknown caption', 'NIU\nExpediente: B1041'],
+  ['part of a caption', 'NIU\nTIFICA B1041'],
+  ["a document's other rows", 'Ficha técnica\nMarca NIU\nTipología Personal P Urbana\nB1041'],
+  ["a maker that is another's brand", 'Xiaomi 5 Pro\nFabricante: Ninebot\nB1081'],
+  ["a battery's brand", 'Marca NIU\nB1041\nBatería\nMarca Yadea'],
+  [
+    'a retail name beside the factory code',
+    'Marca XIAOMI\nModelo DDHBC35LQ\nNombre comercial Electric Scooter 4 Lite (2nd Gen) ES\nB1157',
+  ],
+])('%s is no contradiction', (_, text) => expect(identityOf(scan(text))).toBe('confirmed'));
+
+test('"Marcado único" is no brand', () => {
+  const text = 'Marcado único\nCertificado A1055';
+  expect(scan(text).notices).toEqual([]);
+  expect([scan(text, text), type(text)].map(identityOf)).toEqual(['confirmed', 'confirmed']);
+});
+
+test.each([
+  [officialPlate('NIU KQi2 Pro', 'B1041', 45), { code: 'tooFast', value: 45 }, { maxSpeedKmh: 45 }],
+  ['Resultado: NEGATIVO\nCertificación B1041\nNIU KQi2 Pro', { code: 'refused' }, { refused: true }],
+])('%j warns, and says why', (text, notice, facts) => {
+  const reading = thrice(text);
+  expect(reading).toMatchObject({ confident: false, notices: [notice] });
+  expect(labelFor(reading, 'b1041')).toMatchObject({ identity: 'numberUnconfirmed', ...facts });
+});

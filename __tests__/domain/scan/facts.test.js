@@ -1,0 +1,80 @@
+import { labelFor, matchFrame, NOTICE_CODES } from '../../../domain/scan/index.js';
+import { SCORES } from '../../../domain/scan/decide/candidates.js';
+import { LABEL_KINDS } from '../../../domain/scan/read/readLabel.js';
+import words from '../../../i18n/en/review.json';
+import { index, officialPlate, scan, type } from './scanning.js';
+
+test('the facts hold what was read, and nothing else', () => {
+  expect(labelFor(scan(officialPlate('NIU KQi2 Pro', 'B1041')), 'b1041')).toStrictEqual({
+    identity: 'confirmed',
+    kind: 'plate',
+    plateNumber: 'B1041',
+    name: 'NIU KQi2 Pro',
+    maxSpeedKmh: 25,
+    year: 2025,
+  });
+});
+
+test.each(['B1999', 'Z0000', 'BU1041'])('the number %s goes with a match by name', (plateNumber) => {
+  const reading = type(`NIU KQi2 Pro ${plateNumber}`);
+  expect(labelFor(reading, 'b1041')).toMatchObject({ identity: 'nameOnly', plateNumber });
+  expect(labelFor(reading, null)).toMatchObject({ identity: 'nameOnly', plateNumber });
+});
+
+test.each([
+  ['a confirmed plate', 'NIU KQi2 Pro B1041'],
+  ['a data sheet', 'Ficha técnica\nMarca NIU\nModelo KQi2 Pro'],
+])("%s is no sister's, nor another brand's", (_, text) => {
+  const identities = ['b1041', 'b1034', 'a1055'].map(
+    (id) => labelFor(scan(text), id).identity === 'mismatch',
+  );
+  expect(identities).toEqual([false, true, true]);
+});
+
+test.each([
+  ['Velocidad máxima: 25 km/h\nMarca y modelo: VELOTRA Urbi 300', 'VELOTRA Urbi 300'],
+  ['MARCA:TRAMUN\nMODELO:Tour Max\nNº SERIE: 4637787577009', 'TRAMUN Tour Max'],
+  [officialPlate('LUMBRE Viento', 'B1222'), 'LUMBRE Viento'],
+  ['Como nuevo\nORBITEC OB500', 'ORBITEC OB500'],
+  ['VELOTRA', 'VELOTRA'],
+  ['Certificado: B1222', 'B1222'],
+  ['350 €\nXiaomi Electric Scooter 5 Max\nComo nuevo', 'Xiaomi Electric Scooter 5 Max'],
+  ['Xiaomi Electric Scooter 4 Pro (2nd Gen)', 'Xiaomi Electric Scooter 4 Pro (2nd Gen)'],
+  ['KuKirin G2 Master', 'KuKirin G2 Master'],
+  ['NIU KQi2 Pro B1041', 'B1041'],
+])('%j is searched for as %j', (text, searchText) => expect(scan(text).searchText).toBe(searchText));
+
+test.each([
+  'Titular:\nNuria Quesada',
+  'Titular: Nuria Quesada\nCertificado: B1222',
+  'Nuria Quesada\nTitular:\nCertificado: B1222',
+  'Titular:\nMarca: Nuria Quesada\nModelo: NIU',
+  'Nombre: Nuria Quesada\nCertificado: B1222',
+  'Nuria Quesada\nCalle Mayor 3',
+  'Nuria Quesada 12345678Z',
+  'NIU KQi2 Pro Nuria Quesada',
+  'CERTIFICADO DE INSCRIPCIÓN\nNuria Quesada\nB1222',
+  'Propietario:\nNuria Quesada Olsson\nPatinete',
+])("the person in %j is in nothing but the reading's text", (scanned) => {
+  const reading = scan(scanned);
+  for (const { text, ...rest } of [reading, type(`${scanned} `, reading)]) {
+    expect(text).toContain('Nuria');
+    expect(JSON.stringify(rest)).not.toMatch(/nuria|quesada|olsson/i);
+  }
+});
+
+test("a certificate number on the line of a person's name is read", () => {
+  expect(scan('Titular: Ana Ejemplo Certificado: B1222').facts.plateNumber).toBe('B1222');
+});
+
+test('a reading is the stronger the more it settles', () => {
+  const texts = ['Hola', 'M 1234 BCD', 'Cecotec', 'Cecotec Y45', 'A1O55', 'B1999', 'Cecotec Y45 A1055'];
+  expect(texts.map((text) => matchFrame(index, text).strength)).toEqual([0, 1, 40, 90, 95, 100, 101]);
+});
+
+test('every code has its words', () => {
+  const { notices, reasons, kinds } = words.review;
+  expect(Object.keys(notices).sort()).toEqual([...NOTICE_CODES].sort());
+  expect(Object.keys(reasons)).toEqual(Object.keys(SCORES));
+  expect(Object.keys(kinds)).toEqual(LABEL_KINDS);
+});
