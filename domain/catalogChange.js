@@ -11,6 +11,7 @@ const SEEN_FIELDS = [
   'model',
   'version',
   'aliases',
+  'factoryCodes',
   'certificateNo',
   'certificateStatus',
   'category',

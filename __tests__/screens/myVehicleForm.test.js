@@ -4,7 +4,7 @@ import { DeviceEventEmitter, Modal, NativeModules, Platform } from 'react-native
 import { listMyVehicles } from '../../db/myVehicles';
 import { toLocalDay } from '../../utils/calendar';
 import { sqliteHooks } from '../support/nativeSqlite';
-import { openFromMore, own, seeNo } from '../support/ownerSteps';
+import { expectRow, openFromMore, own, seeNo } from '../support/ownerSteps';
 import { openTab, see, setUpPhone, tap, type } from '../support/renderApp';
 
 const phone = setUpPhone();
@@ -32,7 +32,8 @@ test('a vehicle saved with only a number is named and answered as that model, an
   expect(await stored()).toMatchObject([
     { nickname: 'Rocinante', vehicleId: null, manualCertificateNo: 'Q9001' },
   ]);
-  await tap(/Rocinante.*Certified scooter.*Zorzal Brisa 2 · Q9001/);
+  await expectRow('Rocinante', /Certified scooter.*Zorzal Brisa 2 · Q9001/);
+  await tap('Rocinante');
   await see('Pass: the model meets the requirements tested');
 });
 

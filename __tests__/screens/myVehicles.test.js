@@ -5,14 +5,14 @@ import { chooseVehicleToCheck } from '../../stores/checkStore';
 import { queryClient } from '../../stores/queryClient';
 import { updateNow } from '../../stores/updateStore';
 import { madeUpBundle, madeUpVehicle } from '../support/madeUpContent';
-import { openFromMore, own, seeNo } from '../support/ownerSteps';
+import { expectRow, openFromMore, own, seeNo } from '../support/ownerSteps';
 import { openSheet, openTab, see, setUpPhone, tap, type } from '../support/renderApp';
 import { relaunch } from '../support/updateScenario';
 
 const phone = setUpPhone();
 
 const [BRISA, RAFAGA] = madeUpBundle().vehicles;
-const seeRow = (name) => screen.findByRole('button', { name });
+const seeButton = (name) => screen.findByRole('button', { name });
 
 async function updateTo(version, vehicles) {
   await phone.project.publish(madeUpBundle({ version, vehicles }));
@@ -24,7 +24,7 @@ async function restart() {
   await relaunch();
   queryClient.clear();
   phone.start();
-  await seeRow('Edit Rocinante');
+  await seeButton('Edit Rocinante');
 }
 
 async function saveFromCheck(clues) {
@@ -33,18 +33,18 @@ async function saveFromCheck(clues) {
   await tap('Save to My vehicles');
   await type('Nickname', 'Rocinante');
   await tap('Save');
-  await seeRow('Edit Rocinante');
+  await seeButton('Edit Rocinante');
 }
 
 test('a doubtful scan is saved as doubtful, until the owner types the number', async () => {
   await phone.open();
   await saveFromCheck({ vehicleId: 'q9001', label: { identity: 'numberUnconfirmed', plateNumber: 'Q9001' } });
-  await seeRow(/Rocinante.*Check the plate/);
+  await expectRow('Rocinante', /Check the plate/);
   await tap('Edit Rocinante');
   await see(/The scan did not prove/);
   await type('Certificate number', 'Q9001');
   await tap('Save');
-  await seeRow(/Rocinante.*Certified scooter/);
+  await expectRow('Rocinante', /Certified scooter/);
 });
 
 test('a saved check keeps its answers and ticks through a restart', async () => {
@@ -60,7 +60,7 @@ test('a saved check keeps its answers and ticks through a restart', async () => 
   expect(await act(listMyVehicles)).toMatchObject([
     { manualCertificateNo: 'Q9003', given: { massKg: 18 }, doneSteps: ['Register', 'Insure'] },
   ]);
-  await tap(/Rocinante.*Certified scooter/);
+  await tap('Rocinante');
   expect(await screen.findAllByRole('checkbox', { checked: true })).toHaveLength(2);
 });
 
@@ -70,7 +70,7 @@ test("Search shows the first few of many, and Check's picker finds any by its ni
   await own({ ...Object.fromEntries(fleet), 'El de Íñigo': { vehicleId: 'q9002' } });
   expect(await see(/^Fleet/)).toHaveLength(3);
   await tap('See all 81');
-  await seeRow('Edit Fleet 3');
+  await seeButton('Edit Fleet 3');
 
   await openTab('Check');
   await tap(/Choose a vehicle/);
@@ -122,7 +122,7 @@ describe('after an update', () => {
     await tap('Save to My vehicles');
     await type('Nickname', '{{before}} $t(common.yes)');
     await updateTo(2, [BRISA, RAFAGA]);
-    await seeRow('Catalog vehicle: Zorzal Pluma · Q9003');
+    await seeButton('Catalog vehicle: Zorzal Pluma · Q9003');
     await tap('Save');
     await see('No longer in the catalog: {{before}} $t(common.yes)');
     expect(await act(listMyVehicles)).toMatchObject([{ vehicleId: null, formerVehicleId: 'q9003' }]);

@@ -10,6 +10,9 @@ import { openTab, tap } from './renderApp';
 
 export const seeNo = (text) => waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
 
+export const expectRow = (nickname, text) =>
+  waitFor(() => expect(screen.getByRole('button', { name: nickname })).toHaveTextContent(text));
+
 export async function openFromMore(name) {
   await openTab('More');
   await tap(name);
