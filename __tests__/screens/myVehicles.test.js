@@ -75,7 +75,7 @@ test("Search shows the first few of many, and Check's picker finds any by its ni
   await openTab('Check');
   await tap(/Choose a vehicle/);
   expect((await see(/^Fleet/)).length).toBeLessThan(30);
-  await type('Nickname, brand, model or certificate', 'inigo');
+  await type('Nickname, model or certificate', 'inigo');
   await tap(/El de Íñigo/);
   await see('Fail: it does not pass this check');
 });

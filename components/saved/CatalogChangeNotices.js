@@ -11,6 +11,7 @@ import { spacing } from '../../theme';
 import { AppText, Notice, Stack, TextButton, Wrap } from '../design-system';
 
 const MOST_SHOWN = 3;
+const MOST_NAMED = 8;
 
 /** Says what updates changed for the saved vehicles, a few notices at a time, until each is dismissed. */
 export function CatalogChangeNotices() {
@@ -33,6 +34,15 @@ export function CatalogChangeNotices() {
   );
 }
 
+function nicknamesOf(t, affected) {
+  const names = affected
+    .slice(0, MOST_NAMED)
+    .map((saved) => saved.nickname)
+    .join(', ');
+  const others = affected.length - MOST_NAMED;
+  return others > 0 ? t('catalogChanges.andOthers', { names, others }) : names;
+}
+
 function ChangeNotice({ kind, before, now, affected }) {
   const { t } = useTranslation();
   const namesOf = useVehicleNames();
@@ -51,7 +61,7 @@ function ChangeNotice({ kind, before, now, affected }) {
     <Notice
       tone={CHANGE_TONES[kind]}
       title={t(`catalogChanges.${kind}.title`, {
-        nickname: affected.map((saved) => saved.nickname).join(', '),
+        nickname: nicknamesOf(t, affected),
       })}
       text={t(`catalogChanges.${kind}.text`, {
         before: nameOf(before),

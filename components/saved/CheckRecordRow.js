@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { resultMark } from '../../domain/answer/tones';
 import { municipalityDisplayName } from '../../domain/municipalityNames';
+import { spacing } from '../../theme';
 import { AnswerWords } from '../answer/AnswerSummary';
 import { AppText, Row, StatusTag, Wrap } from '../design-system';
 
@@ -22,16 +24,15 @@ export function CheckRecordRow({ record }) {
       subtitle={otherNames.join(' · ') || null}
     >
       {answer && <AnswerWords tone={answer.tone} {...answer.wording[i18n.language]} />}
-      <Wrap>
+      <Wrap style={styles.apart}>
+        <AppText variant="caption">{t('check.sections.requirements')}</AppText>
         <StatusTag tone={resultMark(state).tone} label={t(`check.results.${state}`)} />
-        <AppText variant="caption" tone="muted">
-          {t('check.counts', resultSummary)}
-        </AppText>
       </Wrap>
-      <Wrap>
-        <AppText variant="caption" tone="muted">
-          {whenAndWhere.filter(Boolean).join(' · ')}
-        </AppText>
+      <AppText variant="caption" tone="muted">
+        {t('check.counts', resultSummary)}
+      </AppText>
+      <Wrap style={styles.apart}>
+        <AppText variant="caption">{whenAndWhere.filter(Boolean).join(' · ')}</AppText>
         {isVehicleRemoved && (
           <StatusTag tone="muted" icon="trash-outline" label={t('history.vehicleRemoved')} />
         )}
@@ -39,3 +40,7 @@ export function CheckRecordRow({ record }) {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  apart: { marginTop: spacing.xs },
+});

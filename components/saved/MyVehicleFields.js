@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { NO_NUMBER } from '../../domain/answer/identity';
 import { findById } from '../../domain/catalog';
 import { MAX_NICKNAME_LENGTH, MAX_NOTES_LENGTH, typedNumberDiffers } from '../../domain/myVehicleForm';
 import { useCatalogVehicles } from '../../hooks/useMyVehicles';
@@ -94,7 +95,7 @@ export function MyVehicleFields({ control, vehicle, today }) {
       <FormTextField
         control={control}
         name="manualCertificateNo"
-        hint={t('saved.numberHint')}
+        hint={t(vehicle.given.plateNumber === NO_NUMBER ? 'saved.noNumberHint' : 'saved.numberHint')}
         autoCapitalize="characters"
         autoCorrect={false}
       />

@@ -111,8 +111,9 @@ async function editingInTwoTabs({ phone, words, stop, back }) {
   await back();
   await phone.tab(tabs.More);
   await stop('my-vehicle-deleted-with-edits', phone.button(saved.saveAsNew));
-  await back();
-  await phone.tap(saved.discard.yes);
+  await phone.field(saved.fields.notes).fill('');
+  await stop('my-vehicle-deleted', phone.button(saved.deleted.back));
+  await phone.tap(saved.deleted.back);
   await back();
 }
 
