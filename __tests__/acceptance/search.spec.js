@@ -28,7 +28,7 @@ test('the catalog mounts only the rows near the view while it is scrolled', asyn
     await phone.page.waitForTimeout(150);
     expect(await phone.page.locator('img').count()).toBeLessThan(40);
   }
-  await expect(phone.row('Bogist').first()).toBeAttached();
+  await expect(phone.row('Cecotec Bongo').first()).toBeAttached();
 });
 
 test('a query that was used comes back as a recent one after a restart', async ({ open }) => {
@@ -52,7 +52,7 @@ test('Advanced takes a decimal comma, explains a reversed range, and can be clea
   await phone.field('Max speed (km/h): From').fill('25,5');
   await phone.field('Max speed (km/h): To').fill('20');
   await phone.tap('Apply');
-  await expect(phone.text(/“From” is greater than “To”/)).toBeVisible();
+  await expect(phone.text(/^“From” is greater than “To”/)).toBeVisible();
 
   await phone.field('Max speed (km/h): To').fill('');
   await phone.tap('Apply');

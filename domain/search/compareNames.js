@@ -27,12 +27,15 @@ function costOfLacking(term) {
 
 const bitsOf = (terms, holds) => terms.reduce((bits, term, at) => (holds(term) ? bits | (1 << at) : bits), 0);
 
+const countBits = (bits) => (bits === 0 ? 0 : 1 + countBits(bits & (bits - 1)));
+
 /** Within a brand, one term in common will do. Across brands, a "Pro" or a "2" in common means nothing. */
 function entriesWorthComparing({ terms, namesBrand, hasStrangeWord }, readings, shelf) {
   const needed = bitsOf(terms, ({ isNeeded }) => isNeeded);
   const counted = needed || bitsOf(terms, ({ text }) => namesBrand || !isShopWord(text));
   const enough = namesBrand ? counted : bitsOf(terms, ({ text }) => isDistinctive(text));
   const numbers = bitsOf(terms, ({ text }) => hasDigit(text));
+  const halfTheTerms = countBits(counted) / 2;
 
   const shared = new Int32Array(shelf.entries.length);
   const positions = [];
@@ -46,7 +49,8 @@ function entriesWorthComparing({ terms, namesBrand, hasStrangeWord }, readings, 
   }
   const alike = positions.filter((position) => {
     const bits = shared[position];
-    return bits & enough || (bits & numbers && bits & ~numbers) || (bits === counted && !hasStrangeWord);
+    const sharesCode = bits & numbers && bits & ~numbers && countBits(bits) >= halfTheTerms;
+    return bits & enough || sharesCode || (bits === counted && !hasStrangeWord);
   });
   return Array.from(Int32Array.from(alike).sort(), (position) => shelf.entries[position]);
 }

@@ -2,6 +2,7 @@ import { isShopWord } from './shopWords.js';
 import { meantBy } from './typos.js';
 
 const MAX_BRAND_WORDS = 3;
+const SHORTEST_WITH_TWO_SLIPS = 7;
 const SHORTEST_RUN_IN_BRAND = 5;
 // A brand comes early in a title, and looking for slips is the slow part of reading one.
 const WORDS_TRIED_FOR_SLIPS = 3;
@@ -25,7 +26,7 @@ function hiddenBrand(word, byBrandName) {
     if (byBrandName.has(word.slice(0, length)))
       return { name: word.slice(0, length), rest: word.slice(length) };
   }
-  const [name] = meantBy(word, byBrandName);
+  const [name] = meantBy(word, byBrandName, word.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2);
   return name ? { name } : null;
 }
 

@@ -29,7 +29,8 @@ export function readingsOf({ terms, namesBrand }, known) {
   const add = (term, bits, how) =>
     readings.set(term, [...(readings.get(term) ?? []), { bits, how, cost: COSTS[how] }]);
   const last = terms.findLastIndex(({ isNeeded }) => isNeeded);
-  const isLoneCharacter = !namesBrand && terms.length === 1 && terms[0].text.length === 1;
+  const isLoneCharacter =
+    !namesBrand && terms.findIndex(({ isNeeded }) => isNeeded) === last && terms[last]?.text.length === 1;
 
   terms.forEach(({ text, isNeeded }, at) => {
     const bit = 1 << at;

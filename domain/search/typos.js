@@ -1,21 +1,20 @@
-const SHORTEST_MENDED = 5;
-const SHORTEST_WITH_TWO_SLIPS = 8;
+import { hasDigit } from './terms.js';
 
-const sortedLetters = (word) => [...word].sort().join('');
+const SHORTEST_WORD = 4;
+// By the number of slips. In a shorter name, one letter makes another model.
+const SHORTEST_KEY = { 1: 5, 2: 8 };
 
 export const startsAKey = (text, map) => !map.atPrefix(text).keys().next().done;
 
-/**
- * The keys of a MiniSearch map that a word may be a slip for. Short keys are left alone, since one letter makes
- * another model of them, unless two letters have only changed places.
- */
-export function meantBy(word, map) {
-  if (word.length < SHORTEST_MENDED - 1 || /\d/.test(word)) return [];
-  const isSlip = (key, distance) =>
-    key.length >= (distance === 1 ? SHORTEST_MENDED : SHORTEST_WITH_TWO_SLIPS) ||
-    sortedLetters(key) === sortedLetters(word);
-  return [...map.fuzzyGet(word, 2)]
-    .filter(([key, [, distance]]) => isSlip(key, distance))
-    .sort(([, [, left]], [, [, right]]) => left - right)
-    .map(([key]) => key);
+const withLettersSwapped = (word) =>
+  [...word.slice(1)].map((letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
+
+/** The keys of a MiniSearch map that a word may be a slip for, likeliest first. */
+export function meantBy(word, map, maxSlips = 1) {
+  if (word.length < SHORTEST_WORD || hasDigit(word)) return [];
+  const near = [...map.fuzzyGet(word, maxSlips)]
+    .map(([key, [, slips]]) => ({ key, slips }))
+    .filter(({ key, slips }) => key.length >= SHORTEST_KEY[slips])
+    .sort((left, right) => left.slips - right.slips);
+  return [...withLettersSwapped(word).filter((swapped) => map.has(swapped)), ...near.map(({ key }) => key)];
 }
