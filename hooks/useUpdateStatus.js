@@ -18,3 +18,6 @@ export function useUpdateStatus() {
 
 /** When the installed content was last found to be the newest, or null. */
 export const useLastCheckAt = () => useUpdateStore(({ lastCheckAt }) => lastCheckAt);
+
+/** Whether the running update has accepted a manifest, which makes the last try's failure old news. */
+export const hasFoundContent = (phase) => phase !== 'idle' && phase !== 'checking';

@@ -8,7 +8,7 @@ import { UpdateButton } from '../components/updates/UpdateButton';
 import { UpdateFailureNotice } from '../components/updates/UpdateFailureNotice';
 import { REQUIRED_TABLES } from '../domain/bundle/format';
 import { useContent } from '../hooks/useContent';
-import { useUpdateStatus } from '../hooks/useUpdateStatus';
+import { hasFoundContent, useUpdateStatus } from '../hooks/useUpdateStatus';
 
 function changesText(t, counts) {
   const parts = Object.entries(counts).filter(([, total]) => total > 0);
@@ -39,7 +39,7 @@ export default function DataStatusScreen() {
       {phase === 'idle' && outcome && !failure && (
         <Notice tone="success" title={t(`updates.outcomes.${outcome}`)} />
       )}
-      <UpdateFailureNotice bundle={bundle} />
+      {!hasFoundContent(phase) && <UpdateFailureNotice bundle={bundle} />}
       <DataAgeNotice />
       <CatalogChangeNotices />
       <SectionHeader title={t('updates.onDevice')} />

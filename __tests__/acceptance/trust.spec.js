@@ -29,7 +29,8 @@ test('an unsigned, a forged and a replayed manifest are each refused, with the r
   ]) {
     await project.put(MANIFEST_OBJECT, JSON.stringify(manifest));
     await phone.tap('Update now');
-    await expect(phone.text(reason)).toBeVisible();
+    await expect(phone.page.getByRole('alert').and(phone.reachable)).toHaveText(reason);
+    await expect(phone.text(/^Update failed/).locator('..')).toHaveText(reason);
     await expect(phone.text('Bundle version').locator('..')).toHaveText('Bundle version2');
   }
 });

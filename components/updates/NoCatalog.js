@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateStatus } from '../../hooks/useUpdateStatus';
+import { hasFoundContent, useUpdateStatus } from '../../hooks/useUpdateStatus';
 import { EmptyState, LoadingState, ScrollPage } from '../design-system';
 import { failureReason } from './failureReason';
 import { UpdateButton } from './UpdateButton';
@@ -10,9 +10,8 @@ import { UpdateProgress } from './UpdateProgress';
 export function NoCatalog() {
   const { t } = useTranslation();
   const { phase, failure } = useUpdateStatus();
-  // A failure stays in view while a retry only knocks at the server, so that the screen does not flicker.
-  const isUnderWay = phase !== 'idle' && !(failure && phase === 'checking');
-  if (isUnderWay) {
+  // A failure stays in view while a retry is only checking, so that the screen does not flicker.
+  if (hasFoundContent(phase) || (phase === 'checking' && !failure)) {
     const hasArrived = phase === 'verifying' || phase === 'applying';
     return (
       <ScrollPage>
