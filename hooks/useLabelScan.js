@@ -50,7 +50,7 @@ export function useCameraFrames({ state, send }, camera, preview) {
   useEffect(() => () => send({ type: 'cameraClosed' }), [index, send]);
 }
 
-/** The Scan screen's `state`, and `send` for the events of domain/picture/scanState.js. A finished scan opens its review. */
+/** The scan's `state`, and `send` for the events of domain/picture/scanState.js. Opens the review when done. */
 export function useLabelScan() {
   const navigation = useNavigation();
   const openReview = useOpenReview();
@@ -66,10 +66,14 @@ export function useLabelScan() {
   });
   useEffect(() => onEnter(state.name), [state.name]);
   useEffect(() => navigation.addListener('blur', () => send({ type: 'screenLeft' })), [navigation]);
-  useEffect(
-    () => navigation.getParent().addListener('blur', () => send({ type: 'restarted' })),
-    [navigation],
-  );
+  useEffect(() => {
+    const tab = navigation.getParent();
+    const removers = [
+      tab.addListener('blur', () => send({ type: 'restarted' })),
+      tab.addListener('focus', () => navigation.isFocused() && send({ type: 'arrived' })),
+    ];
+    return () => removers.forEach((remove) => remove());
+  }, [navigation]);
 
   function choosePhoto() {
     send({ type: 'pickerOpened' });

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { TEST_BUILD_FOLDER } from '../../dev/expo.js';
+import { LOCAL_KEYS } from '../../dev/localKeys.js';
 import { expect, test } from './fixtures.js';
 
 function readExport(platform, extension) {
@@ -15,13 +16,15 @@ for (const platform of ['android', 'ios', 'web']) {
     const code = readExport(platform, /\.(js|hbc)$/).join();
     const holds = (text) => code.includes(text);
     expect(holds(process.env.EXPO_PUBLIC_SUPABASE_KEY)).toBe(true);
-    expect([process.env.SUPABASE_SECRET_KEY, 'SUPABASE_SECRET_KEY'].filter(holds)).toEqual([]);
+    expect(holds(LOCAL_KEYS.EXPO_PUBLIC_CONTENT_PUBLIC_KEYS)).toBe(true);
+    const secrets = [process.env.SUPABASE_SECRET_KEY, LOCAL_KEYS.CONTENT_SIGNING_KEY.slice(-64)];
+    expect([...secrets, 'SUPABASE_SECRET_KEY', 'CONTENT_SIGNING_KEY'].filter(holds)).toEqual([]);
 
     const sources = readExport(platform, /\.map$/).flatMap((map) => JSON.parse(map).sources);
     const sourcesLike = (pattern) => sources.filter((source) => pattern.test(source));
     expect(sourcesLike(/^\/screens\//)).not.toEqual([]);
     expect(sourcesLike(/^\/(dev|__tests__|publisher|content|supabase|scripts|plugins)\//)).toEqual([]);
-    expect(sourcesLike(/tesseract/).length > 0).toBe(platform === 'web');
+    expect(sourcesLike(/^\/services\/paddle\//).length > 0).toBe(platform === 'web');
     expect(sourcesLike(/ml-kit/).length > 0).toBe(platform !== 'web');
   });
 }

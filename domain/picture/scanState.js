@@ -92,6 +92,8 @@ function afterFrame(state, { index, frame }) {
 
 const TRANSITIONS = {
   restarted: (state) => afresh(state),
+  // Unlike going back, coming from another tab asks for a scan, even of the same label.
+  arrived: (state) => ({ ...state, reviewed: null }),
   // Another shape is another label of the vehicle, even with the same number on it.
   shapeChosen: (state, { shape }) => afresh(state, { shape, reviewed: null }),
   downloaded: (state, { share }) => (share === state.download ? state : { ...state, download: share }),
