@@ -15,12 +15,14 @@ function schemaOf(schema, value) {
 /** The schema of an object's field, a list's item or a map's value. */
 const partOf = (schema, key) => schema?.entries?.[key] ?? schema?.item ?? schema?.value ?? schema?.rest;
 
-/** The value and everything inside it, as `{ path, value, schema }`. */
-export function* walk(declared, value, path = []) {
+/** The value and everything inside it that is not null, as `{ path, value, schema }`. */
+export function valuesIn(declared, value, path = [], found = []) {
   const schema = schemaOf(declared, value);
-  yield { path, value, schema };
-  if (!isObject(value)) return;
-  for (const [key, inner] of Object.entries(value)) yield* walk(partOf(schema, key), inner, [...path, key]);
+  found.push({ path, value, schema });
+  for (const [key, inner] of isObject(value) ? Object.entries(value) : []) {
+    if (inner !== null) valuesIn(partOf(schema, key), inner, [...path, key], found);
+  }
+  return found;
 }
 
 /** The fields of an object that its `translations` may hold. */

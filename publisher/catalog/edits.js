@@ -20,8 +20,7 @@ export const section = (title, lines) => `${title}: ${lines.length}\n${indented(
  * @param {CatalogEdit[]} edits
  */
 export function prepareEdits(folder, files, edits) {
-  const { file } = files.vehicles;
-  const document = files.vehicles.document.clone();
+  const { file, document } = files.vehicles;
   const { contents } = document;
   const places = new Map();
   const removed = new Set();

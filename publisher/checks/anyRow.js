@@ -1,5 +1,4 @@
-import { ROW_SCHEMAS } from '../../domain/bundle/tables/index.js';
-import { translatableFields, walk } from '../rowSchemas.js';
+import { translatableFields } from '../rowSchemas.js';
 
 const EDITOR_ONLY_FIELDS = { vehicles: ['use'] };
 // verifiedAt, updatedAt, publishedAt and their like say when something happened.
@@ -25,8 +24,8 @@ export function* unknownFields({ table, written, row }) {
   }
 }
 
-export function* futureDates({ table, row, today }) {
-  for (const { path, value } of walk(ROW_SCHEMAS[table], row)) {
+export function* futureDates({ values, today }) {
+  for (const { path, value } of values) {
     const day = PAST_EVENT.test(path.at(-1)) && /^\d{4}-\d\d-\d\d/.exec(value)?.[0];
     if (day && day > today) yield [path.join('.'), `${day} is in the future`];
   }
@@ -34,9 +33,9 @@ export function* futureDates({ table, row, today }) {
 
 const isFilled = (value) => (value ?? '').length !== 0;
 
-export function* missingTranslations({ table, row }) {
-  for (const { path, value, schema } of walk(ROW_SCHEMAS[table], row)) {
-    for (const field of value ? translatableFields(schema) : []) {
+export function* missingTranslations({ values }) {
+  for (const { path, value, schema } of values) {
+    for (const field of translatableFields(schema)) {
       const [hasEnglish, hasSpanish] = [value[field], value.translations?.es?.[field]].map(isFilled);
       if (hasSpanish && !hasEnglish) yield [[...path, field].join('.'), 'The English text is missing'];
       if (hasEnglish && !hasSpanish) {

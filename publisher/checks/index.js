@@ -1,13 +1,24 @@
-// What the app would accept but we must not publish. Each check yields `[field, detail]` for one row, from
-// `{ table, written, row, bundle, today }`: the row as written, the same row validated, and its whole bundle.
+// What the app would accept but we must not publish. Each check takes a `CheckedRow`, and yields `[field, detail]`.
 import { CONTENT_TABLES } from '../../domain/bundle/format.js';
+import { ROW_SCHEMAS } from '../../domain/bundle/tables/index.js';
 import { legalDay } from '../../domain/check/legalDay.js';
 import { answerProblems } from '../answerChecks.js';
 import { misnamedTownFaults } from '../municipalityRows.js';
+import { valuesIn } from '../rowSchemas.js';
 import { futureDates, missingTranslations, unknownFields } from './anyRow.js';
 import { firstReleaseFaults } from './firstRelease.js';
 import { oversizeFields, oversizeTables } from './sizes.js';
 import { tableFaults } from './tables.js';
+
+/**
+ * @typedef {object} CheckedRow
+ * @property {string} table
+ * @property {object} written The row as it was written.
+ * @property {object} row The same row, validated.
+ * @property {{ path: string[], value: *, schema: object }[]} values Everything in `row`, at any depth.
+ * @property {object} bundle
+ * @property {string} today
+ */
 
 const BUNDLE_CHECKS = [unknownFields, futureDates, oversizeFields, firstReleaseFaults];
 
@@ -19,9 +30,11 @@ const problemsIn = (table, rows, faultsOf) =>
 function problemsFrom(checks, writtenTables, bundle) {
   const today = legalDay(new Date());
   const rowProblems = CONTENT_TABLES.flatMap((table) =>
-    problemsIn(table, writtenTables[table] ?? [], (written, index) =>
-      checks.flatMap((check) => [...check({ table, written, row: bundle[table][index], bundle, today })]),
-    ),
+    problemsIn(table, writtenTables[table] ?? [], (written, index) => {
+      const row = bundle[table][index];
+      const checked = { table, written, row, values: valuesIn(ROW_SCHEMAS[table], row), bundle, today };
+      return checks.flatMap((check) => [...check(checked)]);
+    }),
   );
   return [...oversizeTables(bundle), ...rowProblems];
 }

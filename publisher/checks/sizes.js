@@ -2,8 +2,6 @@
 import MarkdownIt from 'markdown-it';
 
 import { CONTENT_TABLES } from '../../domain/bundle/format.js';
-import { ROW_SCHEMAS } from '../../domain/bundle/tables/index.js';
-import { walk } from '../rowSchemas.js';
 
 const MAX_ROWS = { vehicles: 20_000, municipalities: 10_000 };
 const MAX_OTHER_ROWS = 1000;
@@ -45,8 +43,8 @@ function textExcess(text, path) {
   );
 }
 
-export function* oversizeFields({ table, row }) {
-  for (const { path, value } of walk(ROW_SCHEMAS[table], row)) {
+export function* oversizeFields({ values }) {
+  for (const { path, value } of values) {
     if (Array.isArray(value) && value.length > MAX_LIST_ITEMS) {
       yield [path.join('.'), `It has ${value.length} items, and the limit is ${MAX_LIST_ITEMS}`];
     }
