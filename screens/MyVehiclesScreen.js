@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, ListPage, PendingQuery, PillButton, Stack } from '../components/design-system';
 import { CatalogChangeNotices } from '../components/saved/CatalogChangeNotices';
 import { SavedVehicleRow } from '../components/saved/SavedVehicleRow';
+import { DataAgeNotice } from '../components/updates/DataAgeNotice';
 import { useMyVehicles } from '../hooks/useMyVehicles';
 import { useOpenSaved } from '../hooks/useOpenSaved';
 
@@ -25,6 +26,7 @@ export default function MyVehiclesScreen({ navigation }) {
             icon="add"
             onPress={() => navigation.navigate('MyVehicleForm', { clues: {} })}
           />
+          {query.data.length > 0 && <DataAgeNotice />}
         </Stack>
       }
       ListEmptyComponent={

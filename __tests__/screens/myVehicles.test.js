@@ -72,9 +72,11 @@ test("Search shows the first few of many, and Check's picker finds any by its ni
   await tap('See all 81');
   await seeButton('Edit Fleet 3');
 
-  await openTab('Check');
-  await tap(/Choose a vehicle/);
+  await tap('Fleet 3');
+  await see('Pass: the model meets the requirements tested');
+  await tap('Fleet 3');
   expect((await see(/^Fleet/)).length).toBeLessThan(30);
+  await seeButton('My scooter is not listed');
   await type('Nickname, model or certificate', 'inigo');
   await tap(/El de Íñigo/);
   await see('Fail: it does not pass this check');

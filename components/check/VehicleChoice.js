@@ -5,9 +5,9 @@ import { searchSavedVehicles } from '../../domain/savedVehicle';
 import { useCheckedNames } from '../../hooks/useCheckedNames';
 import { useMyVehicles } from '../../hooks/useMyVehicles';
 import { useOpenCheck } from '../../hooks/useOpenTab';
+import { useSavedNames } from '../../hooks/useSavedNames';
 import { NotListedButton } from '../answer/NotListedButton';
-import { Row } from '../design-system';
-import { SavedVehicleRow } from '../saved/SavedVehicleRow';
+import { Icon, Row } from '../design-system';
 import { VehicleResults } from '../search/VehicleResults';
 import { VehiclePhoto } from '../vehicle/VehiclePhoto';
 import { PickerSheet } from '../vehicle/VehiclePicker';
@@ -37,15 +37,23 @@ export function VehicleChoice({ clues }) {
 function CheckPicker({ onClose }) {
   const { t } = useTranslation();
   const myVehicles = useMyVehicles().data ?? [];
+  const namesOf = useSavedNames();
   const openCheck = useOpenCheck();
 
   function choose(clues) {
     onClose();
     openCheck(clues);
   }
-  const chooseSaved = (id) => choose({ myVehicleId: id });
   const chooseListed = ({ id }) => choose({ vehicleId: id });
-  const renderSaved = (saved) => <SavedVehicleRow saved={saved} onPick={chooseSaved} />;
+  const renderSaved = (saved) => (
+    <Row
+      standalone
+      title={saved.nickname}
+      subtitle={namesOf(saved).line}
+      trailing={<Icon name="bookmark" tone="primary" />}
+      onPress={() => choose({ myVehicleId: saved.id })}
+    />
+  );
 
   return (
     <PickerSheet

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMyVehicles } from '../../hooks/useMyVehicles';
 import { useOpenSaved } from '../../hooks/useOpenSaved';
 import { SectionHeader, Stack, TextButton } from '../design-system';
+import { DataAgeNotice } from '../updates/DataAgeNotice';
 import { CatalogChangeNotices } from './CatalogChangeNotices';
 import { SavedVehicleRow } from './SavedVehicleRow';
 
@@ -18,6 +19,7 @@ export function SavedVehiclesSection() {
     <Stack>
       <CatalogChangeNotices />
       <SectionHeader title={t('titles.MyVehicles')} />
+      <DataAgeNotice />
       {myVehicles.slice(0, MOST_SHOWN).map((saved) => (
         <SavedVehicleRow key={saved.id} saved={saved} onPick={open.check} onEdit={open.form} />
       ))}
