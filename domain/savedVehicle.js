@@ -69,9 +69,10 @@ export function modelOfSaved(saved, vehicles) {
 
 function untoldChange(saved, vehicles) {
   const { byLink, byNumber } = currentEntries(saved, vehicles);
-  return (
-    changeBetween(saved.seenEntries.byLink, byLink) ?? changeBetween(saved.seenEntries.byNumber, byNumber)
-  );
+  const ofLink = changeBetween(saved.seenEntries.byLink, byLink);
+  const ofNumber = changeBetween(saved.seenEntries.byNumber, byNumber);
+  // The entry that the vehicle now stands for comes first.
+  return byLink ? (ofLink ?? ofNumber) : (ofNumber ?? ofLink);
 }
 
 /** Each `CatalogChange` that the owner has not seen yet, once, with the saved vehicles `affected` by it. */

@@ -70,6 +70,7 @@ describe('what an update changed', () => {
     ['status', LINKED, UNLISTED, { ...UNLISTED, certificateStatus: 'none' }],
     ['number', LINKED, {}, { certificateNo: 'Q9007' }],
     ['otherModel', BY_NUMBER, {}, { id: 'other' }],
+    ['otherModel', { ...LINKED, ...BY_NUMBER }, {}, { id: 'other' }],
     ['notVmp', LINKED, UNLISTED, { ...UNLISTED, category: 'other' }],
     ['vmp', LINKED, { ...UNLISTED, category: 'other' }, UNLISTED],
   ])('%s is told (%#)', (kind, clues, before, after) => {

@@ -67,7 +67,7 @@ export function MyVehicleForm({ vehicle, isDeleted = false, onAdded }) {
       {writes.some((write) => write.isError) && <Notice tone="error" text={t('saved.writeFailed')} />}
       <PillButton
         label={t(isDeletedElsewhere ? 'saved.saveAsNew' : 'saved.save')}
-        busy={adding.isPending || updating.isPending}
+        busy={adding.isPending || updating.isPending || isDone}
         onPress={() => submit(save)}
       />
       {!isNew && !isDirty && (

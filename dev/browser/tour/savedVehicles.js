@@ -119,7 +119,7 @@ async function editingInTwoTabs({ phone, words, stop, back }) {
 
 async function history({ phone, words, stop, back }) {
   await phone.row(words.titles.CheckHistory).click();
-  await stop('history', phone.text(words.history.vehicleRemoved));
+  await stop('history', phone.text(words.history.vehicleRemoved).first());
   await phone.tap(words.history.clear);
   await stop('history-clear', phone.button(words.history.confirmClear.yes));
   await phone.tap(words.history.confirmClear.yes);
