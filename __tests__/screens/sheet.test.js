@@ -16,7 +16,7 @@ test('the sheet marks gaps, unofficial figures, guaranteed equipment and an unda
   await phone.open(madeUpBundle({ vehicles: [vehicle] }));
   await openSheet('Brisa 2');
   await see('undated source');
-  await see('possibly sold as Brisa City');
+  await see(/possibly sold as Brisa City/i);
   await see('Personal transport');
   await see(DISCLAIMER);
   expect(screen.getAllByText('unofficial')).toHaveLength(4);

@@ -1,6 +1,7 @@
-import { certifiedListDate, findById, vehicleName } from '../catalog.js';
+import { certifiedListDate, findById } from '../catalog.js';
 import { isForUncertified } from '../check/chooseRules.js';
 import { hasEnded, isUpcoming } from '../check/legalDay.js';
+import { knownName } from '../search/knownName.js';
 import { limitsOf } from './limits.js';
 import { situationOf, SITUATIONS } from './situations.js';
 
@@ -48,7 +49,7 @@ export function answerFor({ subject, requirements, conditions }, content, day) {
     ruleIds: reasons(sentence, conditions, content, day).map(({ id }) => id),
     values: {
       number,
-      model: model && vehicleName(model),
+      model: model && knownName(model, content.brands).title,
       speed: subject.figures.maxSpeedKmh,
       speedLimit: subject.speedLimit,
       listDate: certifiedListDate(content.vehicles),
