@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -36,8 +36,14 @@ export default function CheckScreen({ navigation }) {
   const requirements = useRef(null);
   const municipal = useRef(null);
 
-  const scrollTo = (section) =>
-    section.current?.measureLayout(top.current, (_x, y) => page.current.scrollTo({ y }));
+  const [jump, setJump] = useState(null);
+  const scrollTo = (section) => setJump({ section, choiceCount });
+
+  // A quick tap can ask for a section before it has been drawn.
+  useEffect(() => {
+    if (!showsDetails || jump?.choiceCount !== choiceCount) return;
+    jump.section.current?.measureLayout(top.current, (_x, y) => page.current?.scrollTo({ y }));
+  }, [jump, choiceCount, showsDetails]);
 
   if (!content) return <NoCatalog />;
   return (

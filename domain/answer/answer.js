@@ -29,6 +29,12 @@ function reasons(sentence, { restrictions }, { rules }, day) {
   return sentence.ruleIds.map((id) => findById(rules, id)).filter((rule) => rule && !hasEnded(rule, day));
 }
 
+/** The name that people know, unless that is only reported: a sentence states it as a fact. */
+function sureName(vehicle, brands) {
+  const aliases = vehicle.aliases.filter(({ confirmed }) => confirmed);
+  return knownName({ ...vehicle, aliases }, brands).title;
+}
+
 /** @returns {Answer} */
 export function answerFor({ subject, requirements, conditions }, content, day) {
   const limits = limitsOf(content);
@@ -49,7 +55,7 @@ export function answerFor({ subject, requirements, conditions }, content, day) {
     ruleIds: reasons(sentence, conditions, content, day).map(({ id }) => id),
     values: {
       number,
-      model: model && knownName(model, content.brands).title,
+      model: model && sureName(model, content.brands),
       speed: subject.figures.maxSpeedKmh,
       speedLimit: subject.speedLimit,
       listDate: certifiedListDate(content.vehicles),
