@@ -1,25 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { findById } from '../../domain/catalog';
+import { findById, isCertified } from '../../domain/catalog';
 import { useContent } from '../../hooks/useContent';
 import { AnswerSummary } from '../answer/AnswerSummary';
-import { AppText, TextButton } from '../design-system';
+import { AppText, TextButton, Wrap } from '../design-system';
 import { VehicleRow } from '../vehicle/VehicleRow';
 import { HighlightedText } from './HighlightedText';
 
-const POSSIBLE_MATCHES_SHOWN = 3;
+const CLOSE_SCORE = 10;
+const CLOSE_MATCHES_SHOWN = 3;
 
-function MatchRow({ match, text, withAnswer }) {
+function MatchRow({ match, text, isClearBest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { vehicles } = useContent();
   const { vehicleId, score, reason, label, highlights } = match;
+  const vehicle = findById(vehicles, vehicleId);
+  // For a listed model that is not confirmed, the tag already gives the whole answer.
+  const withAnswer = label.identity === 'confirmed' || (isClearBest && !isCertified(vehicle));
   return (
     <VehicleRow
-      vehicle={findById(vehicles, vehicleId)}
+      vehicle={vehicle}
       label={label}
       onPick={() => navigation.navigate('VehicleSheet', { id: vehicleId, label })}
     >
@@ -32,11 +36,13 @@ function MatchRow({ match, text, withAnswer }) {
   );
 }
 
-/** The ranked matches. The weaker ones are folded away, and under a certain match all the others are. */
-export function ReadingMatches({ reading: { text, confident, matches, notices } }) {
+/** The ranked matches, with the weaker ones folded away behind a link. `children` are further links. */
+export function ReadingMatches({ reading: { text, confident, matches, notices }, children }) {
   const { t } = useTranslation();
   const [isUnfolded, setIsUnfolded] = useState(false);
-  const leading = matches.slice(0, confident ? 1 : POSSIBLE_MATCHES_SHOWN);
+  const leading = matches
+    .filter(({ score }) => score >= matches[0].score - CLOSE_SCORE)
+    .slice(0, confident ? 1 : CLOSE_MATCHES_SHOWN);
   const folded = matches.slice(leading.length);
   const clearBest =
     notices.length === 0 && matches[0].score > (matches[1]?.score ?? 0) && matches[0].reason !== 'brandOnly'
@@ -44,22 +50,29 @@ export function ReadingMatches({ reading: { text, confident, matches, notices } 
       : null;
   const renderMatch = (match) => (
     <View key={match.vehicleId} testID={`match-${match.vehicleId}`}>
-      <MatchRow match={match} text={text} withAnswer={match === clearBest} />
+      <MatchRow match={match} text={text} isClearBest={match === clearBest} />
     </View>
   );
   return (
     <>
       {leading.map(renderMatch)}
-      {folded.length > 0 && (
-        <TextButton
-          label={t('review.weakerMatches', { count: folded.length })}
-          icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
-          aria-expanded={isUnfolded}
-          testID="more-matches"
-          onPress={() => setIsUnfolded(!isUnfolded)}
-        />
-      )}
+      <Wrap style={styles.links}>
+        {folded.length > 0 && (
+          <TextButton
+            label={t('review.weakerMatches', { count: folded.length })}
+            icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
+            aria-expanded={isUnfolded}
+            testID="more-matches"
+            onPress={() => setIsUnfolded(!isUnfolded)}
+          />
+        )}
+        {children}
+      </Wrap>
       {isUnfolded && folded.map(renderMatch)}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { justifyContent: 'space-between', rowGap: 0 },
+});

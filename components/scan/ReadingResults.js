@@ -8,6 +8,7 @@ import { searchScannedText } from '../../stores/searchStore';
 import { AnswerSummary } from '../answer/AnswerSummary';
 import { NotListedButton } from '../answer/NotListedButton';
 import { Announcement, AppText, Notice, PillButton, Row, SectionHeader, TextButton } from '../design-system';
+import { DataAgeNotice } from '../updates/DataAgeNotice';
 import { listName } from '../vehicle/vehicleWording';
 import { ReadingMatches } from './ReadingMatches';
 
@@ -50,23 +51,32 @@ export function ReadingResults({ reading, isTyped }) {
   }));
   const best = isFound && namesOf(findById(vehicles, matches[0].vehicleId)).title;
   const outcome = t(confident ? 'review.announceSure' : 'review.announce', { count: matches.length, best });
-  const SearchButton = isFound ? TextButton : PillButton;
 
   function search() {
     searchScannedText(searchText);
     openTab('Search');
   }
+  const toSearch = { label: t('review.openSearch'), icon: 'search', onPress: search };
   return (
     <>
       <Announcement message={[...warnings.map(({ title }) => title), outcome].join('. ')} />
       {warnings.map((words) => (
         <Notice key={words.title} tone="warning" {...words} />
       ))}
+      <DataAgeNotice />
       {isFound && !isTyped && (
         <SectionHeader title={t(confident ? 'review.identified' : 'review.possible')} />
       )}
-      {isFound ? <ReadingMatches reading={reading} /> : <NotFound reading={reading} />}
-      <SearchButton label={t('review.openSearch')} icon="search" onPress={search} />
+      {isFound ? (
+        <ReadingMatches reading={reading}>
+          <TextButton {...toSearch} />
+        </ReadingMatches>
+      ) : (
+        <>
+          <NotFound reading={reading} />
+          <PillButton {...toSearch} />
+        </>
+      )}
       {!confident && <NotListedButton label={facts} />}
     </>
   );

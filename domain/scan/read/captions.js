@@ -7,10 +7,11 @@ import { lineAround, overlap, shapeOf, textAt } from '../page.js';
  */
 const CAPTION_WORDS = {
   person:
-    'titular propietario apellidos solicitante comprador vendedor cliente domicilio firmado inscripcion dni nie owner holder surname applicant customer buyer seller',
+    'titular propietario apellidos solicitante comprador vendedor cliente domicilio firmado dni nie owner holder surname applicant customer buyer seller',
   refused: 'negativo negative desfavorable denegado rechazado refused rejected',
   granted: 'positivo positive favorable',
   result: 'resultado result',
+  registration: 'inscripcion registration',
   certificate: 'certificado certificacion certificate certification cert homologacion homologado approval',
   part: 'bateria battery cargador charger adapter adaptador neumaticos llantas',
   maker: 'fabricante fabricado manufacturer manufactured importador importer laboratorio madein',
@@ -62,6 +63,7 @@ const USUAL_CAPTIONS = [
 const LINK = '(?:del?|la|en|of|in|and|n[or]?|[oy])';
 const LINK_WORD = new RegExp(`^${LINK}{1,2}$`);
 const JOINS_CAPTION_WORDS = new RegExp(`^[ ./(]*(?:${LINK}[ .]*){0,2}$`);
+const ON_EVERY_PLATE = ['brand', 'model', 'serial', 'speed', 'plain'];
 const LETTER = /[a-z]/;
 /** A caption longer than this is no accident, even inside a run of letters. */
 const UNMISTAKABLE_FIT = 5;
@@ -82,7 +84,8 @@ function isCaptionWord(folded, hit) {
   if (fit > UNMISTAKABLE_FIT) return true;
   const [lettersBefore] = /[a-z]*$/.exec(folded.slice(Math.max(0, start - UNMISTAKABLE_FIT), start));
   if (lettersBefore && !isLinkWord(lettersBefore)) return false;
-  return term.length >= UNMISTAKABLE_FIT || (!runsOn && read.replace(/[./]/g, '') === term);
+  const mayBeWorn = term.length >= UNMISTAKABLE_FIT && ON_EVERY_PLATE.includes(FIELD_OF.get(term));
+  return mayBeWorn || (!runsOn && read.replace(/[./]/g, '') === term);
 }
 
 /** @returns {Caption[]} In reading order. */
@@ -121,4 +124,5 @@ export function findCaptions(page) {
   });
 }
 
-export const mentions = (captions, field) => captions.some(({ fields }) => fields.includes(field));
+export const mentions = (captions, ...wanted) =>
+  captions.some(({ fields }) => fields.some((field) => wanted.includes(field)));

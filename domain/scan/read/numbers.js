@@ -70,8 +70,7 @@ export function findRegisterNumber(rest, captions, hasSpeed) {
   const whole = REGISTER_IN_ORDER.exec(rest);
   if (whole) return toField(whole[1], whole[2], [whole]);
 
-  if (hasSpeed || ['certificate', 'serial', 'model'].some((field) => mentions(captions, field)))
-    return undefined;
+  if (hasSpeed || mentions(captions, 'certificate', 'serial', 'model')) return undefined;
   const letters = LONE_REGISTER_LETTERS.exec(rest);
   const hasMark = /\bm\b/.test(rest) || (letters && mentions(captions, 'scooter'));
   const digits = MARKED_REGISTER_DIGITS.exec(rest) ?? (hasMark && LONE_REGISTER_DIGITS.exec(rest));

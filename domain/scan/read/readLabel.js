@@ -62,18 +62,18 @@ function partHeading({ folded }, captions, fields) {
 function findAsides(page, captions) {
   const partsStart = partHeading(page, captions, ['part', 'motor']);
   return captions.flatMap((caption, at) => {
-    const { field, start, end, value } = caption;
-    // "Motorsport"
-    if (field === 'motor' && /[a-z]/.test(page.folded.charAt(end))) return [];
+    const { field, start, value } = caption;
     if (
       ['maker', 'part', 'motor'].includes(field) ||
       (['brand', 'model'].includes(field) && start > partsStart)
     )
       return value;
     if (field !== 'person') return [];
-    // A surname may look like a caption, so only the certificate's ends a person's name.
+    // A surname may look like a caption, so only the certificate's, or one that starts a line, ends a person's name.
     const place = textAfter(page, caption);
-    const next = captions.slice(at + 1).find((other) => other.field === 'certificate');
+    const next = captions
+      .slice(at + 1)
+      .find((other) => other.field === 'certificate' || page.folded[other.start - 1] === '\n');
     return { ...place, end: Math.min(place.end, next?.start ?? Infinity) };
   });
 }
@@ -93,18 +93,15 @@ function findNameField(rest, captions, field) {
 function findResult(captions) {
   const caption =
     captions.find(({ field }) => field === 'refused') ?? captions.find(({ field }) => field === 'granted');
-  const isAboutACertificate = ['result', 'certificate', 'otherCode'].some((field) =>
-    mentions(captions, field),
-  );
-  if (!caption || !isAboutACertificate) return undefined;
+
+  if (!caption || !mentions(captions, 'result', 'certificate', 'otherCode')) return undefined;
   const value = caption.field === 'refused' && mentions(captions, 'granted') ? 'unclear' : caption.field;
   return { start: caption.start, end: caption.end, value };
 }
 
 function kindOf(captions, { registerNumber, numbers, maxSpeedKmh }) {
   if (mentions(captions, 'dataSheet')) return 'dataSheet';
-  if (mentions(captions, 'result') || (mentions(captions, 'person') && mentions(captions, 'certificate')))
-    return 'certificate';
+  if (mentions(captions, 'result', 'registration')) return 'certificate';
   if (registerNumber) return 'registerLabel';
   return mentions(captions, 'certificate') || (maxSpeedKmh && numbers.length > 0) ? 'plate' : 'other';
 }
@@ -166,7 +163,7 @@ export function readLabel(text) {
     otherFields: captions.filter(({ field }) => !['brand', 'model', 'scooter'].includes(field)),
     asides,
     rest,
-    namesAPerson: mentions(captions, 'person'),
+    namesAPerson: mentions(captions, 'person', 'registration'),
     isAboutScooters:
       Boolean(maxSpeedKmh) ||
       mentions(captions, 'scooter') ||
