@@ -84,10 +84,10 @@ export function findTerms(lexicon, page) {
 }
 
 /** Whether a word may be a worn part of one of these terms: it keeps this share of its pairs of letters. */
-export function resembles(word, termShapes, share) {
+export function resembles(word, terms, share) {
   const shape = shapeOf(word);
   const pairs = [...shape.slice(1)].map((char, at) => shape[at] + char);
-  return termShapes.some(
-    (term) => pairs.filter((pair) => term.includes(pair)).length >= share * pairs.length,
-  );
+  return terms
+    .map(shapeOf)
+    .some((term) => pairs.filter((pair) => term.includes(pair)).length >= share * pairs.length);
 }

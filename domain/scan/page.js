@@ -41,6 +41,11 @@ export const textAt = (text, { start, end }) => text.slice(start, end);
 export const overlap = (left, right) =>
   Math.max(0, Math.min(left.end, right.end) - Math.max(left.start, right.start));
 
+export const touchesAny = (place, others) => others.some((other) => other && overlap(place, other));
+
+export const textBetween = (text, left, right) =>
+  text.slice(Math.min(left.end, right.end), Math.max(left.start, right.start));
+
 /** Strikes out what has been explained, keeping every offset, so that later steps see only the rest. */
 export const strikeOut = (text, places) =>
   places

@@ -1,7 +1,7 @@
 // Whether the name on a label is that of a given vehicle.
 import { isVariant, tellsSistersApart } from '../../names/index.js';
-import { overlap, shapeOf } from '../page.js';
-import { isSisterWord, wordsBeside, wordsInstead } from './strangeWords.js';
+import { overlap, shapeOf, touchesAny } from '../page.js';
+import { wordsBeside, wordsInstead } from './strangeWords.js';
 
 /**
  * @typedef {'agrees' | 'backs' | 'silent' | 'unclear' | 'disagrees'} Stance
@@ -15,9 +15,7 @@ const MAX_SHORT_CODE_LENGTH = 5;
 const REVISION = /^0\d$/;
 
 const hasOtherBrand = ({ brands }, name) =>
-  brands.some(
-    (hit) => !name.hits.some((own) => overlap(own, hit)) && (hit.edits === 0 || name.brands.length === 0),
-  );
+  brands.some((hit) => !touchesAny(hit, name.hits) && (hit.edits === 0 || name.brands.length === 0));
 
 /** A listed model that explains the label better: "G2 Max" or "G2" for a "G2 Pro". */
 function hasBetterModel({ named }, name) {
@@ -64,7 +62,7 @@ export function stanceOf({ label, names }, entry) {
   if (!hasBrand && !name.reason && !(model.whole?.fit > 1)) return 'silent';
 
   const beside = wordsBeside(label, name);
-  if (beside.some(isSisterWord) && !label.isWorn) return 'disagrees';
+  if (beside.some(({ value }) => tellsSistersApart(value)) && !label.isWorn) return 'disagrees';
   if (beside.length > 0 || mayBeASister(label, model)) return 'unclear';
   if (hasBrand) return model.whole ? 'agrees' : 'backs';
   // An unconfirmed alias only suggests a vehicle.
@@ -76,7 +74,7 @@ function nameLength({ label, names }, entry) {
   const name = names.nameOf(entry);
   if (hasOtherBrand(names, name)) return Infinity;
   const isLonger = wordsBeside(label, name).some((word) =>
-    label.isWorn ? isVariant(word.value) : isSisterWord(word) || word.value.length > 2,
+    label.isWorn ? isVariant(word.value) : tellsSistersApart(word.value) || word.value.length > 2,
   );
   return Math.max(name.fit + Number(isLonger), ...names.named.map(({ fit }) => fit));
 }

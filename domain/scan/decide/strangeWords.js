@@ -5,130 +5,101 @@ import { distance } from 'fastest-levenshtein';
 import { isFiller, isVariant, tellsSistersApart } from '../../names/index.js';
 import { resembles } from '../lexicon.js';
 import { isCode } from '../match/nameHits.js';
-import { lineAround, overlap, shapeOf, strikeOut, textAt } from '../page.js';
-import { isWornCaption } from '../read/captions.js';
+import { lineAround, overlap, shapeOf, strikeOut, textAt, textBetween, touchesAny } from '../page.js';
+import { USUAL_CAPTIONS } from '../read/captions.js';
 import { wordsOf } from '../read/readLabel.js';
 
-const DOCUMENTS = ['dataSheet', 'certificate'];
-
-// Scratches are read as short words, mostly in lower case, and a rivet as a zero.
-const SCRATCH = /^(?:\w?[a-z]|0)$/;
-const SCRATCH_ON_A_WORN_LABEL = /^(?:..?|.[^A-Z\d].|[^A-Z\d].{2,3})$/;
-
+// Scratches are read as short words, mostly in lower case, and a rivet as a zero. A misread caption or name
+// keeps this share of its pairs of letters.
+const CLEAN = { scratch: /^(?:\w?[a-z]|0)$/, captionShare: 0.8, nameShare: 0.7 };
+const WORN = { scratch: /^(?:..?|.[^A-Z\d].|[^A-Z\d].{2,3})$/, captionShare: 0.55, nameShare: 0.4 };
 const LOOKS_LIKE_A_NAME = /^[A-Z][a-z]{3,}$|[A-Z]{4}|^[A-Z]{3}$|^[A-Y]{1,3}\d{1,2}$/;
+const DOCUMENTS = ['dataSheet', 'certificate'];
+/** A shorter word resembles too much by chance. */
+const LONG_WORD = 6;
 
-const textBetween = (text, left, right) =>
-  text.slice(Math.min(left.end, right.end), Math.max(left.start, right.start));
-
-export const isSisterWord = ({ value }) => value === '+' || tellsSistersApart(value);
-
-export const isCaptioned = ({ brand, model }, word) =>
-  [brand, model].some((place) => place && overlap(place, word));
-
-const sharesALineWithAnotherField = (label, word) =>
-  !isCaptioned(label, word) &&
-  label.otherFields.some((place) => overlap(place, lineAround(label.rest, word.start)));
+export const isCaptioned = ({ brand, model }, word) => touchesAny(word, [brand, model]);
 
 function isNoise(label, word) {
-  if (label.isTyped) return false;
-  const { text } = label.page;
   const { value } = word;
-
-  if (
-    !isCaptioned(label, word) &&
-    (text[word.end] === ':' ||
-      isWornCaption(
-        value,
-        (label.isWorn || sharesALineWithAnotherField(label, word)) && value.length > 5 ? 0.55 : 0.8,
-      ))
-  )
-    return true;
-
-  if (sharesALineWithAnotherField(label, word)) {
-    if (DOCUMENTS.includes(label.kind) || (label.isWorn && !LOOKS_LIKE_A_NAME.test(textAt(text, word))))
-      return true;
+  const printed = textAt(label.page.text, word);
+  const line = lineAround(label.rest, word.start);
+  if (isCaptioned(label, word)) {
+    if (value.length > 1 && !/\w/.test(label.rest.slice(line.start, word.start))) return false;
+  } else {
+    const isBesideAField = touchesAny(line, label.otherFields);
+    const { captionShare } = (label.isWorn || isBesideAField) && value.length >= LONG_WORD ? WORN : CLEAN;
+    const isACaption =
+      label.rest[word.end] === ':' || (value.length > 3 && resembles(value, USUAL_CAPTIONS, captionShare));
+    const mayShareALine =
+      !DOCUMENTS.includes(label.kind) && (!label.isWorn || LOOKS_LIKE_A_NAME.test(printed));
+    if (isACaption || (isBesideAField && !mayShareALine)) return true;
   }
-  const opensAField =
-    isCaptioned(label, word) &&
-    /^\W*$/.test(label.rest.slice(lineAround(text, word.start).start, word.start)) &&
-    value.length > 1;
-  if (opensAField || value === '+' || isVariant(value) || isCode(value)) return false;
-
-  return (label.isWorn ? SCRATCH_ON_A_WORN_LABEL : SCRATCH).test(textAt(text, word));
+  return !isVariant(value) && !isCode(value) && (label.isWorn ? WORN : CLEAN).scratch.test(printed);
 }
 
 /** The words that this vehicle's name, if any, does not explain. */
 function strangeWords(label, name) {
   const ownNumbers = label.numbers.filter(({ repairs }) => repairs.includes(name?.entry.number));
-  return wordsOf(strikeOut(label.rest, [...(name?.hits ?? []), ...ownNumbers])).filter(
-    (word) => !isFiller(word.value) && !isNoise(label, word),
-  );
+  const words = wordsOf(strikeOut(label.rest, [...(name?.hits ?? []), ...ownNumbers]));
+  return words.filter((word) => !isFiller(word.value) && (label.isTyped || !isNoise(label, word)));
 }
 
-function isWornFormOf(label, word, terms) {
-  if (
-    word.value.length < 3 ||
-    (label.isWorn && word.value.length > 3 ? isVariant(word.value) : isSisterWord(word))
-  )
-    return false;
-  const shapes = terms.map(shapeOf);
-  return (
-    shapes.some((shape) => distance(shape, shapeOf(word.value)) <= 1) ||
-    resembles(word.value, shapes, label.isWorn ? 0.4 : 0.7)
-  );
+function isWornFormOf(label, { value }, terms) {
+  const mayBeAnotherModel = label.isWorn && value.length > 3 ? isVariant : tellsSistersApart;
+  if (value.length < 3 || mayBeAnotherModel(value)) return false;
+  const isOneEditAway = terms.some((term) => distance(shapeOf(term), shapeOf(value)) <= 1);
+  return isOneEditAway || resembles(value, terms, (label.isWorn ? WORN : CLEAN).nameShare);
 }
 
 /** Strange words that touch the model's name: "G2 Master". A variant word may have wrapped to the next line. */
 export function wordsBeside(label, name) {
-  const { whole } = name?.model ?? {};
-  if (!whole) return [];
-  const { entry, hits, brands } = name;
-  const text = strikeOut(
-    label.page.folded,
-    hits.filter((hit) => !brands.includes(hit)),
-  );
+  if (!name?.model.whole) return [];
+  const { entry, hits, brands, model } = name;
+  const ofModel = hits.filter((hit) => !brands.includes(hit));
+  const text = strikeOut(label.page.folded, ofModel);
   return strangeWords(label, name).filter((word) => {
-    const follows = word.start > whole.start;
-    if (
-      (!follows && word.value.length < 3) ||
-      isWornFormOf(label, word, [...entry.brands, ...entry.versions])
-    )
-      return false;
-    return (follows && isVariant(word.value) ? /^[\s§()-]*$/ : /^[ §()-]*$/).test(
-      textBetween(text, whole, word),
-    );
+    const gap = textBetween(text, model.whole, word).replace(/[ §()-]/g, '');
+    const touches =
+      word.start > model.whole.start
+        ? !gap || (gap === '\n' && isVariant(word.value))
+        : !gap && word.value.length > 2;
+    return touches && !isWornFormOf(label, word, [...entry.brands, ...entry.versions]);
   });
 }
 
 /** Strange words where a missing brand or model would be: after its caption or, with no caption, anywhere. */
 export function wordsInstead(label, name) {
-  const { brands = [], model = { hits: [] }, entry } = name ?? {};
-  const hasModel = model.whole && !brands.some((brand) => overlap(brand, model.whole) > 1);
+  const { brands = [], hits = [], model = { hits: [] }, entry = { brands: [] } } = name ?? {};
   const hasBrand = brands.some((brand) => !label.brand || label.isWorn || overlap(brand, label.brand));
+  const hasModel = model.whole && !brands.some((brand) => overlap(brand, model.whole) > 1);
   const places = [...(hasBrand ? [] : [label.brand]), ...(hasModel ? [] : [label.model])];
   if (places.length === 0 || (label.kind === 'registerLabel' && !label.isTyped)) return [];
 
   const known = [...brands, ...model.hits.filter(({ term }) => term.length > 1)];
-  const text = strikeOut(label.rest, name?.hits ?? []);
-  const isNextTo = (hits, word) => hits.some((hit) => /^\W+$/.test(textBetween(text, hit, word)));
-  const missingTerms = entry ? [...entry.brands, ...(hasModel || known.length === 0 ? [] : entry.terms)] : [];
-  const words = strangeWords(label, name).filter((word) => {
-    if ((known.length > 0 || word.value.length > 5) && isWornFormOf(label, word, missingTerms)) return false;
-    // Wear leaves odd words all over a label, so there only those next to the rest of the name count.
-    const mayBeAnywhere = !label.isWorn || known.length === 0;
-    return places.some((place) => (place ? overlap(place, word) : mayBeAnywhere || isNextTo(known, word)));
-  });
-  // A bare figure or a letter or two is a name only where a name is due: "NIU 300", "Marca: HX".
-  const fillsABox = (word) =>
-    label.year &&
-    !label.isWorn &&
-    word.value.length > 1 &&
-    textAt(label.rest, lineAround(label.rest, word.start)) === word.value;
-  const isDue = (word) =>
-    isCaptioned(label, word) ||
-    fillsABox(word) ||
-    isNextTo(/[a-z]{2}/.test(word.value) ? known : brands.filter(({ end }) => end < word.start), word);
-  const isAName = ({ value }) =>
-    isCode(value) || (/[a-z]/.test(value) && value.length > (known.length > 0 ? 2 : 1));
-  return words.some((word) => isAName(word) || isDue(word)) ? words : [];
+  const isPartlyKnown = known.length > 0;
+  const terms = [...entry.brands, ...(isPartlyKnown && !hasModel ? entry.terms : [])];
+  const text = strikeOut(label.rest, hits);
+  const isNextTo = (others, word) => others.some((hit) => /^\W+$/.test(textBetween(text, hit, word)));
+  // Wear leaves odd words all over a label, so there only those next to the rest of the name count.
+  const mayBeAnywhere = !label.isWorn || !isPartlyKnown;
+  const words = strangeWords(label, name)
+    .filter((word) =>
+      places.some((place) => (place ? overlap(place, word) : mayBeAnywhere || isNextTo(known, word))),
+    )
+    .filter(
+      (word) => !((isPartlyKnown || word.value.length >= LONG_WORD) && isWornFormOf(label, word, terms)),
+    );
+
+  // A bare figure or letter is a name only where a name is due: "NIU 300", "Modelo: 5", or a box of its own.
+  function isAName(word) {
+    const fillsABox =
+      label.year && word.value.length > 1 && textAt(text, lineAround(text, word.start)) === word.value;
+    const followsTheBrand = isNextTo(
+      brands.filter(({ end }) => end < word.start),
+      word,
+    );
+    return /[a-z]\w|\w[a-z]/.test(word.value) || isCaptioned(label, word) || followsTheBrand || fillsABox;
+  }
+  return words.some(isAName) ? words : [];
 }

@@ -2,7 +2,7 @@
 import { oncePer } from '../../../utils/oncePer.js';
 
 import { isVariant } from '../../names/index.js';
-import { lineAround, overlap, textAt } from '../page.js';
+import { lineAround, textAt, touchesAny } from '../page.js';
 import { wordsOf } from '../read/readLabel.js';
 import { findNameHits, isClear, isCode, mayRunOn, SAFE_LENGTH, standsApart } from './nameHits.js';
 
@@ -87,15 +87,11 @@ function readName(index, label, entry, brandHits, familyHits) {
     .reduce((best, next) => (next.fit > best.fit ? next : best), NO_MODEL);
   // A looser reading of a name that is there exactly would explain away the word next to it.
   const exact = [...printedBrands, ...model.hits].filter(({ edits }) => edits === 0);
-  const isNeeded = (hit) =>
-    hit.edits === 0 || model.hits.includes(hit) || !exact.some((other) => overlap(hit, other));
+  const isNeeded = (hit) => hit.edits === 0 || model.hits.includes(hit) || !touchesAny(hit, exact);
   const brands = printedBrands.filter(isNeeded);
   const hits = [...brands, ...terms.filter(isNeeded)];
   const version = hits.find(
-    (hit) =>
-      hit.term.length > 1 &&
-      entry.versions.includes(hit.term) &&
-      !model.hits.some((other) => overlap(hit, other)),
+    (hit) => hit.term.length > 1 && entry.versions.includes(hit.term) && !touchesAny(hit, model.hits),
   );
   const fit = model.fit + (version?.fit ?? 0) * (model.whole ? 1 : SCATTERED_WORDS_WEIGHT);
   return { entry, label, brands, model, hits, fit, reason: reasonFor(index, label, brands, model) };

@@ -1,6 +1,6 @@
 // Tells a name that is printed from the same letters turning up by chance.
 import { findTerms } from '../lexicon.js';
-import { overlap, textAt } from '../page.js';
+import { overlap, textAt, touchesAny } from '../page.js';
 
 /**
  * @typedef {import('../lexicon.js').Hit & object} NameHit
@@ -39,9 +39,7 @@ export function findNameHits(lexicon, { page, explained, asides, numbers }) {
     ...numbers.filter(({ exact, firm }) => exact && firm).map((place) => ({ ...place, edits: 1 })),
   ];
   return findTerms(lexicon, page)
-    .filter(
-      (hit) => !fields.some((place) => cutsInto(hit, place)) && !asides.some((place) => overlap(hit, place)),
-    )
+    .filter((hit) => !fields.some((place) => cutsInto(hit, place)) && !touchesAny(hit, asides))
     .map((hit) => ({
       ...hit,
       read: textAt(page.folded, hit).replace(/[^a-z0-9+]/g, ''),

@@ -1,5 +1,5 @@
-import { buildLexicon, findTerms, resembles } from '../lexicon.js';
-import { lineAround, overlap, shapeOf, textAt } from '../page.js';
+import { buildLexicon, findTerms } from '../lexicon.js';
+import { lineAround, textAt, touchesAny } from '../page.js';
 
 /**
  * The words that labels print besides their values, by the field that they announce. Words in a row make one
@@ -49,16 +49,15 @@ const FIELD_OF = new Map(
   FIELDS.flatMap((field) => CAPTION_WORDS[field].split(' ').map((word) => [word, field])),
 );
 const LEXICON = buildLexicon(FIELD_OF.keys());
-const USUAL_CAPTIONS = [
-  'resultadodelacertificacion',
-  'numerodelinforme',
+/** What wear leaves of a caption still resembles one of these. */
+export const USUAL_CAPTIONS = [
   'vehiculodemovilidadpersonalvmax',
+  'resultadodelacertificacion',
   'ndecertificado',
   'velocidadmaxima',
-  'ndeserie',
   'marcaymodelo',
   'electricscooter',
-].map(shapeOf);
+];
 
 const LINK = '(?:del?|la|en|of|in|and|n[or]?|[oy])';
 const LINK_WORD = new RegExp(`^${LINK}{1,2}$`);
@@ -70,9 +69,6 @@ const UNMISTAKABLE_FIT = 5;
 
 /** "de", "Nº": a word that only joins others. */
 export const isLinkWord = (word) => LINK_WORD.test(word);
-
-/** Whether a word may be what wear has left of a caption. */
-export const isWornCaption = (word, share) => word.length > 3 && resembles(word, USUAL_CAPTIONS, share);
 
 function isCaptionWord(folded, hit) {
   const { term, edits, fit, start, end } = hit;
@@ -93,7 +89,7 @@ export function findCaptions(page) {
   const { folded } = page;
   const words = [];
   for (const hit of findTerms(LEXICON, page)) {
-    if (isCaptionWord(folded, hit) && !words.some((word) => overlap(word, hit))) words.push(hit);
+    if (isCaptionWord(folded, hit) && !touchesAny(hit, words)) words.push(hit);
   }
   words.sort((left, right) => left.start - right.start);
 

@@ -45,7 +45,7 @@ const HAS_WORD = /[a-z0-9]{2}/;
 export const wordsOf = (rest) =>
   [...rest.matchAll(/[a-z0-9]+|\+/g)]
     .filter(([word]) => !isLinkWord(word))
-    .map((match) => ({ ...placeOf(match), value: match[0] }));
+    .map((match) => ({ ...placeOf(match), value: match[0].replace('+', 'plus') }));
 
 /** The rest of a caption's line, or the next line where the caption ends its own. */
 function textAfter({ folded }, { end }) {
