@@ -159,7 +159,6 @@
 
 - id: kugoo
   name: Kugoo
-  family: kugoo
   optionalWords: [Kirin]
 
 - id: kuickwheel
@@ -168,7 +167,6 @@
 - id: kukirin
   name: KuKirin
   featured: 9
-  family: kugoo
 
 - id: lamborghini
   name: Lamborghini

@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { findById, isCertified } from '../../domain/catalog';
+import { findById } from '../../domain/catalog';
 import { useContent } from '../../hooks/useContent';
-import { AnswerSummary } from '../answer/AnswerSummary';
 import { AppText, TextButton, Wrap } from '../design-system';
 import { VehicleRow } from '../vehicle/VehicleRow';
 import { HighlightedText } from './HighlightedText';
@@ -13,21 +12,18 @@ import { HighlightedText } from './HighlightedText';
 const CLOSE_SCORE = 10;
 const CLOSE_MATCHES_SHOWN = 3;
 
-function MatchRow({ match, text, isClearBest }) {
+function MatchRow({ match, text }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { vehicles } = useContent();
   const { vehicleId, score, reason, label, highlights } = match;
   const vehicle = findById(vehicles, vehicleId);
-  // For a listed model that is not confirmed, the tag already gives the whole answer.
-  const withAnswer = label.identity === 'confirmed' || (isClearBest && !isCertified(vehicle));
   return (
     <VehicleRow
       vehicle={vehicle}
       label={label}
       onPick={() => navigation.navigate('VehicleSheet', { id: vehicleId, label })}
     >
-      {withAnswer && <AnswerSummary clues={{ vehicleId, label }} />}
       <AppText variant="caption" tone="muted">
         <AppText variant="tag">{t('review.score', { score })}</AppText> · {t(`review.reasons.${reason}`)}
       </AppText>
@@ -37,20 +33,16 @@ function MatchRow({ match, text, isClearBest }) {
 }
 
 /** The ranked matches, with the weaker ones folded away behind a link. `children` are further links. */
-export function ReadingMatches({ reading: { text, confident, matches, notices }, children }) {
+export function ReadingMatches({ reading: { text, confident, matches }, children }) {
   const { t } = useTranslation();
   const [isUnfolded, setIsUnfolded] = useState(false);
   const leading = matches
     .filter(({ score }) => score >= matches[0].score - CLOSE_SCORE)
     .slice(0, confident ? 1 : CLOSE_MATCHES_SHOWN);
   const folded = matches.slice(leading.length);
-  const clearBest =
-    notices.length === 0 && matches[0].score > (matches[1]?.score ?? 0) && matches[0].reason !== 'brandOnly'
-      ? matches[0]
-      : null;
   const renderMatch = (match) => (
     <View key={match.vehicleId} testID={`match-${match.vehicleId}`}>
-      <MatchRow match={match} text={text} isClearBest={match === clearBest} />
+      <MatchRow match={match} text={text} />
     </View>
   );
   return (

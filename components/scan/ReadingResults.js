@@ -5,32 +5,42 @@ import { useContent } from '../../hooks/useContent';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { useVehicleNames } from '../../hooks/useVehicleNames';
 import { searchScannedText } from '../../stores/searchStore';
-import { AnswerSummary } from '../answer/AnswerSummary';
+import { useAnswerWording } from '../../hooks/useAnswerWording';
+import { useAssessment } from '../../hooks/useAssessment';
 import { NotListedButton } from '../answer/NotListedButton';
 import { Announcement, AppText, Notice, PillButton, Row, SectionHeader, TextButton } from '../design-system';
 import { DataAgeNotice } from '../updates/DataAgeNotice';
 import { listName } from '../vehicle/vehicleWording';
 import { ReadingMatches } from './ReadingMatches';
 
-/** These say enough for an answer, even where no model is found. */
-const ANSWERED_NOTICES = ['uncertifiedLabel', 'tooFast'];
+const WHOLE_NAME_SCORE = 90;
+/** The label settles the answer, whichever model it is. */
+const DECISIVE_NOTICES = ['uncertifiedLabel', 'tooFast'];
 
-function NotFound({ reading: { notices, facts } }) {
+/** What to answer about, or null where several models fit or a warning says all there is to say. */
+function cluesToAnswer({ confident, matches: [best, next], notices, facts }) {
+  const isClear = confident || (best?.score > (next?.score ?? 0) && best.score >= WHOLE_NAME_SCORE);
+  const clues = isClear ? { vehicleId: best.vehicleId, label: best.label } : { label: facts };
+  const isDecisive = notices.some(({ code }) => DECISIVE_NOTICES.includes(code));
+  return isDecisive || (isClear && notices.length === 0) ? clues : null;
+}
+
+function Answer({ clues }) {
+  const assessment = useAssessment(clues);
+  const { headline, text } = useAnswerWording(assessment);
+  return <Notice tone={assessment.answer.tone} title={headline} text={text} />;
+}
+
+function NotFound() {
   const { t } = useTranslation();
   return (
     <Row standalone>
-      {notices.some(({ code }) => ANSWERED_NOTICES.includes(code)) ? (
-        <AnswerSummary clues={{ label: facts }} />
-      ) : (
-        <>
-          <AppText variant="strong" role="heading" aria-level={2}>
-            {t('review.notFound')}
-          </AppText>
-          <AppText variant="secondary" tone="muted">
-            {t('review.notFoundHint')}
-          </AppText>
-        </>
-      )}
+      <AppText variant="strong" role="heading" aria-level={2}>
+        {t('review.notFound')}
+      </AppText>
+      <AppText variant="secondary" tone="muted">
+        {t('review.notFoundHint')}
+      </AppText>
     </Row>
   );
 }
@@ -42,6 +52,7 @@ export function ReadingResults({ reading, isTyped }) {
   const namesOf = useVehicleNames();
   const openTab = useOpenTab();
   const { confident, matches, notices, facts, searchText } = reading;
+  const clues = cluesToAnswer(reading);
   const isFound = matches.length > 0;
 
   const list = listName(t, certifiedListDate(vehicles));
@@ -60,6 +71,7 @@ export function ReadingResults({ reading, isTyped }) {
   return (
     <>
       <Announcement message={[...warnings.map(({ title }) => title), outcome].join('. ')} />
+      {clues && <Answer clues={clues} />}
       {warnings.map((words) => (
         <Notice key={words.title} tone="warning" {...words} />
       ))}
@@ -73,7 +85,7 @@ export function ReadingResults({ reading, isTyped }) {
         </ReadingMatches>
       ) : (
         <>
-          <NotFound reading={reading} />
+          {!clues && <NotFound />}
           <PillButton {...toSearch} />
         </>
       )}
