@@ -19,6 +19,8 @@ test.each([
 
 test.each([
   ['Scooter 4 Gen 2', ['scooter', '4', '2']],
+  ['4 Pro 1ª generación', ['4', 'pro']],
+  ['PRO-ll Ltd', ['pro', '2', 'limited']],
   ['Advance+', ['advance', 'plus']],
   ['i9MAX', ['i9', 'max']],
   ['Pro-I Evo', ['pro', '1', 'evo']],

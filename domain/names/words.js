@@ -19,15 +19,21 @@ const GENERATION = new RegExp(
 );
 const VARIANT_AFTER_DIGIT = /(\d)(pro|max|plus|lite|ultra|xx?l)\b/g;
 
+function generationWord(_, ordinal, after, before) {
+  const generation = ordinal ?? after ?? ORDINALS[before] ?? before;
+  return generation > 1 ? ` ${generation} ` : ' ';
+}
+
 /**
  * Folded words, with `+` as `plus`, `4Pro` as two words, and a generation as its digit:
- * "2ª generación", "2nd Gen" and "II" all give `2`.
+ * "2ª generación", "2nd Gen" and "II" all give `2`. The first generation is the plain name.
  */
 export const nameWords = (text) =>
   fold(text)
-    .replace(GENERATION, (_, ordinal, after, before) => ` ${ordinal ?? after ?? ORDINALS[before] ?? before} `)
+    .replace(GENERATION, generationWord)
     .replace(/\biii?\b/g, (numeral) => ROMAN[numeral])
-    .replace(/\bpro[ -]i\b/g, 'pro 1')
+    .replace(/\bpro[ -]([il]{1,3})\b/g, (_, numeral) => `pro ${numeral.length}`)
+    .replace(/\bltd\b/g, 'limited')
     .replace(/\be-scooter/g, 'scooter')
     .replace(/\+/g, ' plus ')
     .replace(VARIANT_AFTER_DIGIT, '$1 $2')
@@ -35,6 +41,7 @@ export const nameWords = (text) =>
 
 const PRINTED_FORMS = new Map([
   ['plus', ['plus', '+']],
+  ['limited', ['limited', 'ltd']],
   ['2', ['2', 'ii', 'gen2', '2ndgen', '2ndgeneration', '2gen', '2generacion']],
   ['3', ['3', 'iii', 'gen3', '3rdgen']],
   ['4', ['4', 'gen4']],

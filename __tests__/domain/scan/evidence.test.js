@@ -93,6 +93,12 @@ describe('frames of one label', () => {
     expect(idsOf(reading)).not.toContain('a1078');
   });
 
+  test('a number that more frames read does not', () => {
+    expect(scan(...['A1078', 'A1078', 'A1070'].map((number) => `${NAME_SIDE}\n${number}`)).confident).toBe(
+      false,
+    );
+  });
+
   test('a lost U does not turn a single-unit certificate into a listed one', () => {
     expect(scan(`${NAME_SIDE}\nAU1070`, `${NAME_SIDE}\nA1070`).confident).toBe(false);
   });
@@ -127,6 +133,8 @@ describe('when the camera moves to another label', () => {
     ['another model of the brand', 'ZWHEEL ZRINO-03', 'ZWHEEL ZFOX-01\nA1070'],
     ['a plate with a neighbouring number', 'ZWHEEL ZRINO-03\nA1078', 'VELOTRA Urbi 300\nA1070'],
     ['a plate of the same model', 'KuKirin G2 Pro', 'SXT G2 Pro\nA1156'],
+    ['a worn plate of the same model', 'NIU KQi2 Pro', worn('TRAMUN KQi2 Pro\nB1041')],
+    ['a weaker name', 'NIU KQi Air', 'Cecotec V70'],
     ['a name after a Z code', 'NIU KQi Air\nZ0000', 'Cecotec Y45'],
     ['another brand', 'NIU KQi Air\nA1070', NAME_SIDE],
     ['another register label with that number', 'M 2205\nBBD\nA1070', REGISTER_LABEL],

@@ -37,6 +37,7 @@ test.each([
   [officialPlate('LUMBRE Viento', 'B1222'), 'LUMBRE Viento'],
   ['Como nuevo\nORBITEC OB500', 'ORBITEC OB500'],
   ['VELOTRA', 'VELOTRA'],
+  ['SXT 300\nB1041', 'SXT 300'],
   ['Certificado: B1222', 'B1222'],
   ['350 €\nXiaomi Electric Scooter 5 Max\nComo nuevo', 'Xiaomi Electric Scooter 5 Max'],
   ['Xiaomi Electric Scooter 4 Pro (2nd Gen)', 'Xiaomi Electric Scooter 4 Pro (2nd Gen)'],

@@ -37,9 +37,14 @@ describe('a number backed by its name', () => {
     expect(matches[0]).toMatchObject({ vehicleId: 'a1055', reason: 'numberRepaired', score: 99 });
   });
 
+  test.each(['NIU B1941', 'NIU KQi 300P B1053'])('%j makes no other number of the brand near', (text) => {
+    expect(scan(text).matches.map(({ reason }) => reason)).not.toContain('numberNear');
+  });
+
   test('a letter of no known laboratory is repaired where the name agrees', () => {
     expect(scan('NIU KQi2 Pro\nCertificado E1041')).toMatchObject({
       confident: true,
+      matches: expect.arrayContaining([expect.objectContaining({ reason: 'numberRepaired' })]),
       facts: { plateNumber: 'B1041' },
     });
     expect(scan('Certificado E1041').matches).toEqual([]);
@@ -67,7 +72,8 @@ describe('certificate-shaped text that is no certificate', () => {
   test.each([
     'XKJL6371A1055',
     'A1055123456789',
-    '2291-A1055-77310',
+    '2291-A1055',
+    'A1055-77310',
     '41055/21232489',
     'Nº de serie: A1055',
     'CIF A10552025',

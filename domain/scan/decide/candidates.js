@@ -1,8 +1,8 @@
 import { distance } from 'fastest-levenshtein';
 
 import { compareKeys } from '../../../utils/text.js';
-import { overlap, shapeOf } from '../page.js';
-import { wordsOf } from '../read/readLabel.js';
+import { shapeOf } from '../page.js';
+
 import { stanceOfFrames } from './stance.js';
 
 /**
@@ -23,6 +23,8 @@ export const SCORES = {
   brandOnly: { least: 40, most: 44 },
 };
 
+const NUMBER_PIECE = /\b(?=\w*\d\w*\d)\w{4,6}\b/g;
+
 function scoreOf(reason, strength) {
   const { least, most } = SCORES[reason];
   return Math.round(least + (most - least) * strength);
@@ -35,25 +37,18 @@ const listedBrandsUnread = ({ entry, brands }) =>
 
 const bestNameFirst = (left, right) =>
   right.fit - left.fit ||
-  right.model.share - left.model.share ||
   listedBrandsUnread(left) - listedBrandsUnread(right) ||
   right.hits.length - left.hits.length ||
-  Number(right.model.name?.confirmed ?? 0) - Number(left.model.name?.confirmed ?? 0) ||
   compareKeys(left.entry.id, right.entry.id);
 
 const namesIn = (frames, entry) => frames.map(({ names }) => names.nameOf(entry)).sort(bestNameFirst);
 
-/** Another frame, or another repair of the same run, gave nearly this number, and the name agrees with that. */
-function isMisreadingOf(candidate, other, frames) {
-  if (isNamed(candidate) || !isNamed(other)) return false;
-  if (candidate.sightings.every((sighting) => other.sightings.includes(sighting))) return true;
-  const holds = ({ label }, { sightings }) => sightings.some((sighting) => label.numbers.includes(sighting));
-  return (
-    !frames.some((frame) => holds(frame, candidate) && holds(frame, other)) &&
-    candidate.sightings.length <= other.sightings.length &&
-    distance(candidate.name.entry.number, other.name.entry.number) === 1
-  );
-}
+/** Other frames gave nearly this number at least as often, and the name agrees with theirs. */
+const isMisreadingOf = (candidate, other) =>
+  !isNamed(candidate) &&
+  isNamed(other) &&
+  candidate.sightings.length <= other.sightings.length &&
+  distance(candidate.name.entry.number, other.name.entry.number) === 1;
 
 function byNumber(index, frames) {
   const numbers = new Set(frames.flatMap(({ label }) => label.numbers.flatMap(({ repairs }) => repairs)));
@@ -73,52 +68,38 @@ function byNumber(index, frames) {
       return { name, reason, score, sightings, stance, isFirm };
     })
     .filter((candidate) => candidate.isFirm || isNamed(candidate));
-  return candidates.filter(
-    (candidate) => !candidates.some((other) => isMisreadingOf(candidate, other, frames)),
-  );
+  return candidates.filter((candidate) => !candidates.some((other) => isMisreadingOf(candidate, other)));
 }
 
-/** Words and numbers that may be a certificate number with one character changed, lost or added. */
-function nearMisses(frames, settled) {
-  return frames.flatMap(({ label, names }) => {
-    const numbers = label.numbers.filter(
-      (sighting) => sighting.kind === 'model' && sighting.firm && !settled.includes(sighting),
-    );
-    return [...numbers, ...wordsOf(label.rest).filter(({ value }) => /\d.*\d/.test(value))]
-      .filter((place) => !names.named.some(({ model }) => model.whole && overlap(model.whole, place)))
-      .map(({ number, value, exact }) => ({ shape: shapeOf(value ?? number.toLowerCase()), exact }));
-  });
+/** Whether a word or number of the label is this vehicle's number with one character changed, lost or added. */
+function isNearlyRead({ entry, model }, frames, numbered) {
+  const settled = numbered.filter(isNamed).flatMap(({ sightings }) => sightings);
+  // A brand has many numbers in a row, so one of them is near any other well-formed number.
+  const mayBeMisread = (sighting) =>
+    sighting.kind === 'model' && !settled.includes(sighting) && (model.whole || !sighting.exact);
+  return frames
+    .flatMap(({ label }) => [
+      ...label.numbers.filter(mayBeMisread).map(({ number }) => number),
+      ...(label.rest.match(NUMBER_PIECE) ?? []),
+    ])
+    .some((piece) => distance(shapeOf(piece.toLowerCase()), shapeOf(entry.number.toLowerCase())) === 1);
 }
 
 function byName(frames, numbered) {
   const entries = new Set(frames.flatMap(({ names }) => names.named.map(({ entry }) => entry)));
-  const found = [...entries].map((entry) => {
-    const names = namesIn(frames, entry);
-    const hasBrand = names.some(({ reason }) => reason && reason !== 'modelOnly');
-    const withBrand = names[0].fit > 0 ? 'brandAndModel' : 'brandOnly';
-    return { name: names[0], reason: hasBrand ? withBrand : 'modelOnly' };
-  });
-  const bestFit = Math.max(...found.map(({ name }) => name.fit));
-  const bestShare = Math.max(...found.map(({ name }) => (name.fit === bestFit ? name.model.share : 0)));
-  const bestWholeFit = Math.max(...found.map(({ name }) => (name.model.whole ? name.fit : 0)));
-  const misses = nearMisses(
-    frames,
-    numbered.filter(isNamed).flatMap(({ sightings }) => sightings),
-  );
-
-  return found
-    .filter(({ name }) => !numbered.some((other) => other.name.entry === name.entry))
-    .map(({ name, reason }) => {
-      const { number } = name.entry;
-      // A brand has many numbers in a row, so one of them is near any other well-formed number.
-      const isNear = ({ shape, exact }) =>
-        name.fit >= bestWholeFit
-          ? !(exact && reason === 'brandOnly') && distance(shape, shapeOf(number.toLowerCase())) === 1
-          : name.fit > 0 && shape === shapeOf(number.slice(1));
-      const finalReason = number && misses.some(isNear) ? 'numberNear' : reason;
+  const names = [...entries]
+    .map((entry) => namesIn(frames, entry).find(({ reason }) => reason))
+    .sort(bestNameFirst);
+  const [best] = names;
+  const bestWholeFit = names.find(({ model }) => model.whole?.edits === 0)?.fit ?? 0;
+  return names
+    .filter(({ entry }) => !numbered.some((other) => other.name.entry === entry))
+    .map((name) => {
+      const isNear = name.entry.number && name.fit >= bestWholeFit && isNearlyRead(name, frames, numbered);
+      const reason = isNear ? 'numberNear' : name.reason;
       // Measured against the best name, so that "K2 Pro" ranks below "K2 Pro XL" where the label says the latter.
-      const share = Math.min(name.model.share, (bestShare * name.fit) / (bestFit || 1));
-      return { name, reason: finalReason, score: scoreOf(finalReason, share), sightings: [] };
+      const share = Math.min(name.model.share, (best.model.share * name.fit) / (best.fit || 1));
+      return { name, reason, score: scoreOf(reason, share), sightings: [] };
     });
 }
 
@@ -128,7 +109,6 @@ export function rankCandidates(index, frames) {
   return [...numbered, ...byName(frames, numbered)].sort(
     (left, right) =>
       right.score - left.score ||
-      Number(isNamed(right)) - Number(isNamed(left)) ||
       right.sightings.length - left.sightings.length ||
       bestNameFirst(left.name, right.name),
   );

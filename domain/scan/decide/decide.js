@@ -1,7 +1,6 @@
 // Stage 3: the ranked vehicles, and whether the first is certain.
 import { distance } from 'fastest-levenshtein';
 
-import { overlap } from '../page.js';
 import { isNamed, rankCandidates } from './candidates.js';
 import { figuresOf, joinPlaces, mostRead, nameAsRead } from './facts.js';
 
@@ -44,15 +43,14 @@ const UNLISTED_NOTICES = {
 };
 
 /** Z codes, single units' numbers, and well-formed numbers that the catalog lacks. */
-function unlistedNumbers(index, { label, names }) {
-  return label.numbers.filter((sighting) => {
-    const { number, kind, firm, exact, expected } = sighting;
-    const isAModel = names.named.some(({ model }) => model.hits.some((hit) => overlap(hit, sighting) > 2));
-    if (!firm || index.byNumber.has(number) || isAModel) return false;
+function unlistedNumbers(index, { numbers, page }) {
+  return numbers.filter(({ number, kind, firm, exact, expected }) => {
+    if (!firm || index.byNumber.has(number)) return false;
     if (index.laboratories.has(number[0])) return exact || kind === 'singleUnit';
+    // Any other letter may start a model's name, as in ENGWE Y1000.
     return kind === 'uncertified'
       ? exact || expected
-      : exact && (expected || kind === 'singleUnit' || label.page.shape.length === number.length);
+      : exact && (expected || page.shape.length === number.length);
   });
 }
 
@@ -68,10 +66,10 @@ function isContested([first, ...others], unlisted) {
   const { sightings, stance, reason, name } = first;
   const isRival = (other) =>
     other.sightings.length >= Math.max(1, sightings.length - Number(stance === 'silent')) &&
-    (isNamed(other) === isNamed(first) || other.sightings.some(({ exact, expected }) => exact && expected)) &&
+    (isNamed(other) === isNamed(first) || other.sightings.some(({ expected }) => expected)) &&
     (other.reason === 'numberExact' || reason !== 'numberExact');
   const isUnlistedRival = ({ kind, expected, number }) =>
-    kind === 'singleUnit' || stance !== 'agrees' || (expected && distance(number, name.entry.number) > 1);
+    kind === 'singleUnit' || stance === 'silent' || (expected && distance(number, name.entry.number) > 1);
   return (
     others.some(isRival) ||
     unlisted.some(({ kind }) => kind === 'uncertified') ||
@@ -80,15 +78,10 @@ function isContested([first, ...others], unlisted) {
   );
 }
 
-/** The frame to show: the one that holds most of what the first candidate rests on. */
-function clearestFrame(frames, first) {
+/** The frame to show: the latest of those with a number and the fullest name. */
+function clearestFrame(frames) {
   const worth = ({ label, names }) =>
-    100 *
-      Number(
-        label.numbers.some((sighting) =>
-          first?.sightings.length ? first.sightings.includes(sighting) : sighting.firm,
-        ),
-      ) +
+    100 * Number(label.numbers.some((sighting) => sighting.firm)) +
     Math.max(0, ...names.named.map(({ fit, brands }) => fit + brands.length));
   return frames.reduce((best, next) => (worth(next) >= worth(best) ? next : best));
 }
@@ -96,7 +89,7 @@ function clearestFrame(frames, first) {
 function highlightsIn({ label, names }, { name, sightings }) {
   const { brands, model, hits } = names.nameOf(name.entry);
   const numbers = label.numbers.filter((sighting) => sightings.includes(sighting));
-  const versions = hits.filter(({ term }) => term.length > 1 && name.entry.versions.includes(term));
+  const versions = hits.filter(({ term }) => name.entry.versions.includes(term));
   return joinPlaces(label.page.text, [...numbers, ...brands, ...model.hits, ...versions], /^$/);
 }
 
@@ -112,7 +105,7 @@ export function decide(index, frames, isVouchedFor = () => false) {
   const labels = frames.map(({ label }) => label);
   const candidates = rankCandidates(index, frames);
   const numbered = candidates[0]?.stance ? candidates[0] : null;
-  const unlisted = frames.flatMap((frame) => unlistedNumbers(index, frame));
+  const unlisted = labels.flatMap((label) => unlistedNumbers(index, label));
   const figures = figuresOf(labels);
 
   const disagrees = numbered?.stance === 'disagrees';
@@ -140,22 +133,15 @@ export function decide(index, frames, isVouchedFor = () => false) {
     registerNumber && !plateNumber && { code: 'registerLabelOnly', value: registerNumber },
   ].filter(Boolean);
 
-  const shown = clearestFrame(frames, candidates[0]);
-  const printed = candidates
-    .filter((candidate) => !disagrees || candidate !== numbered)
-    .find(({ name }) => name.reason)?.name;
+  const shown = clearestFrame(frames);
+  const printed = candidates.slice(disagrees ? 1 : 0).find(({ name }) => name.reason)?.name;
   const name = nameAsRead(printed?.label ?? shown.label, printed);
 
   function identityOf(candidate) {
     if (disagrees || (confident && candidate && candidate !== numbered)) return 'mismatch';
     if (confident) return 'confirmed';
     // A data sheet's figures must not be taken for a sister model's.
-    if (
-      figures.kind === 'dataSheet' &&
-      candidate &&
-      !candidate.stance &&
-      shown.stanceOf(candidate.name.entry) === 'disagrees'
-    )
+    if (figures.kind === 'dataSheet' && candidate && shown.stanceOf(candidate.name.entry) === 'disagrees')
       return 'mismatch';
     return candidate?.reason.startsWith('number') ? 'numberUnconfirmed' : 'nameOnly';
   }

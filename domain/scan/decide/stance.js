@@ -73,8 +73,8 @@ export function stanceOf({ label, names }, entry) {
 function nameLength({ label, names }, entry) {
   const name = names.nameOf(entry);
   if (hasOtherBrand(names, name)) return Infinity;
-  const isLonger = wordsBeside(label, name).some((word) =>
-    label.isWorn ? isVariant(word.value) : tellsSistersApart(word.value) || word.value.length > 2,
+  const isLonger = wordsBeside(label, name).some(({ value }) =>
+    label.isWorn ? isVariant(value) : value.length > 1,
   );
   return Math.max(name.fit + Number(isLonger), ...names.named.map(({ fit }) => fit));
 }

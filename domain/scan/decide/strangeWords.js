@@ -28,14 +28,14 @@ function isNoise(label, word) {
     if (value.length > 1 && !/\w/.test(label.rest.slice(line.start, word.start))) return false;
   } else {
     const isBesideAField = touchesAny(line, label.otherFields);
-    const { captionShare } = (label.isWorn || isBesideAField) && value.length >= LONG_WORD ? WORN : CLEAN;
+    const { captionShare } = label.isWorn && value.length >= LONG_WORD ? WORN : CLEAN;
     const isACaption =
       label.rest[word.end] === ':' || (value.length > 3 && resembles(value, USUAL_CAPTIONS, captionShare));
     const mayShareALine =
       !DOCUMENTS.includes(label.kind) && (!label.isWorn || LOOKS_LIKE_A_NAME.test(printed));
     if (isACaption || (isBesideAField && !mayShareALine)) return true;
   }
-  return !isVariant(value) && !isCode(value) && (label.isWorn ? WORN : CLEAN).scratch.test(printed);
+  return !isCode(value) && (label.isWorn ? WORN : CLEAN).scratch.test(printed);
 }
 
 /** The words that this vehicle's name, if any, does not explain. */
@@ -74,7 +74,7 @@ export function wordsInstead(label, name) {
   const hasBrand = brands.some((brand) => !label.brand || label.isWorn || overlap(brand, label.brand));
   const hasModel = model.whole && !brands.some((brand) => overlap(brand, model.whole) > 1);
   const places = [...(hasBrand ? [] : [label.brand]), ...(hasModel ? [] : [label.model])];
-  if (places.length === 0 || (label.kind === 'registerLabel' && !label.isTyped)) return [];
+  if (label.kind === 'registerLabel' && !label.isTyped) return [];
 
   const known = [...brands, ...model.hits.filter(({ term }) => term.length > 1)];
   const isPartlyKnown = known.length > 0;
@@ -93,8 +93,7 @@ export function wordsInstead(label, name) {
 
   // A bare figure or letter is a name only where a name is due: "NIU 300", "Modelo: 5", or a box of its own.
   function isAName(word) {
-    const fillsABox =
-      label.year && word.value.length > 1 && textAt(text, lineAround(text, word.start)) === word.value;
+    const fillsABox = word.value.length > 2 && textAt(text, lineAround(text, word.start)) === word.value;
     const followsTheBrand = isNextTo(
       brands.filter(({ end }) => end < word.start),
       word,

@@ -1,10 +1,9 @@
 // Stage 2: how much of each vehicle's name a label holds.
 import { oncePer } from '../../../utils/oncePer.js';
 
-import { isVariant } from '../../names/index.js';
-import { lineAround, textAt, touchesAny } from '../page.js';
-import { wordsOf } from '../read/readLabel.js';
-import { findNameHits, isClear, isCode, mayRunOn, SAFE_LENGTH, standsApart } from './nameHits.js';
+import { lineAround, strikeOut, touchesAny } from '../page.js';
+
+import { findNameHits, isClear, isCode, mayRunOn, standsApart } from './nameHits.js';
 
 /**
  * @typedef {import('./nameHits.js').NameHit} NameHit
@@ -23,51 +22,35 @@ import { findNameHits, isClear, isCode, mayRunOn, SAFE_LENGTH, standsApart } fro
 const NO_MODEL = { hits: [], fit: 0, share: 0 };
 const RUN_ON_COST = 0.5;
 const SCATTERED_WORDS_WEIGHT = 0.8;
-/** A faint brand and a faint model back each other when they explain this many characters between them. */
-const MIN_PAIR_FIT = 5;
 
 const totalFit = (hits) => hits.reduce((sum, hit) => sum + hit.fit, 0);
 
-/** A lone digit, letter or "Pro" is a model only after its brand or a caption, or at the start of a line. */
-function isInPlace(label, hit, neighbours) {
-  const { term, read, start } = hit;
-
-  if (isCode(term) ? read === term || term.length > 2 : /[a-z]{3}|\d{4}/.test(term) && !isVariant(term))
-    return true;
-  const line = lineAround(label.rest, start);
-  const from = Math.max(line.start, ...neighbours.map(({ end }) => (end <= start ? end : 0)));
-  const isFirst = !/[a-z0-9]/.test(label.rest.slice(from, start));
-  return isFirst && (!label.isWorn || start > line.start + 2);
+/** Dirt makes short words too, so those count as printed ("G2") or where a model is due ("Xiaomi 5"). */
+function isInPlace(label, { term, read, start }, neighbours) {
+  if (term.length > 2 || (isCode(term) && read === term)) return true;
+  const before = strikeOut(label.rest, neighbours).slice(lineAround(label.rest, start).start, start);
+  return !/\w/.test(before) && (!label.isWorn || before.length > 2);
 }
 
-function readModel(label, name, hits, neighbours) {
-  const whole = hits.find((hit) => name.spellings.includes(hit.term) && isInPlace(label, hit, neighbours));
+function readModel(name, hits, neighbours) {
+  const whole = hits.find(({ term }) => name.spellings.includes(term));
   if (whole) {
     const fit = whole.fit - (standsApart(whole, neighbours) ? 0 : RUN_ON_COST);
     return { name, whole, hits: [whole], fit, share: fit / whole.term.length };
   }
-
-  const words = name.telling.flatMap(
-    (word) => hits.find((hit) => hit.term === word && isInPlace(label, hit, neighbours)) ?? [],
-  );
+  const words = name.telling.flatMap((word) => hits.find(({ term }) => term === word) ?? []);
   const fit = totalFit(words) * SCATTERED_WORDS_WEIGHT;
   return { name, hits: words, fit, share: fit / name.key.length };
 }
 
-const followsModelCaption = ({ rest, model }, hit) =>
-  Boolean(model) && wordsOf(textAt(rest, model))[0]?.value === hit.term;
-
 function reasonFor(index, label, brands, model) {
-  const hasClearBrand = brands.some(
-    (hit) => isClear(label, hit) || (hit.fit > SAFE_LENGTH && hit.edits === 0 && hit.opens),
-  );
-  const hasClearModel = model.hits.some(
-    (hit) => (index.distinctive.has(hit.term) || followsModelCaption(label, hit)) && isClear(label, hit),
-  );
-  if (brands.length === 0) return hasClearModel ? 'modelOnly' : null;
-  if (model === NO_MODEL) return hasClearBrand ? 'brandOnly' : null;
-  const backEachOther = model.whole && brands[0].fit + model.fit >= MIN_PAIR_FIT;
-  return hasClearBrand || hasClearModel || backEachOther ? 'brandAndModel' : null;
+  const isTelling = (hit) =>
+    index.distinctive.has(hit.term) || (model.whole && touchesAny(hit, [label.model]));
+  if (brands.length === 0)
+    return model.hits.some((hit) => isTelling(hit) && isClear(label, hit)) ? 'modelOnly' : null;
+  // A faint brand and a whole model back each other.
+  if (!model.whole && !brands.some((hit) => isClear(label, hit))) return null;
+  return model.fit > 0 ? 'brandAndModel' : 'brandOnly';
 }
 
 /** @returns {Name} */
@@ -76,23 +59,23 @@ function readName(index, label, entry, brandHits, familyHits) {
   const ownTerms = familyHits.filter(
     ({ term, read }) => entry.terms.has(term) && (term.length > 1 || read === term),
   );
-  const all = [...ownBrands, ...ownTerms];
-  const anchors = all.filter((hit) => hit.fit > 2 || hit.opens || hit.closes);
+
+  const anchors = [...ownBrands, ...ownTerms].filter((hit) => hit.fit > 2 || hit.closes);
   const isPrinted = (hit) => standsApart(hit, anchors) || mayRunOn(label, hit);
-  const printedBrands = ownBrands.filter((hit) => isPrinted(hit) || (hit.opens && hit.read === hit.term));
+  const printedBrands = ownBrands.filter((hit) => isPrinted(hit) || hit.read === hit.term);
   const terms = ownTerms.filter(isPrinted);
 
+  const printed = [...printedBrands, ...terms];
+  const inPlace = terms.filter((hit) => isInPlace(label, hit, printed));
   const model = entry.models
-    .map((name) => readModel(label, name, terms, [...printedBrands, ...terms]))
+    .map((name) => readModel(name, inPlace, printed))
     .reduce((best, next) => (next.fit > best.fit ? next : best), NO_MODEL);
   // A looser reading of a name that is there exactly would explain away the word next to it.
   const exact = [...printedBrands, ...model.hits].filter(({ edits }) => edits === 0);
-  const isNeeded = (hit) => hit.edits === 0 || model.hits.includes(hit) || !touchesAny(hit, exact);
+  const isNeeded = (hit) => hit.edits === 0 || !touchesAny(hit, exact);
   const brands = printedBrands.filter(isNeeded);
   const hits = [...brands, ...terms.filter(isNeeded)];
-  const version = hits.find(
-    (hit) => hit.term.length > 1 && entry.versions.includes(hit.term) && !touchesAny(hit, model.hits),
-  );
+  const version = hits.find((hit) => entry.versions.includes(hit.term) && !touchesAny(hit, model.hits));
   const fit = model.fit + (version?.fit ?? 0) * (model.whole ? 1 : SCATTERED_WORDS_WEIGHT);
   return { entry, label, brands, model, hits, fit, reason: reasonFor(index, label, brands, model) };
 }
@@ -103,7 +86,7 @@ function readName(index, label, entry, brandHits, familyHits) {
  */
 export function matchNames(index, label) {
   const brandHits = findNameHits(index.brandLexicon, label).filter(
-    (hit) => hit.opens || hit.fit >= SAFE_LENGTH,
+    (hit) => hit.opens || mayRunOn(label, hit),
   );
   const hitsOf = oncePer((family) => findNameHits(family.lexicon, label));
   const nameOf = oncePer((entry) => readName(index, label, entry, brandHits, hitsOf(entry.family)));

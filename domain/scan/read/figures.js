@@ -55,7 +55,7 @@ export function findQuantity({ folded }, captions, field) {
     const match = caption.field === field && QUANTITY.exec(textAt(folded, caption.value));
     if (!match) return [];
     const unit = match[3] ?? match[1];
-    const figure = unit === 'kw' ? match[2] : match[2].replace(THOUSANDS, '$1$2');
+    const figure = match[2].replace(THOUSANDS, '$1$2');
     const value = Number(figure.replace(',', '.')) * (unit ? units[unit] : 1);
     return value >= least && value <= most ? { ...caption.value, value } : [];
   });
