@@ -106,6 +106,26 @@ describe('a photo', () => {
     expect((await readingOf({ text: 'M\n2683\nBGD\nQ9001' })).confident).toBe(false);
   });
 
+  test('is read wider when a close-up cuts off its speed', async () => {
+    const labels = [
+      { text: 'Nº CERTIFICADO: Q9001\nZorzal Brisa 2', lineHeight: 22 },
+      { text: 'PERSONAL', lineHeight: 18, x: 1830 },
+      { text: 'VEHÍCULO', lineHeight: 18, x: 1700 },
+      { text: 'Vmax: 45 km/h', lineHeight: 18, x: 1960 },
+    ];
+    expect(await readingOf({ labels })).toMatchObject({ confident: false, notices: [{ code: 'tooFast' }] });
+  });
+
+  test("of a tilted certificate is not cleared without the refusal at the page's top", async () => {
+    const text =
+      'Número de certificación: Q9001\nMarca del VMP: Zorzal\nModelo: Brisa 2\nNúmero del informe: 5898865';
+    const labels = [
+      { text, lineHeight: 40, turn: 30 },
+      { text: 'Resultado de la certificación: NEGATIVO', lineHeight: 40, turn: 30, x: 1800, y: 1480 },
+    ];
+    expect(await readingOf({ labels })).toMatchObject({ confident: false, notices: [{ code: 'refused' }] });
+  });
+
   test('keeps each value beside its caption, across the gap of a data sheet', async () => {
     const labels = [
       { text: 'Marca\nModelo', x: 900 },

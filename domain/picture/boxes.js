@@ -6,7 +6,7 @@
  * @property {number} height
  * @property {number} degrees How far its text is turned clockwise.
  */
-/** @typedef {Box & { scale: number }} View A part of a picture as a reader is shown it: upright and resized. */
+/** @typedef {Box & { scale: number, isCloseUp?: boolean }} View A part of a picture, shown upright and resized. */
 
 function rotate({ x, y }, degrees) {
   const [cos, sin] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];

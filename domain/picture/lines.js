@@ -3,9 +3,9 @@ import { boxAround, leanOf, offsetFrom } from './boxes.js';
 /** @typedef {import('./boxes.js').Box & { text: string }} Line Its text is empty when it was seen but not read. */
 
 const MAX_LEAN_IN_A_ROW = 20;
-// In line heights. A data sheet leaves a wide gap between a caption and its value.
+// In line heights. A data sheet leaves wide gaps between a caption and its value, and between its sections.
 const MAX_GAP_ALONG = 8;
-const MAX_GAP_ACROSS = 2;
+const MAX_GAP_ACROSS = 6;
 const MAX_HEIGHT_RATIO = 6;
 
 const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
