@@ -74,6 +74,8 @@ test.each([
 test.each([
   ['45km/h', 45],
   ['Vmax: 45', 45],
+  ['45 Km./h', 45],
+  ['45 kmin', 45],
   ['Vmax 45 km', 45],
   ['Velocidad 45 km', 45],
   ['202525kmih', 25],
@@ -129,7 +131,8 @@ test.each([
 
 test.each([
   ['Resultado de la certificación: NEGATIV0', 'refused'],
-  ['Informe desfavorable', 'refused'],
+  ['NEGATIVO', 'refused'],
+  ['Resultado: no favorable', 'refused'],
   ['Result: positive', 'granted'],
   ['Resultado POSITIVO / NEGATIVO', 'unclear'],
   ['Batería: polo negativo', undefined],

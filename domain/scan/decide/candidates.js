@@ -96,7 +96,9 @@ function byName(frames, numbered) {
     .filter(({ entry }) => !numbered.some((other) => other.name.entry === entry))
     .map((name) => {
       const isNear = name.entry.number && name.fit >= bestWholeFit && isNearlyRead(name, frames, numbered);
-      const reason = isNear ? 'numberNear' : name.reason;
+      const hasBrand = namesIn(frames, name.entry).some(({ reason }) => reason?.startsWith('brand'));
+      const reason =
+        (isNear && 'numberNear') || (hasBrand && name.model.fit > 0 ? 'brandAndModel' : name.reason);
       // Measured against the best name, so that "K2 Pro" ranks below "K2 Pro XL" where the label says the latter.
       const share = Math.min(name.model.share, (best.model.share * name.fit) / (best.fit || 1));
       return { name, reason, score: scoreOf(reason, share), sightings: [] };

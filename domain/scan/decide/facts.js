@@ -1,6 +1,7 @@
 import { isVariant } from '../../names/index.js';
 import { isCode } from '../match/nameHits.js';
 import { overlap, textAt } from '../page.js';
+import { MAX_NAME_WORDS } from './stance.js';
 import { isCaptioned, wordsBeside, wordsInstead } from './strangeWords.js';
 
 /**
@@ -43,7 +44,10 @@ export function joinPlaces(text, places, bridge) {
 function unknownNameWords(label, name) {
   if (label.namesAPerson) return [];
   const words = [...wordsInstead(label, name), ...wordsBeside(label, name)];
-  if (label.kind === 'plate' || label.isTyped || (words.length === 1 && !name)) return words;
+  const isWholePlate =
+    label.kind === 'plate' && label.maxSpeedKmh && label.year && words.length <= MAX_NAME_WORDS;
+  const isLogo = /^[A-Z]+$/.test(label.page.text.trim());
+  if (isWholePlate || isLogo || label.isTyped) return words;
   const isProduct = (phrase) =>
     isCaptioned(label, phrase) ||
     BRAND_AND_FIGURE.test(textAt(label.page.text, phrase)) ||
@@ -60,10 +64,20 @@ export function nameAsRead(label, name) {
   const places = joinPlaces(
     text,
     [...known, ...unknownNameWords(label, name)],
-    /^[ .,()-]*(?:(?:electric|scooter) ?)*$/i,
+    /^[ .,()-]*(?:(?:electric|\w*scooter|serie|by|mi) ?)*$/i,
   );
-  const parts = new Set(places.map((place) => textAt(text, place).replace(/\([^)]*$/, '$&)')));
-  return [...parts].join(' ').slice(0, MAX_NAME_LENGTH).trim() || undefined;
+  const words = places.flatMap((place) =>
+    textAt(text, place)
+      .replace(/\([^)]*$/, '$&)')
+      .split(' '),
+  );
+  // Makers repeat the brand in the model.
+  return (
+    [...new Map(words.map((word) => [word.toLowerCase(), word])).values()]
+      .join(' ')
+      .slice(0, MAX_NAME_LENGTH)
+      .trim() || undefined
+  );
 }
 
 /** The kind and the figures that the frames of one label agree on. */

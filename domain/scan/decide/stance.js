@@ -1,6 +1,6 @@
 // Whether the name on a label is that of a given vehicle.
 import { isVariant, tellsSistersApart } from '../../names/index.js';
-import { overlap, shapeOf, touchesAny } from '../page.js';
+import { overlap, shapeOf } from '../page.js';
 import { wordsBeside, wordsInstead } from './strangeWords.js';
 
 /**
@@ -10,12 +10,16 @@ import { wordsBeside, wordsInstead } from './strangeWords.js';
  */
 
 /** More strange words than this are some other text, such as an advert's. */
-const MAX_NAME_WORDS = 6;
+export const MAX_NAME_WORDS = 6;
 const MAX_SHORT_CODE_LENGTH = 5;
 const REVISION = /^0\d$/;
 
 const hasOtherBrand = ({ brands }, name) =>
-  brands.some((hit) => !touchesAny(hit, name.hits) && (hit.edits === 0 || name.brands.length === 0));
+  brands.some(
+    (hit) =>
+      !name.hits.some((own) => own.edits <= hit.edits && overlap(own, hit)) &&
+      (hit.edits === 0 || name.brands.length === 0),
+  );
 
 /** A listed model that explains the label better: "G2 Max" or "G2" for a "G2 Pro". */
 function hasBetterModel({ named }, name) {

@@ -63,7 +63,7 @@ export function wordsBeside(label, name) {
     const touches =
       word.start > model.whole.start
         ? !gap || (gap === '\n' && isVariant(word.value))
-        : !gap && word.value.length > 2;
+        : !gap && (word.value.length > 2 || isCode(word.value));
     return touches && !isWornFormOf(label, word, [...entry.brands, ...entry.versions]);
   });
 }
@@ -91,14 +91,18 @@ export function wordsInstead(label, name) {
       (word) => !((isPartlyKnown || word.value.length >= LONG_WORD) && isWornFormOf(label, word, terms)),
     );
 
-  // A bare figure or letter is a name only where a name is due: "NIU 300", "Modelo: 5", or a box of its own.
+  // A bare figure, or a letter or two, is a name only where a name is due: "NIU 300", "Modelo: 5", or a box of its own.
   function isAName(word) {
-    const fillsABox = word.value.length > 2 && textAt(text, lineAround(text, word.start)) === word.value;
+    const fillsABox =
+      /\w\D|.../.test(word.value) && textAt(text, lineAround(text, word.start)) === word.value;
     const followsTheBrand = isNextTo(
       brands.filter(({ end }) => end < word.start),
       word,
     );
-    return /[a-z]\w|\w[a-z]/.test(word.value) || isCaptioned(label, word) || followsTheBrand || fillsABox;
+    const isWord =
+      /[a-z]\w|\w[a-z]/.test(word.value) &&
+      (!/^[a-z]{2}$/.test(word.value) || !isPartlyKnown || isNextTo(known, word));
+    return isWord || isCaptioned(label, word) || followsTheBrand || fillsABox;
   }
   return words.some(isAName) ? words : [];
 }

@@ -25,11 +25,11 @@ const SCATTERED_WORDS_WEIGHT = 0.8;
 
 const totalFit = (hits) => hits.reduce((sum, hit) => sum + hit.fit, 0);
 
-/** Dirt makes short words too, so those count as printed ("G2") or where a model is due ("Xiaomi 5"). */
+/** Dirt makes short words too, so those count as printed ("G2") or after a name or caption ("Xiaomi 5"). */
 function isInPlace(label, { term, read, start }, neighbours) {
   if (term.length > 2 || (isCode(term) && read === term)) return true;
   const before = strikeOut(label.rest, neighbours).slice(lineAround(label.rest, start).start, start);
-  return !/\w/.test(before) && (!label.isWorn || before.length > 2);
+  return /§{3}\W*$/.test(before) || (!label.isWorn && !/\w/.test(before));
 }
 
 function readModel(name, hits, neighbours) {

@@ -14,6 +14,9 @@ const SAFE_LENGTH = 5;
 /** Longer names are no everyday words, so they need no sign that the text is about a scooter. */
 const UNMISTAKABLE_LENGTH = 7;
 
+/** No label has more, and comparing hits with each other takes long in a text that is all names. */
+const MAX_HITS = 150;
+
 export const isCode = (word) => /[a-z]\d|\d[a-z]/.test(word);
 
 /** A name may hold a whole caption ("Pure Electric"), but not part of one ("G2 Max" in "G2 Max load"). */
@@ -34,7 +37,9 @@ export function findNameHits(lexicon, { page, explained, asides, rest }) {
       read: textAt(page.folded, hit).replace(/[^a-z0-9+]/g, ''),
       opens: isEdge(hit.start - 1, hit.start),
       closes: isEdge(hit.end, hit.end - 1),
-    }));
+    }))
+    .filter(({ term, opens, closes }) => term.length > 2 || opens || closes)
+    .slice(0, MAX_HITS);
 }
 
 /** Whether it is a word of its own, or is parted from the text around it by these neighbours. */
@@ -44,7 +49,9 @@ export const standsApart = (hit, neighbours) =>
 
 /** A long name may have lost the spaces around it. It does not end just inside the next word, as "4 Pro 2|1AH". */
 export const mayRunOn = ({ page }, hit) =>
-  hit.fit >= SAFE_LENGTH && (hit.closes || !/ \w{1,4}$/.test(textAt(page.folded, hit)));
+  hit.fit >= SAFE_LENGTH &&
+  /[a-z]/.test(hit.read) &&
+  (hit.closes || !/ \w{1,4}$/.test(textAt(page.folded, hit)));
 
 /** Whether a brand or a model is surely printed, with nothing else to back it. */
 export function isClear(label, { term, read, edits, fit, opens, closes }) {

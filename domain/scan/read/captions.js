@@ -59,7 +59,7 @@ export const USUAL_CAPTIONS = [
   'electricscooter',
 ];
 
-const LINK = '(?:del?|la|en|of|in|and|n[or]?|[oy])';
+const LINK = '(?:del?|la|en|of|in|and|n[or029]?|[oy])';
 const LINK_WORD = new RegExp(`^${LINK}{1,2}$`);
 const JOINS_CAPTION_WORDS = new RegExp(`^[ ./(]*(?:${LINK}[ .]*){0,2}$`);
 const ON_EVERY_PLATE = ['brand', 'model', 'serial', 'speed', 'plain'];

@@ -4,8 +4,8 @@ import { asDigits } from './numbers.js';
 
 // The plate's "Vmax" is read with its value, since VMAX is a brand too.
 const SPEED =
-  /((?<![a-km-z0-9])[vy][ .i]{0,2}m\w{0,2}\W*i?)?(?:\b(1[01]\d)|(\d[\dso]|\bz?\d))([.,]\d)?[ .]?(km ?[/il1]? ?h|kph|mph|k[mn][a-z/]{0,2}\b|k\b)|(?:v[ .]{0,2}max *[:.]|(?<=personal\W{0,4})vmax)[ :]*(\d\d\b)?/g;
-const PER_HOUR = /h$/;
+  /((?<![a-km-z0-9])[vy][ .i]{0,2}m\w{0,2}\W*i?)?(?:\b(1[01]\d)|(\d[\dso]|\bz?\d))([.,]\d)?[ .]?(km[ .]?[/il1]? ?h|kph|mph|k[mn][a-z/]{0,2}\b|k\b)|(?:v[ .]{0,2}max *[:.]|(?<=personal\W{0,4})vmax)[ :]*(\d\d\b)?/g;
+const PER_HOUR = /h$|^km[/il]/;
 const KMH_PER_MPH = 1.6;
 const BARE_SPEED = /^\W*(\d\d)(?:[.,]0)?\W*$/;
 const QUANTITY = /^[^a-z0-9]*(?:\(?(k?[gw])\)?[ :]*)?(\d+(?:[.,]\d+)?) ?(k?[gw])?[ .,;|]*$/;

@@ -90,13 +90,15 @@ function findNameField(rest, captions, field) {
     .find((place) => /\w/.test(textAt(rest, place)));
 }
 
-function findResult(captions) {
+function findResult({ folded }, captions) {
+  // A battery has a negative pole.
+  if (mentions(captions, 'part') && !mentions(captions, 'result')) return undefined;
+  const denial = /\bresult\w*[a-z ]*\W+no (?:apto|conforme|favorable)/.exec(folded);
+  if (denial) return { ...placeOf(denial), value: 'refused' };
   const caption =
     captions.find(({ field }) => field === 'refused') ?? captions.find(({ field }) => field === 'granted');
-
-  if (!caption || !mentions(captions, 'result', 'certificate', 'otherCode')) return undefined;
-  const value = caption.field === 'refused' && mentions(captions, 'granted') ? 'unclear' : caption.field;
-  return { start: caption.start, end: caption.end, value };
+  const value = caption?.field === 'refused' && mentions(captions, 'granted') ? 'unclear' : caption?.field;
+  return caption && { start: caption.start, end: caption.end, value };
 }
 
 function kindOf(captions, { registerNumber, numbers, maxSpeedKmh }) {
@@ -158,7 +160,7 @@ export function readLabel(text) {
     massKg: findQuantity(page, captionsAbove('part', 'motor'), 'mass'),
     powerW: findQuantity(page, captionsAbove('part'), 'power'),
     selfBalancing: findSelfBalancing(page, captions),
-    result: findResult(captions),
+    result: findResult(page, captions),
     explained: [...captions.flatMap(({ words }) => words), ...speeds, year].filter(Boolean),
     otherFields: captions.filter(({ field }) => !['brand', 'model', 'scooter'].includes(field)),
     asides,
