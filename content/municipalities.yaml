@@ -155,6 +155,7 @@
 - ineCode: "38006"
   name: Arona
   councilUrl: https://www.arona.org/Portals/0/documentos/0_37129_1.pdf
+  otherNames: [ Los Cristianos ]
 
 - ineCode: "38038"
   name: Santa Cruz de Tenerife
@@ -204,7 +205,7 @@
 
 - ineCode: "03099"
   name: Orihuela
-  otherNames: [ Oriola ]
+  otherNames: [ Oriola, Orihuela Costa ]
 
 - ineCode: "03104"
   name: Petrer
@@ -668,7 +669,7 @@
 
 - ineCode: "33031"
   name: Langreo
-  otherNames: [ Llangréu ]
+  otherNames: [ Llangréu, La Felguera ]
 
 - ineCode: "33033"
   name: Lena
@@ -933,3 +934,64 @@
 - ineCode: "48090"
   name: Balmaseda
   otherNames: [ Valmaseda ]
+
+# Nicknames, and places that are better known than their municipality. Also compiled by an AI model.
+- ineCode: "03122"
+  name: Sant Vicent del Raspeig/San Vicente del Raspeig
+  otherNames: [ San Vicente ]
+
+- ineCode: "07011"
+  name: Calvià
+  otherNames: [ Magaluf ]
+
+- ineCode: "11033"
+  name: San Roque
+  otherNames: [ Sotogrande ]
+
+- ineCode: "21005"
+  name: Almonte
+  otherNames: [ Matalascañas ]
+
+- ineCode: "28134"
+  name: San Sebastián de los Reyes
+  otherNames: [ Sanse ]
+
+- ineCode: "29070"
+  name: Mijas
+  otherNames: [ Mijas Costa ]
+
+- ineCode: "31086"
+  name: Valle de Egüés/Eguesibar
+  otherNames: [ Sarriguren ]
+
+- ineCode: "33016"
+  name: Castrillón
+  otherNames: [ Piedras Blancas ]
+
+- ineCode: "35014"
+  name: La Oliva
+  otherNames: [ Corralejo ]
+
+- ineCode: "35019"
+  name: San Bartolomé de Tirajana
+  otherNames: [ Maspalomas, Playa del Inglés ]
+
+- ineCode: "35022"
+  name: Santa Lucía de Tirajana
+  otherNames: [ Vecindario ]
+
+- ineCode: "35024"
+  name: Teguise
+  otherNames: [ Costa Teguise ]
+
+- ineCode: "35034"
+  name: Yaiza
+  otherNames: [ Playa Blanca ]
+
+- ineCode: "38001"
+  name: Adeje
+  otherNames: [ Costa Adeje ]
+
+- ineCode: "39016"
+  name: Camargo
+  otherNames: [ Maliaño ]

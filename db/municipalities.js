@@ -5,10 +5,11 @@ import {
   provinceCode,
   shareSpelling,
 } from '../domain/municipalityNames.js';
-import { keyWords, namedWithSlip, queryWords, slipProofEnds } from '../domain/municipalityQuery.js';
+import { keyWords, queryWords, slipProofEnds, withSlips } from '../domain/municipalityQuery.js';
 import { withDatabase } from './connection.js';
 
 const LONGEST_QUERY = 120;
+const FEW_MATCHES = 5;
 const ALL_ROWS = Number.MAX_SAFE_INTEGER;
 const SELECT_LISTED = 'SELECT ineCode, name, province, verified, searchKey FROM municipalities';
 const LARGEST_FIRST = 'population DESC, searchKey, ineCode';
@@ -66,19 +67,19 @@ async function matchingBestFirst(database, words) {
 }
 
 /** SQLite narrows the names first, since comparing all 8,000 in JavaScript would stall a phone. */
-async function matchingWithSlip(database, words) {
+function slipCandidates(database, words, { skipsVillages }) {
   const ends = slipProofEnds(words);
   if (!ends) return [];
-  const candidates = await database.getAllAsync(
-    `${SELECT_LISTED} WHERE ${KEY_HAS} OR ${KEY_HAS} ORDER BY ${LARGEST_FIRST}`,
+  const size = skipsVillages ? 'population > 0 AND' : '';
+  return database.getAllAsync(
+    `${SELECT_LISTED} WHERE ${size} (${KEY_HAS} OR ${KEY_HAS}) ORDER BY ${LARGEST_FIRST}`,
     [keyFragment.wordStart(ends.start), keyFragment.wordEnd(ends.end)],
   );
-  return namedWithSlip(candidates, words);
 }
 
 /**
  * Exact names first, then names that start with the query, then its words in any order, then the rest; the
- * larger town first in each. A slip is forgiven when nothing matches as typed.
+ * larger town first in each. A slip is forgiven when few names match as typed; in a village's name, when none does.
  */
 export async function searchMunicipalities(query, { limit = ALL_ROWS, offset = 0 } = {}) {
   if (query.length > LONGEST_QUERY) return [];
@@ -88,8 +89,10 @@ export async function searchMunicipalities(query, { limit = ALL_ROWS, offset = 0
     const readPage = (...page) =>
       database.getAllAsync(`${SELECT_LISTED} ${sql} LIMIT ? OFFSET ?`, [...values, ...page]);
     const page = await readPage(limit, offset);
-    const matchesAsTyped = page.length > 0 || (offset > 0 && (await readPage(1, 0)).length > 0);
-    return matchesAsTyped ? page : (await matchingWithSlip(database, words)).slice(offset, offset + limit);
+    const asTyped = offset === 0 && limit > FEW_MATCHES ? page : await readPage(FEW_MATCHES + 1, 0);
+    if (asTyped.length > FEW_MATCHES) return page;
+    const candidates = await slipCandidates(database, words, { skipsVillages: asTyped.length > 0 });
+    return withSlips(asTyped, candidates, words).slice(offset, offset + limit);
   });
   return rows.map(toListed);
 }

@@ -1,10 +1,11 @@
-import { distance } from 'fastest-levenshtein';
-
 import { fold } from '../utils/text.js';
-import { ARTICLES, inReadingOrder, spellingsInKey } from './municipalityNames.js';
+import { ARTICLES, inReadingOrder, keyFragment, spellingsInKey } from './municipalityNames.js';
+import { countSlips, resembles, slipsForgiven } from './slips.js';
 
 const NAME_PUNCTUATION = /[\s,.'’`´·/()-]+/;
-const OPTIONAL_WORD = new RegExp(`^(${ARTICLES}|d|de|del|dels|des|do|da|i|y|ayuntamiento|capital|ciudad)$`);
+const OPTIONAL_WORD = new RegExp(
+  `^(${ARTICLES}|d|de|del|dels|des|do|da|i|y|ayuntamiento|capital|ciudad|provincia|espana|spain)$`,
+);
 const ABBREVIATIONS = new Map(
   Object.entries({
     st: 'sant',
@@ -15,8 +16,7 @@ const ABBREVIATIONS = new Map(
     ftra: 'frontera',
   }),
 );
-const SHORTEST_WITH_SLIP = 4;
-const SHORTEST_WITH_TWO_SLIPS = 8;
+const SLIP_IN_PART = 3;
 
 /** Splits only at the punctuation that names have, so any other character must be found as typed. */
 export const queryWords = (query) =>
@@ -34,43 +34,43 @@ export function keyWords(words) {
 /** The start and end of the longest word, one of which a slip leaves whole. Null if no slip is forgiven in it. */
 export function slipProofEnds(words) {
   const word = keyWords(words).reduce((longest, next) => (next.length > longest.length ? next : longest), '');
-  if (word.length < SHORTEST_WITH_SLIP || /[^a-z]/.test(word)) return null;
-  const length = word.length < SHORTEST_WITH_TWO_SLIPS ? 2 : 3;
+  if (slipsForgiven(word) === 0 || /[^a-z]/.test(word)) return null;
+  const length = slipsForgiven(word) + 1;
   return { start: word.slice(0, length), end: word.slice(-length) };
 }
 
-const sortedLetters = (word) => [...word].sort().join('');
-
-/** Edit distance, with two swapped letters as one slip. */
-function countSlips(typed, word) {
-  const edits = distance(typed, word);
-  return edits === 2 && sortedLetters(typed) === sortedLetters(word) ? 1 : edits;
-}
-
-function resembles(typed, word) {
-  const forgiven =
-    Number(typed.length >= SHORTEST_WITH_SLIP) + Number(typed.length >= SHORTEST_WITH_TWO_SLIPS);
-  return Math.abs(typed.length - word.length) <= forgiven && countSlips(typed, word) <= forgiven;
-}
-
-/** 0 to 2 for a slip in the whole name, 3 for one in a part of it, and Infinity for another name. */
-function slipRank(typedWords, spelling) {
+/** 0 to 2 for a slip in the whole name, `SLIP_IN_PART` for one in a part of it, and Infinity for another name. */
+function slipRank(typed, spelling) {
   const words = spelling.split(' ');
-  const [typedName, name] = [typedWords.join(''), keyWords(words).join('')];
-  if (resembles(typedName, name)) return countSlips(typedName, name);
-  const hasWord = (typed) => words.some((word) => word.startsWith(typed) || resembles(typed, word));
-  return typedWords.every(hasWord) ? 3 : Infinity;
+  const [name, shortName] = [words.join(''), keyWords(words).join('')];
+  if (resembles(typed.shortName, shortName)) return countSlips(typed.shortName, shortName);
+  if (resembles(typed.name, name)) return countSlips(typed.name, name);
+  const hasWord = (key) => words.some((word) => word.startsWith(key) || resembles(key, word));
+  return typed.keys.every(hasWord) ? SLIP_IN_PART : Infinity;
 }
 
 /** The rows whose name the words may be a slip of, closest first. Equals keep their order. */
-export function namedWithSlip(rows, words) {
-  const typedWords = keyWords(words);
+function namedWithSlip(rows, words, worstRank) {
+  const keys = keyWords(words);
+  const typed = { keys, name: words.join(''), shortName: keys.join('') };
   return rows
     .map((row) => ({
       row,
-      rank: Math.min(...spellingsInKey(row.searchKey).map((spelling) => slipRank(typedWords, spelling))),
+      rank: Math.min(...spellingsInKey(row.searchKey).map((spelling) => slipRank(typed, spelling))),
     }))
-    .filter(({ rank }) => rank < Infinity)
+    .filter(({ rank }) => rank <= worstRank)
     .sort((left, right) => left.rank - right.rank)
     .map(({ row }) => row);
+}
+
+/**
+ * The rows that match as typed, and those candidates that the words may be a slip of. A slip comes before a match
+ * in the middle of a word: "Lleda" is Lleida before it is Silleda.
+ */
+export function withSlips(asTyped, candidates, words) {
+  if (asTyped.length === 0) return namedWithSlip(candidates, words, SLIP_IN_PART);
+  const others = candidates.filter(({ ineCode }) => !asTyped.some((row) => row.ineCode === ineCode));
+  const slips = namedWithSlip(others, words, 1);
+  const startsAWord = (word) => asTyped[0].searchKey.includes(keyFragment.wordStart(word));
+  return keyWords(words).some(startsAWord) ? [...asTyped, ...slips] : [...slips, ...asTyped];
 }

@@ -115,6 +115,10 @@ describe('by the names that people use', () => {
       ['41034', 'Coria del Río', 'Sevilla', { population: 30_000 }],
       ['10067', 'Coria', 'Cáceres'],
       ['30037', 'Torre-Pacheco', 'Murcia'],
+      ['25120', 'Lleida', 'Lleida', { population: 140_000 }],
+      ['36052', 'Silleda', 'Pontevedra'],
+      ['18140', 'Motril', 'Granada', { population: 60_000 }],
+      ['16134', 'Motilla del Palancar', 'Cuenca'],
     ]),
   );
 
@@ -133,12 +137,20 @@ describe('by the names that people use', () => {
     ['a wrong first letter', 'jirona', 'Girona'],
     ['swapped letters', 'mardid', 'Madrid'],
     ['a missing letter in one word', 'santa cruz tenerfe', 'Santa Cruz de Tenerife'],
+    ['a slip in a linking word', 'coria dle rio', 'Coria del Río'],
+    ['a slip before the inside of a word', 'lleda', 'Lleida'],
+    ['the country', 'Girona, España', 'Girona'],
     ['a missing space', 'torrepacheco', 'Torre-Pacheco'],
   ])('%s: "%s" finds %s first', async (_kind, query, name) => {
     expect(await namesFor(query, { limit: 1 })).toEqual([name]);
   });
 
-  test('slips are not offered after the last page of what matched as typed', async () => {
+  test("a slip that starts another town's name offers both, page by page", async () => {
+    expect(await namesFor('motil')).toEqual(['Motilla del Palancar', 'Motril']);
+    expect(await namesFor('motil', { limit: 1, offset: 1 })).toEqual(['Motril']);
+  });
+
+  test('what matched as typed is not offered again as a slip', async () => {
     expect(await namesFor('coria', { limit: 2, offset: 2 })).toEqual([]);
   });
 
