@@ -13,7 +13,7 @@ import { LawList } from '../components/law/LawList';
 import { NoCatalog } from '../components/updates/NoCatalog';
 import { hasEnded } from '../domain/check/legalDay';
 import { LAW_SEGMENTS, lawEntries, segmentOf } from '../domain/law/entries';
-import { searchLaw } from '../domain/search/searchLaw';
+import { lacksSubject, searchLaw } from '../domain/law/searchLaw';
 import { useContent } from '../hooks/useContent';
 import { useContentText } from '../hooks/useContentText';
 import { useLegalDay } from '../hooks/useLegalDay';
@@ -41,12 +41,15 @@ export default function RulesScreen() {
   const [isNarrowed, setIsNarrowed] = useState(false);
   if (!content) return <NoCatalog />;
 
-  const isSearching = query.trim() !== '';
+  const hasQuery = query.trim() !== '';
+  const found = hasQuery ? searchLaw(content, query, language) : [];
+  const awaitsSubject = hasQuery && found.length === 0 && lacksSubject(query);
+  const isSearching = hasQuery && !awaitsSubject;
   const segment = isSearching && !isNarrowed ? null : lastSegment;
-  const found = isSearching ? searchLaw(content, query, language) : lawEntries(content);
-  const standing = found.filter(({ row }) => !hasEnded(row, day));
+  const standing = (isSearching ? found : lawEntries(content)).filter(({ row }) => !hasEnded(row, day));
   const entries = standing.filter((entry) => !segment || segmentOf(entry) === segment);
   const count = t(segment ? 'law.resultsInList' : 'law.results', { count: entries.length });
+  const summary = awaitsSubject ? t('law.addSubject') : count;
 
   function type(text) {
     setQuery(text);
@@ -68,7 +71,7 @@ export default function RulesScreen() {
           onChange={choose}
         />
       </PinnedBar>
-      {isSearching && <Announcement message={count} />}
+      {hasQuery && <Announcement message={summary} />}
       <LawList
         entries={entries}
         grouped={!isSearching}
@@ -76,9 +79,9 @@ export default function RulesScreen() {
         day={day}
         restartKey={`${segment}/${query}`}
         ListHeaderComponent={
-          isSearching && entries.length > 0 ? (
+          hasQuery && entries.length > 0 ? (
             <AppText variant="secondary" tone="muted">
-              {count}
+              {summary}
             </AppText>
           ) : null
         }

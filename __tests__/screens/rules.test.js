@@ -62,6 +62,9 @@ test('one search covers the three lists, and a segment narrows it', async () => 
   await tap('Search the three lists');
   await see('Fly a flag');
 
+  await type(FIELD, 'can I ride?');
+  await see(/^Add what it is about/);
+  expect(screen.queryByText(/results? in/)).toBeNull();
   await type(FIELD, 'zzzz');
   await see('No rule or fine matches');
   await type(FIELD, '');

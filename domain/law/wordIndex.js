@@ -1,6 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 
 import { oncePer } from '../../utils/oncePer.js';
+import { resembles, slipsForgiven } from '../slips.js';
 import { translatedText } from '../translations.js';
 import { lawEntries } from './entries.js';
 import { isNumber, meaningfulWords, needsNeighbour, startsFiller, stemOf } from './words.js';
@@ -25,7 +26,8 @@ const WEIGHTS = {
   gist: { whole: 0.5, part: 0.25 },
   text: { whole: 0.35, part: 0.2 },
 };
-const BETWEEN_LAW_AND_ARTICLES = /\), |; /;
+// The decree's year stays with its articles, so that "RGC 14.1" is not the 14.1 of another text.
+const BETWEEN_LAW_AND_ARTICLES = /\/(?=\d{4}\), )|; /;
 const CLOSENESS = { same: 1, otherForm: 0.9, unfinished: 0.7, slip: 0.7 };
 
 // Every infraction answers to these, so that "multa casco" puts the fine before the rule.
@@ -88,17 +90,10 @@ const indexesOf = oncePer(() => ({}));
 export const wordIndexOf = (content, language) =>
   (indexesOf(content)[language] ??= buildIndex(lawEntries(content), language));
 
-const sortedLetters = (word) => [...word].sort().join('');
-
-/** One wrong letter or two swapped ones; in a long word, two wrong letters. */
-function slipsOf(index, word) {
-  if (word.length < 4) return [];
-  return [...index.fuzzyGet(word, 2)]
-    .filter(
-      ([known, [, edits]]) => edits === 1 || word.length >= 8 || sortedLetters(known) === sortedLetters(word),
-    )
-    .map(([known]) => known);
-}
+const slipsOf = (index, word) =>
+  slipsForgiven(word) > 0
+    ? [...index.fuzzyGet(word, 2).keys()].filter((known) => resembles(word, known))
+    : [];
 
 /** @returns {Map<string, number>} The indexed words that a typed one may mean, each with its closeness up to 1. */
 export function meaningsOf(index, word, { mayBeUnfinished }) {

@@ -27,9 +27,9 @@ const SPELLINGS = {
   kg: 'kilo kilos',
   watts: 'w',
   volts: 'v',
-  // Officers name the legal texts by their initials, and the references by their decree's number.
-  1428: 'rgc rgcir',
-  2822: 'rgv',
+  // Officers name the legal texts by their initials, and the references by their decree's year.
+  2003: 'rgc rgcir',
+  1998: 'rgv',
   2015: 'lsv ltsv',
 };
 const USUAL_SPELLING = new Map(

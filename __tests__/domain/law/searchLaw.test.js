@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 import { percentRightFirst } from '../../../dev/bench/lawQueries.js';
 import { lawEntries } from '../../../domain/law/entries.js';
 import { stemOf } from '../../../domain/law/words.js';
-import { searchLaw } from '../../../domain/search/searchLaw.js';
+import { lacksSubject, searchLaw } from '../../../domain/law/searchLaw.js';
 import { translatedText } from '../../../domain/translations.js';
 import { madeUpBundle, madeUpRule } from '../../support/madeUpContent.js';
 import { realLaw } from './realLaw.js';
@@ -58,6 +58,7 @@ const FIRST_RESULTS = {
     'RGC 155.4': 'arm-signals',
     'anexo XXI 2.8': 'wheel-size',
   },
+  'the text that an article is of': { 'RGC 14.1': 'loads', 'LSV art. 14.1': 'alcohol' },
   'a DGT code, however it is written': {
     'cir118.3.5d': 'no-helmet',
     'CIR.018.2.5C': 'wearing-earphones',
@@ -106,8 +107,10 @@ test.each(['avión', 'perro', 'zzzz', '987654'])('"%s", which no entry is about,
   expect(found(text)).toEqual([]);
 });
 
-test.each(['puedo ir', 'patine', 'sin'])('"%s" says nothing yet, and keeps every entry listed', (text) => {
-  expect(found(text)).toHaveLength(lawEntries(realLaw).length);
+test.each(['puedo ir', 'patine', 'sin'])('"%s" has yet to name a subject', (text) => {
+  expect(found(text)).toEqual([]);
+  expect(lacksSubject(text)).toBe(true);
+  expect(lacksSubject(`${text} zzzz`)).toBe(false);
 });
 
 test('nine in ten of the sample queries find a right entry first', () => {

@@ -25,6 +25,8 @@ export async function rules({ phone, words, stop, back }) {
   await visit('guide', 'Renfe');
   await phone.tab(law.segments.infractions);
   await stop('rules-match-elsewhere', phone.button(law.searchAll));
+  await search('¿puedo ir?');
+  await stop('rules-no-subject', phone.text(law.addSubject).last());
   await search('zzzz');
   await stop('rules-no-match', phone.heading(law.noMatch));
   await search('');

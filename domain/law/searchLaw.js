@@ -1,7 +1,7 @@
 import { oncePer } from '../../utils/oncePer.js';
-import { lawEntries } from '../law/entries.js';
-import { meaningsOf, wordIndexOf } from '../law/wordIndex.js';
-import { meaningfulWords, needsNeighbour, startsFiller } from '../law/words.js';
+import { lawEntries } from './entries.js';
+import { meaningsOf, wordIndexOf } from './wordIndex.js';
+import { meaningfulWords, needsNeighbour, startsFiller } from './words.js';
 
 const MOST_CHARACTERS = 200;
 const MOST_WORDS = 10;
@@ -78,15 +78,15 @@ function rank(entries, index, words, isLastUnfinished) {
     .sort((left, right) => scores.get(right) - scores.get(left));
 }
 
+const typedWords = (text) => meaningfulWords(text.slice(0, MOST_CHARACTERS)).slice(0, MOST_WORDS);
+
 /**
- * Searches rules, infractions and guides together. A text that says nothing yet, such as "can I ride", gives
- * them all.
- * @returns {import('../law/entries.js').LawEntry[]} Best first.
+ * Searches rules, infractions and guides together.
+ * @returns {import('./entries.js').LawEntry[]} Best first.
  */
-export function searchLaw(content, text, language) {
-  const entries = lawEntries(content);
-  const words = meaningfulWords(text.slice(0, MOST_CHARACTERS)).slice(0, MOST_WORDS);
-  const found = rank(entries, wordIndexOf(content, language), words, !text.endsWith(' '));
-  const saysNothing = () => words.every((word) => needsNeighbour(word) || startsFiller(word));
-  return found.length === 0 && saysNothing() ? entries : found;
-}
+export const searchLaw = (content, text, language) =>
+  rank(lawEntries(content), wordIndexOf(content, language), typedWords(text), !text.endsWith(' '));
+
+/** "Can I ride" has yet to say what it is about. */
+export const lacksSubject = (text) =>
+  typedWords(text).every((word) => needsNeighbour(word) || startsFiller(word));
