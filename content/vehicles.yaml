@@ -1777,6 +1777,8 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  aliases:
+    - { name: Teverun Blade GT II+, confirmed: false }
 
 # powerW, massKg, battery withheld: the source repeats one set of figures across different models or versions.
 - id: a1088
@@ -3342,6 +3344,8 @@
   certificateStatus: valid
   sourceRef: https://github.com/koko004/patinetesdgt/blob/2a00d20ac5c7c8f0cbd9c166e1feee1c970a4435/data.js
   verifiedAt: 2026-09-22
+  aliases:
+    - { name: Eco Move 8.5", confirmed: true }
 
 - id: a1073
   brand: Pure Electric
@@ -5652,6 +5656,7 @@
 # Xataka Móvil (2026) says the Xiaomi Mi Scooter family is outside the certified list.
 # See also https://saiddcruz.com/xiaomi-mi-electric-scooter-pro-analisis-y-opinion-motor/
 # See also https://www.xatakamovil.com/movil-y-sociedad/puedes-registrar-tu-patinete-electrico-dgt-no-unica-gestion-que-debes-realizar
+# Owners and repair guides put M365 before Pro and Pro 2. The maker does not.
 - id: xiaomi-mi-electric-scooter-pro
   brand: Xiaomi
   model: Mi Electric Scooter Pro
@@ -5659,6 +5664,8 @@
   sourceRef: https://www.xataka.com/analisis/xiaomi-mi-scooter-pro-analisis-pequenas-mejoras-que-marcan-diferencia
   verifiedAt: 2019-07-01
   updatedAt: 2026-09-22
+  aliases:
+    - { name: M365 Pro, confirmed: false }
   maxSpeedKmh: 25
   powerW: 300
   massKg: 14.2
@@ -5682,6 +5689,8 @@
   verifiedAt: 2020-11-01
   updatedAt: 2027-01-08
   factoryCodes: [ DDHBC11NEB ]
+  aliases:
+    - { name: M365 Pro 2, confirmed: false }
   maxSpeedKmh: 25
   powerW: 300
   massKg: 14.2

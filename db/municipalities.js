@@ -5,7 +5,7 @@ import {
   provinceCode,
   shareSpelling,
 } from '../domain/municipalityNames.js';
-import { keyWords, queryWords, slipProofEnds, withSlips } from '../domain/municipalityQuery.js';
+import { keyWords, queryWords, slipProofEnds, startsAWord, withSlips } from '../domain/municipalityQuery.js';
 import { withDatabase } from './connection.js';
 
 const LONGEST_QUERY = 120;
@@ -79,7 +79,8 @@ function slipCandidates(database, words, { skipsVillages }) {
 
 /**
  * Exact names first, then names that start with the query, then its words in any order, then the rest; the
- * larger town first in each. A slip is forgiven when few names match as typed; in a village's name, when none does.
+ * larger town first in each. Slips are added when few names match as typed, but those of villages only when no
+ * name has a word that starts as typed.
  */
 export async function searchMunicipalities(query, { limit = ALL_ROWS, offset = 0 } = {}) {
   if (query.length > LONGEST_QUERY) return [];
@@ -91,7 +92,8 @@ export async function searchMunicipalities(query, { limit = ALL_ROWS, offset = 0
     const page = await readPage(limit, offset);
     const asTyped = offset === 0 && limit > FEW_MATCHES ? page : await readPage(FEW_MATCHES + 1, 0);
     if (asTyped.length > FEW_MATCHES) return page;
-    const candidates = await slipCandidates(database, words, { skipsVillages: asTyped.length > 0 });
+    const skipsVillages = asTyped.some((row) => startsAWord(words, row));
+    const candidates = await slipCandidates(database, words, { skipsVillages });
     return withSlips(asTyped, candidates, words).slice(offset, offset + limit);
   });
   return rows.map(toListed);

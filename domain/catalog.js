@@ -7,6 +7,9 @@ export const findById = (rows, id) => indexById(rows).get(id) ?? null;
 
 export const isCertified = (vehicle) => vehicle.certificateStatus === 'valid';
 
+/** No certificate covers a faster vehicle. */
+export const MAX_CERTIFIED_KMH = 25;
+
 export const isSameNumber = (left, right) => compact(left) === compact(right);
 
 const indexByCertificate = oncePer((vehicles) => {

@@ -63,6 +63,9 @@ function namedWithSlip(rows, words, worstRank) {
     .map(({ row }) => row);
 }
 
+export const startsAWord = (words, { searchKey }) =>
+  keyWords(words).some((word) => searchKey.includes(keyFragment.wordStart(word)));
+
 /**
  * The rows that match as typed, and those candidates that the words may be a slip of. A slip comes before a match
  * in the middle of a word: "Lleda" is Lleida before it is Silleda.
@@ -71,6 +74,5 @@ export function withSlips(asTyped, candidates, words) {
   if (asTyped.length === 0) return namedWithSlip(candidates, words, SLIP_IN_PART);
   const others = candidates.filter(({ ineCode }) => !asTyped.some((row) => row.ineCode === ineCode));
   const slips = namedWithSlip(others, words, 1);
-  const startsAWord = (word) => asTyped[0].searchKey.includes(keyFragment.wordStart(word));
-  return keyWords(words).some(startsAWord) ? [...asTyped, ...slips] : [...slips, ...asTyped];
+  return startsAWord(words, asTyped[0]) ? [...asTyped, ...slips] : [...slips, ...asTyped];
 }

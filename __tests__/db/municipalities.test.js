@@ -116,6 +116,8 @@ describe('by the names that people use', () => {
       ['10067', 'Coria', 'Cáceres'],
       ['30037', 'Torre-Pacheco', 'Murcia'],
       ['25120', 'Lleida', 'Lleida', { population: 140_000 }],
+      ['45176', 'Ugena', 'Toledo'],
+      ['11037', 'Trebujena', 'Cádiz'],
       ['36052', 'Silleda', 'Pontevedra'],
       ['18140', 'Motril', 'Granada', { population: 60_000 }],
       ['16134', 'Motilla del Palancar', 'Cuenca'],
@@ -139,6 +141,7 @@ describe('by the names that people use', () => {
     ['a missing letter in one word', 'santa cruz tenerfe', 'Santa Cruz de Tenerife'],
     ['a slip in a linking word', 'coria dle rio', 'Coria del Río'],
     ['a slip before the inside of a word', 'lleda', 'Lleida'],
+    ["a slip in a village's name before the inside of a word", 'ujena', 'Ugena'],
     ['the country', 'Girona, España', 'Girona'],
     ['a missing space', 'torrepacheco', 'Torre-Pacheco'],
   ])('%s: "%s" finds %s first', async (_kind, query, name) => {

@@ -3,16 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../context/AppearanceContext';
 import { useOpenTab } from '../../hooks/useOpenTab';
+import { usePrepareSearch } from '../../hooks/usePrepareSearch';
 import { useIsNarrow } from '../../hooks/useScreenWidth';
 import { setSearchQuery } from '../../stores/searchStore';
 import { CONTROL_HEIGHT, radii, spacing } from '../../theme';
 import { IconButton, PinnedBar, SearchField } from '../design-system';
 
-export function SearchBar({ query, onFocus, onSubmit }) {
+export function SearchBar({ query, onSubmit }) {
   const { t } = useTranslation();
   const colors = useColors();
   const openTab = useOpenTab();
   const isNarrow = useIsNarrow();
+  const prepareSearch = usePrepareSearch();
   return (
     <PinnedBar>
       <View style={styles.bar}>
@@ -20,7 +22,7 @@ export function SearchBar({ query, onFocus, onSubmit }) {
           label={t('search.field')}
           value={query}
           onChangeText={setSearchQuery}
-          onFocus={onFocus}
+          onFocus={prepareSearch}
           onSubmitEditing={onSubmit}
           style={styles.field}
         />

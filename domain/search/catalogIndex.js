@@ -5,44 +5,56 @@ import { oncePer } from '../../utils/oncePer.js';
 import { compact, compareKeys, fold } from '../../utils/text.js';
 import { brandNamesOf, namesOf } from '../names/index.js';
 import { bestKnownText, hasOnlyCodes } from './knownName.js';
-import { isRange, phrasesOf } from './phrases.js';
+import { isRange } from './phrases.js';
 
 /**
  * @typedef {object} Badge The vehicles that carry one brand's name.
  * @property {string} key
  * @property {string} name
  * @property {object[]} vehicles
- * @property {object[]} brands The content's table.
- *
- * @typedef {object} Shelf The models of some badges, ready to search.
- * @property {{ vehicle: object, phrase: import('./phrases.js').Phrase }[]} entries In the order of their titles.
- * @property {SearchableMap<number[]>} terms From a term to the positions of the entries that have it.
- * @property {string[]} brandNames
- * @property {string[]} optionalWords
+ * @property {import('../names/vehicleNames.js').BrandNames} brandNames
+ * @property {(vehicle: object) => import('../names/vehicleNames.js').VehicleNames} namesOf
  */
 
 const MAIN_BRAND_COUNT = 10;
 
-const byKey = (left, right) => compareKeys(left.key, right.key);
+export const byKey = (left, right) => compareKeys(left.key, right.key);
 export const largestFirst = (left, right) => right.vehicles.length - left.vehicles.length;
+
+/** @returns {Map<import('../names/vehicleNames.js').BrandNames, object[]>} */
+export const vehiclesByBrand = oncePer(({ vehicles, brands }) => {
+  const groups = new Map();
+  for (const vehicle of vehicles) {
+    const names = brandNamesOf(vehicle, brands);
+    if (!groups.has(names)) groups.set(names, []);
+    groups.get(names).push(vehicle);
+  }
+  return groups;
+});
+
+/** An alias may start with another brand, which then finds the vehicle too: Masscity's "Teverun Blade GT II+". */
+function addToAliasBrands(badge, byBrandName) {
+  for (const vehicle of badge.vehicles.filter(({ aliases }) => aliases.length > 0)) {
+    for (const { name } of vehicle.aliases) {
+      const family = byBrandName.get(compact(name.split(' ')[0]));
+      if (family && !family.includes(badge)) family.push({ ...badge, vehicles: [vehicle] });
+    }
+  }
+}
 
 /**
  * `byBrandName` gives a family of badges, the name's own first. `brandOfRange` gives `cecotec` for `bongo`.
  * @returns {{ badges: Badge[], byBrandName: SearchableMap<Badge[]>, brandOfRange: Map<string, string> }}
  */
-export const catalogIndex = oncePer(({ vehicles, brands }) => {
-  const byName = new Map();
-  for (const vehicle of vehicles) {
-    const names = brandNamesOf(vehicle, brands);
-    if (!byName.has(names)) byName.set(names, []);
-    byName.get(names).push(vehicle);
-  }
+export const catalogIndex = oncePer((content) => {
+  const namesOnce = oncePer((vehicle) => namesOf(vehicle, content.brands));
   const badges = new Map();
   const byBrandName = new SearchableMap();
   const brandOfRange = new Map();
-  for (const [names, own] of byName) {
+  for (const [names, own] of vehiclesByBrand(content)) {
     const key = compact(names.badge);
-    if (!badges.has(key)) badges.set(key, { key, name: names.badge, vehicles: [], brands });
+    if (!badges.has(key))
+      badges.set(key, { key, name: names.badge, vehicles: [], brandNames: names, namesOf: namesOnce });
     const badge = badges.get(key);
     badge.vehicles = badge.vehicles.concat(own);
     for (const range of names.optionalWords.filter(isRange)) brandOfRange.set(range, key);
@@ -51,6 +63,7 @@ export const catalogIndex = oncePer(({ vehicles, brands }) => {
       if (!named.includes(badge)) named.splice(name.startsWith(key) ? 0 : named.length, 0, badge);
     }
   }
+  for (const badge of badges.values()) addToAliasBrands(badge, byBrandName);
   return { badges: [...badges.values()].sort(byKey), byBrandName, brandOfRange };
 });
 
@@ -65,40 +78,14 @@ export function mainBrands(content) {
 }
 
 /** A badge's vehicles by title, and last those that have only a factory code. */
-const namedVehicles = oncePer(({ vehicles, brands }) =>
-  vehicles
+const byTitle = oncePer((badge) =>
+  badge.vehicles
     .map((vehicle) => {
-      const names = namesOf(vehicle, brands);
-      return { vehicle, names, key: `${Number(hasOnlyCodes(names))}${fold(bestKnownText(names))}` };
+      const names = badge.namesOf(vehicle);
+      return { vehicle, key: `${Number(hasOnlyCodes(names))}${fold(bestKnownText(names))}` };
     })
-    .sort(byKey),
+    .sort(byKey)
+    .map(({ vehicle }) => vehicle),
 );
 
-const sortedVehicles = oncePer((badge) => namedVehicles(badge).map(({ vehicle }) => vehicle));
-
-export const vehiclesOf = (badges) => [].concat(...badges.map(sortedVehicles));
-
-const entriesOf = oncePer((badge) =>
-  namedVehicles(badge).flatMap(({ vehicle, names }) =>
-    phrasesOf(names).map((phrase) => ({ vehicle, phrase })),
-  ),
-);
-
-/** @returns {Shelf} */
-export const shelfOf = oncePer((badges) => {
-  const entries = [].concat(...badges.map(entriesOf));
-  const positions = new Map();
-  entries.forEach(({ phrase: { needed, usual, spare } }, position) => {
-    for (const term of needed.concat(usual, spare)) {
-      if (positions.has(term)) positions.get(term).push(position);
-      else positions.set(term, [position]);
-    }
-  });
-  const brands = badges.map((badge) => namedVehicles(badge)[0].names);
-  return {
-    entries,
-    terms: SearchableMap.from(positions),
-    brandNames: brands.flatMap((brand) => brand.brands.map(compact)),
-    optionalWords: [...new Set(brands.flatMap((brand) => brand.optionalWords))],
-  };
-});
+export const vehiclesOf = (badges) => [].concat(...badges.map(byTitle));

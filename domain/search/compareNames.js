@@ -1,5 +1,7 @@
+import { isCertified } from '../catalog.js';
 import { isVariant } from '../names/index.js';
 import { readingsOf } from './readings.js';
+import { namesModel } from './readQuery.js';
 import { isShopWord } from './shopWords.js';
 import { hasDigit, isDistinctive } from './terms.js';
 
@@ -12,6 +14,8 @@ import { hasDigit, isDistinctive } from './terms.js';
  */
 
 const COSTS = {
+  // Only breaks a tie: leading with the certified model would suggest that the user's scooter is certified.
+  certified: 0.01,
   spareTermUsed: 1,
   usualTermMissing: 3,
   lesserKnownName: 4,
@@ -19,40 +23,49 @@ const COSTS = {
   contradiction: 25,
 };
 
+const isLongNumber = (term) => /^\d\d/.test(term);
+
 /** What it costs a name to lack a term of the query. "KQi3 Max" is closer to "KQi3 Pro" than "KQi2 Pro" is. */
 function costOfLacking(term) {
   if (isVariant(term)) return 30;
-  return isDistinctive(term) ? 60 : 45;
+  return isDistinctive(term) || isLongNumber(term) ? 60 : 45;
 }
 
 const bitsOf = (terms, holds) => terms.reduce((bits, term, at) => (holds(term) ? bits | (1 << at) : bits), 0);
 
 const countBits = (bits) => (bits === 0 ? 0 : 1 + countBits(bits & (bits - 1)));
 
-/** Within a brand, one term in common will do. Across brands, a "Pro" or a "2" in common means nothing. */
-function entriesWorthComparing({ terms, namesBrand, hasStrangeWord }, readings, shelf) {
+/**
+ * Tests the terms that a name shares with the query, given as bits. Within a brand, one will do. Across brands,
+ * a "Pro" or a "2" in common means nothing.
+ */
+function likenessTest(asked) {
+  const { terms, namesBrand, hasStrangeWord } = asked;
   const needed = bitsOf(terms, ({ isNeeded }) => isNeeded);
-  const counted = needed || bitsOf(terms, ({ text }) => namesBrand || !isShopWord(text));
+  const counted = namesModel(asked) ? needed : bitsOf(terms, ({ text }) => namesBrand || !isShopWord(text));
   const enough = namesBrand ? counted : bitsOf(terms, ({ text }) => isDistinctive(text));
   const numbers = bitsOf(terms, ({ text }) => hasDigit(text));
   const halfTheTerms = countBits(counted) / 2;
+  return (shared) => {
+    const bits = shared & counted;
+    if (bits === 0) return false;
+    if (bits & enough || (bits === counted && !hasStrangeWord)) return true;
+    const sharesCode = (bits & numbers) !== 0 && (bits & ~numbers) !== 0;
+    return sharesCode && countBits(bits) >= halfTheTerms;
+  };
+}
 
-  const shared = new Int32Array(shelf.entries.length);
+function positionsWorthComparing(shelf, readings, isAlike) {
+  const shared = new Int32Array(shelf.vehicles.length);
   const positions = [];
   for (const [term, ways] of readings) {
-    const bits = counted & ways.reduce((all, way) => all | way.bits, 0);
-    if (bits === 0) continue;
+    const bits = ways.reduce((all, way) => all | way.bits, 0);
     for (const position of shelf.terms.get(term)) {
       if (shared[position] === 0) positions.push(position);
       shared[position] |= bits;
     }
   }
-  const alike = positions.filter((position) => {
-    const bits = shared[position];
-    const sharesCode = bits & numbers && bits & ~numbers && countBits(bits) >= halfTheTerms;
-    return bits & enough || sharesCode || (bits === counted && !hasStrangeWord);
-  });
-  return Array.from(Int32Array.from(alike).sort(), (position) => shelf.entries[position]);
+  return Int32Array.from(positions.filter((position) => isAlike(shared[position]))).sort();
 }
 
 function isNamesake({ needed, endsInGeneration }, missingTerm) {
@@ -78,10 +91,17 @@ export function compareNames(asked, shelf) {
   // Of two like terms, the later matters less: "Z Power Mountain" is a Z Power before it is a Z Mountain.
   const lackingCosts = asked.terms.map(({ text }, at) => costOfLacking(text) - at / asked.terms.length);
   const needed = bitsOf(asked.terms, ({ isNeeded }) => isNeeded);
+  // A word that no name has, like the AS of "Pro-I Evo AS", does not speak for the shorter "Pro-I".
+  const telling = bitsOf(
+    asked.terms,
+    ({ text }) => shelf.terms.has(text) || text.length === 1 || hasDigit(text),
+  );
+  const isAlike = likenessTest(asked);
 
-  return entriesWorthComparing(asked, readings, shelf).map(({ vehicle, phrase }) => {
+  function compare(vehicle, phrase) {
     let used = 0;
     let cost = phrase.isBestKnown ? 0 : COSTS.lesserKnownName;
+    if (isCertified(vehicle)) cost += COSTS.certified;
     const ways = [];
     function take(term) {
       const reading = readings.get(term)?.find(({ bits }) => (bits & used) === 0);
@@ -96,12 +116,22 @@ export function compareNames(asked, shelf) {
     cost += missing.length * COSTS.neededTermMissing;
     for (const term of phrase.usual) if (!take(term)) cost += COSTS.usualTermMissing;
     for (const term of phrase.spare) if (take(term)) cost += COSTS.spareTermUsed;
+    if (!isAlike(used)) return null;
 
     const lacking = needed & ~used;
     for (let at = 0; lacking >> at; at += 1) if ((lacking >> at) & 1) cost += lackingCosts[at];
-    if (lacking && missing.length > 0) cost += COSTS.contradiction;
+    if (lacking & telling && missing.length > 0) cost += COSTS.contradiction;
     // "Zwheel Mascooter S4" is still the S4, but only a brand and a number together outweigh an unknown word.
     const isStrange = asked.hasStrangeWord && !(asked.namesBrand && phrase.needed.some(hasDigit));
     return { vehicle, cost, fit: lacking || isStrange ? 'similar' : fitOf(phrase, missing, ways) };
+  }
+
+  const comparisons = [];
+  positionsWorthComparing(shelf, readings, isAlike).forEach((position) => {
+    shelf.phrasesAt(position).forEach((phrase) => {
+      const comparison = compare(shelf.vehicles[position], phrase);
+      if (comparison) comparisons.push(comparison);
+    });
   });
+  return comparisons;
 }

@@ -1,10 +1,10 @@
 import * as v from 'valibot';
 
 import { oncePer } from '../../utils/oncePer.js';
-import { compact, compareKeys } from '../../utils/text.js';
-import { brandNamesOf } from '../names/index.js';
+import { compact } from '../../utils/text.js';
 import { typedAmount } from '../typedAmount.js';
 import { VEHICLE_FIELDS } from '../vehicleFields.js';
+import { byKey, vehiclesByBrand } from './catalogIndex.js';
 
 export const RANGE_FIELDS = VEHICLE_FIELDS.filter(({ filtered }) => filtered).map(({ name }) => name);
 export const CHOICE_FIELDS = {
@@ -36,15 +36,14 @@ export const filtersSchema = v.object({
 /** Each brand once, with its vehicles: those that carry its badge, and those that the list puts under it. */
 const brandsOf = oncePer((content) => {
   const brands = new Map();
-  for (const vehicle of content.vehicles) {
-    const { badge, listed } = brandNamesOf(vehicle, content.brands);
+  for (const [{ badge, listed }, vehicles] of vehiclesByBrand(content)) {
     for (const name of [badge, ...listed]) {
       const key = compact(name);
       if (!brands.has(key)) brands.set(key, { key, name, vehicles: new Set() });
-      brands.get(key).vehicles.add(vehicle);
+      for (const vehicle of vehicles) brands.get(key).vehicles.add(vehicle);
     }
   }
-  return [...brands.values()].sort((left, right) => compareKeys(left.key, right.key));
+  return [...brands.values()].sort(byKey);
 });
 
 /** The brand with exactly this name, or else all that contain the text. */

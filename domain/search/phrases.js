@@ -1,7 +1,8 @@
+import { oncePer } from '../../utils/oncePer.js';
 import { isFiller, nameWords } from '../names/index.js';
 import { bestKnownModel, completingVersions, retailVersions } from './knownName.js';
 import { isColour } from './shopWords.js';
-import { hasDigit, partsOfName, termsOf } from './terms.js';
+import { hasDigit, partsOfName, termsOf, termsOfName } from './terms.js';
 
 /**
  * @typedef {object} Phrase One way to name a vehicle, as terms.
@@ -29,8 +30,8 @@ export const isRange = (word) => word.length >= SHORTEST_RANGE && !isOptional(wo
 export const hasOptionalEnding = (terms, optionalWords) =>
   terms.length > 1 && optionalWords.includes(terms[terms.length - 1]);
 
-const allTerms = (name) =>
-  partsOfName(name).flatMap(({ kind, text }) => (kind === 'word' ? termsOf(text) : text));
+/** Part of a brand's name is not read as the brand: "Xtreme F1", by Xtreme Motorsport. */
+export const rangesInBadge = (badge) => (badge.includes(' ') ? nameWords(badge).filter(isRange) : []);
 
 function phraseOf(name, ending, optionalWords) {
   const phrase = { needed: [], usual: [], spare: [], endsInGeneration: GENERATION_ENDING.test(name.text) };
@@ -63,25 +64,25 @@ function withVersion(phrase, versionTerms) {
  * @param {import('../names/vehicleNames.js').VehicleNames} names
  * @returns {Phrase[]}
  */
-export function phrasesOf(names) {
+export const phrasesOf = oncePer((names) => {
   const { badge, models, versions, optionalWords } = names;
   const retail = retailVersions(names);
   const endings = completingVersions(names);
   const best = bestKnownModel(names);
-  const codes = models.filter(({ isFactoryCode }) => isFactoryCode);
-  // Part of a brand's name is not read as the brand: "Xtreme F1", by Xtreme Motorsport.
-  const badgeWords = badge.includes(' ') ? nameWords(badge).filter(isRange) : [];
 
   function phraseFor(name, ending) {
     const phrase = phraseOf(name, ending, optionalWords);
     phrase.isBestKnown = name === best || retail.includes(name);
-    for (const code of codes) if (code !== name) phrase.spare.push(...allTerms(code));
-    phrase.spare.push(...badgeWords);
+    const mayPrecede = ({ isFactoryCode, source }) =>
+      isFactoryCode || (source === 'model' && name.source === 'version');
+    for (const other of models)
+      if (other !== name && mayPrecede(other)) phrase.spare.push(...termsOfName(other));
+    phrase.spare.push(...rangesInBadge(badge));
     return phrase;
   }
   return [...models, ...retail].flatMap((name) => {
     if (retail.length > 0 || versions.length === 0) return phraseFor(name);
     if (endings.length > 0) return endings.map((ending) => phraseFor(name, ending));
-    return versions.map((version) => withVersion(phraseFor(name), allTerms(version)));
+    return versions.map((version) => withVersion(phraseFor(name), termsOfName(version)));
   });
-}
+});

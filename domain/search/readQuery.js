@@ -23,6 +23,8 @@ const YEAR = /^20[12]\d$/;
 const STOCK_NUMBER = /^(?=.{6})[a-z]*\d{4}/;
 // The units of measures that also name a model: "Ryder 17,5 Ah", "F-Wasp 350 W".
 const NAMING_UNIT = /(?<=^\d{3})(?:ah|w)$/;
+// Measures that a "máx." may follow, unlike a battery's: "700 W máx.".
+const PERFORMANCE = /^\d.*(?:w|kg|km)/;
 // Spanish words after "patinete" or "plegable", but the letters of a model after "Serie".
 const ONE_LETTER_WORDS = ['a', 'y', 'e', 'o'];
 const TWO_MOTORS = /\b(?:(?:doble|dual|dos) motor|motor (?:doble|dual)|2 motores)/i;
@@ -57,6 +59,9 @@ function isUnfinishedAside(word, { terms: known, optionalWords }) {
 
 const isKnownCode = (word, known) => /^[a-z]+\d/.test(word) && termsOf(word).every((term) => known.has(term));
 
+/** Titles repeat the name. A digit said twice is a generation: "Pro 2 Gen 2". */
+const isRepeated = (word, { words }) => words.includes(word) && !/^\d$/.test(word);
+
 function isAside({ kind, text }, next, { hasName, isInterrupted }, known) {
   if (kind !== 'word' || isFiller(text) || isSaidInPassing(text) || YEAR.test(text)) return true;
   if (ONE_LETTER_WORDS.includes(text)) return isInterrupted || (text === 'e' && next?.text === 'scooter');
@@ -70,11 +75,16 @@ function resumesName({ parts, text: wholeText }, at, known) {
   // "Mò eKickScooter 65"
   if (hasDigit(text)) return isFiller(previous.text) && known.has(previous.text) && known.has(text);
   if (!isVariant(text)) return text.length >= SHORTEST_WORD && !isFeature(text) && known.has(text);
-  if (text === 'max' && next?.kind === 'measure') return false;
+  if (text === 'max' && (next?.kind === 'measure' || PERFORMANCE.test(previous.text))) return false;
   return !next || !isFeature(next.text) || next.text === 'motor';
 }
 
-/** @returns {'aside' | 'optional' | 'unfinished' | 'name' | 'strange' | 'ignored' | 'description'} */
+/**
+ * `progress` says what has been read: the name's `words`, whether they single out a model (`isSpecific`), and whether
+ * something else has come since (`isInterrupted`). A `name` word is needed; an `aside`, `optional` or `unfinished`
+ * one counts only for a name that has it; a `strange` one is unknown and leads the name; `description` ends the name.
+ * @returns {'aside' | 'optional' | 'unfinished' | 'name' | 'strange' | 'ignored' | 'description'}
+ */
 function roleOf(query, at, progress, shelf) {
   const { terms: known, brandNames, optionalWords } = shelf;
   const { hasName, isSpecific, isInterrupted } = progress;
@@ -84,7 +94,7 @@ function roleOf(query, at, progress, shelf) {
   if (isAside(part, next, progress, known)) return 'aside';
   // Another brand's name may be a range of this one: "smartGyro Xtreme".
   if (brand && (brandNames.includes(brand) || !known.has(text))) return 'optional';
-  if (isOptional(text, optionalWords)) return 'optional';
+  if (isOptional(text, optionalWords) || isRepeated(text, progress)) return 'optional';
   const leavesName = isInterrupted ? !resumesName(query, at, known) : isFeature(text) && !known.has(text);
   if (hasName && leavesName) {
     if (isSpecific) return 'description';
@@ -107,7 +117,7 @@ function readFrom(start, query, shelf) {
       texts.filter((text) => known.has(text)),
       false,
     );
-  const progress = { hasName: false, isSpecific: false, isInterrupted: false };
+  const progress = { words: [], hasName: false, isSpecific: false, isInterrupted: false };
   let hasStrangeWord = false;
 
   for (let at = start; at < query.parts.length; at += 1) {
@@ -121,6 +131,7 @@ function readFrom(start, query, shelf) {
     else if (role === 'name') {
       const named = termsOf(text).flatMap((term) => splitInTwo(term, known));
       const ending = hasOptionalEnding(named, shelf.optionalWords) ? [named.pop()] : [];
+      progress.words.push(text);
       add(named, true);
       offer(ending);
       progress.isSpecific ||= named.some(

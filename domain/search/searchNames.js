@@ -1,16 +1,22 @@
-import { isCertified } from '../catalog.js';
+import { isCertified, MAX_CERTIFIED_KMH } from '../catalog.js';
 import { compareNames } from './compareNames.js';
 import { namesModel, readQuery } from './readQuery.js';
+
+const SPEED = /\b(\d{2,3})(?:[.,]\d+)?[ -]?kms?[/ -]?h\b/gi;
+const SAID_UNCERTIFIED = /\b(?:(?:no|sin|not) (?:homolog|certifi)|uncertified)/i;
 
 const byCost = (left, right) => left.cost - right.cost;
 const vehiclesIn = (comparisons) => comparisons.map(({ vehicle }) => vehicle);
 
+/** Faster versions are sold under certified names: "KuKirin G2, 45 km/h". A title may also give both speeds. */
+function rulesOutCertificate(text) {
+  const speeds = [...text.matchAll(SPEED)].map(([, speed]) => Number(speed));
+  return SAID_UNCERTIFIED.test(text) || (speeds.length > 0 && Math.min(...speeds) > MAX_CERTIFIED_KMH);
+}
+
 /** A namesake is a match too when one of the two is certified and the other is not. */
 function matchesAmong(comparisons) {
-  const exact = comparisons.filter(({ fit }) => fit === 'exact');
-  // Of two equal names, leading with the certified one would suggest that the user's scooter is certified.
-  exact.sort((left, right) => byCost(left, right) || isCertified(left.vehicle) - isCertified(right.vehicle));
-  const matches = vehiclesIn(exact);
+  const matches = vehiclesIn(comparisons.filter(({ fit }) => fit === 'exact'));
   if (matches.length === 0) return matches;
   const differs = ({ fit, vehicle }) =>
     fit === 'namesake' && isCertified(vehicle) !== isCertified(matches[0]);
@@ -23,12 +29,15 @@ function matchesAmong(comparisons) {
  * @returns {{ asksForModel: boolean, matches: object[], begun: object[], near: object[] }}
  */
 export function searchNames(query, shelves) {
-  const readings = shelves.map((shelf) => readQuery(query, shelf));
+  const askedOfShelves = shelves.map((shelf) => readQuery(query, shelf));
   const comparisons = []
-    .concat(...readings.map((asked, at) => compareNames(asked, shelves[at])))
+    .concat(...askedOfShelves.map((asked, at) => compareNames(asked, shelves[at])))
     .sort(byCost);
-  const asksForModel = readings.some(namesModel);
-  const matches = asksForModel ? matchesAmong(comparisons) : [];
+  const asksForModel = askedOfShelves.some(namesModel);
+  const eligible = rulesOutCertificate(query.text)
+    ? comparisons.filter(({ vehicle }) => !isCertified(vehicle))
+    : comparisons;
+  const matches = asksForModel ? matchesAmong(eligible) : [];
   const near = vehiclesIn(comparisons);
   // "Bongo S" is no half-typed "Sport" when a model called S is closer.
   const isHalfTyped = matches.length === 0 && comparisons[0]?.fit === 'begun';

@@ -1,10 +1,11 @@
 import { oncePer } from '../../utils/oncePer.js';
-import { compact, fold } from '../../utils/text.js';
+import { compact } from '../../utils/text.js';
 import { findByCertificate, isCertified } from '../catalog.js';
 import { findCertificateNumbers, parseCertificateNumber } from '../certificateNumber.js';
-import { catalogIndex, largestFirst, shelfOf, vehiclesOf } from './catalogIndex.js';
+import { catalogIndex, largestFirst, vehiclesOf } from './catalogIndex.js';
 import { findBrands } from './findBrands.js';
 import { searchNames } from './searchNames.js';
+import { shelfOf } from './shelves.js';
 import { isShopWord } from './shopWords.js';
 import { partsOf } from './terms.js';
 import { startsAKey } from './typos.js';
@@ -26,7 +27,8 @@ function found({ matches = [], listed = [], similar = [] }) {
   return { matches: unseen(matches), listed: unseen(listed), similar: unseen(similar) };
 }
 
-const wholeCatalog = oncePer((badges) => found({ listed: vehiclesOf(badges) }));
+/** The first screen. It keeps the list's order within a brand, because sorting by title would slow the launch. */
+const wholeCatalog = oncePer((badges) => found({ listed: badges.flatMap(({ vehicles }) => vehicles) }));
 
 /** The vehicles whose certificate numbers the query gives. A measure is none: "Serie A 1000 W". */
 function numberedVehicles(vehicles, { text, parts }) {
@@ -34,10 +36,6 @@ function numberedVehicles(vehicles, { text, parts }) {
   const numbers = [parseCertificateNumber(text) ?? [], findCertificateNumbers(words)].flat();
   return numbers.flatMap(({ number }) => findByCertificate(vehicles, number) ?? []);
 }
-
-const printedNames = oncePer((vehicles) =>
-  vehicles.map(({ model, aliases }) => fold(` ${model} ${aliases[0]?.name ?? ''}`)),
-);
 
 const isOwnWord = ({ text }) => !isShopWord(text);
 const runTogether = (parts) => parts.map(({ kind, text }) => (kind === 'word' ? text : '')).join('');
@@ -49,13 +47,13 @@ const brandBeingTyped = (parts, byBrandName) =>
     .find((start) => start && !byBrandName.has(start) && startsAKey(start, byBrandName));
 
 /** The brands that start with a word, and then the models: "dual" gives Dualtron, and then "Deimos Dual". */
-function vehiclesStarting(word, content) {
-  const brands = [...catalogIndex(content).byBrandName.atPrefix(word).values()];
+function vehiclesStarting(word, index) {
+  const brands = [...index.byBrandName.atPrefix(word).values()];
   const badges = brands.map(([own]) => own).sort(largestFirst);
   if (word.length === 1) return vehiclesOf(badges);
-  const names = printedNames(content.vehicles);
-  const start = ` ${word}`;
-  return vehiclesOf(badges).concat(content.vehicles.filter((_vehicle, at) => names[at].includes(start)));
+  const { vehicles, terms } = shelfOf(index.badges);
+  const positions = [...terms.atPrefix(word).values()].flat();
+  return vehiclesOf(badges).concat(positions.map((position) => vehicles[position]));
 }
 
 function searchWithinBrands(query, content) {
@@ -104,7 +102,7 @@ export function searchVehicles(content, typedText) {
   const index = catalogIndex(content);
   const parts = partsOf(text);
   const brandStart = brandBeingTyped(parts, index.byBrandName);
-  if (brandStart) return found({ listed: vehiclesStarting(brandStart, content) });
+  if (brandStart) return found({ listed: vehiclesStarting(brandStart, index) });
   const query = { text, ...findBrands(parts, index) };
   return query.brandNames.length > 0 ? searchWithinBrands(query, content) : searchEveryBrand(query, content);
 }

@@ -20,7 +20,7 @@ const IN_PASSING = wordSet(`
 const FEATURES = wordSet(`
   potencia pot motor motores bateria autonomia alcance velocidad vel carga peso rueda ruedas neumatico neumaticos
   freno frenos suspension amortiguacion intermitentes pantalla luces app bluetooth nfc hasta maxima maximo
-  nominal garantia battery range speed power load tires tyres wheels brakes`);
+  nominal garantia fibra aluminio battery range speed power load tires tyres wheels brakes`);
 
 export const isColour = (word) => COLOURS.has(word);
 

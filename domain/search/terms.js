@@ -56,8 +56,12 @@ export const partsOfName = ({ text, words }) =>
     : words.map((word) => ({ kind: 'word', text: word }));
 
 /** Shops write Cecotec's 7105 as 07105. */
-export const termsOf = (word) =>
-  hasDigit(word) ? word.replace(/^0(?=\d{3})/, '').match(/[a-z]+|\d+/g) : [word];
+export const termsOf = (words) => words.match(/[a-z]+|(?!\b0\d{3})\d+/g) ?? [];
+
+export const termsOfName = (name) =>
+  MAY_HOLD_MEASURE.test(name.text)
+    ? partsOfName(name).flatMap(({ kind, text }) => (kind === 'word' ? termsOf(text) : text))
+    : termsOf(name.words.join(' '));
 
 export const hasDigit = (text) => /\d/.test(text);
 

@@ -2,6 +2,9 @@ import * as fc from 'fast-check';
 
 import { isCertified } from '../../../domain/catalog.js';
 import { knownName } from '../../../domain/search/knownName.js';
+import { catalogIndex } from '../../../domain/search/catalogIndex.js';
+import { prepareSearch } from '../../../domain/search/prepareSearch.js';
+import { shelfOf } from '../../../domain/search/shelves.js';
 import { isSharedName, searchVehicles } from '../../../domain/search/searchVehicles.js';
 import { content } from './realCatalog.js';
 
@@ -41,6 +44,15 @@ test.each([
   ['a battery that picks the certificate', 'Dualtron Togo Limited 60V 15Ah', 'b1062'],
   ['a "máx." that is no Max', 'Patinete Xiaomi Electric Scooter 5, carga máx. 120 kg, 25 km/h', 'b1079'],
   ['a "max" before a measure', 'KuKirin G2 | Max 55 km', 'c1011'],
+  ['a "max" after a measure', 'Xiaomi Electric Scooter 5 700W max, negro', 'b1079'],
+  ['a name said twice', 'NIU KQi 300P patinete KQi 300P', 'b1053'],
+  ["the list's code and its retail name", 'NAVEE NDF N65i-E', 'b1020'],
+  ["the list's L for an I", 'PLATUM DUCATI PRO-l Max', 'b1102'],
+  ['an abbreviated variant', 'Dualtron Victor Ltd', 'b1059'],
+  ['a first generation', 'xiaomi 4 pro 1ª generación', FIRST_4_PRO],
+  ['an alias under another brand', 'Teverun Blade GT II+', 'a1087'],
+  ['a legal speed beside an unlocked one', 'Joyor Y10 25 km/h (40 km/h deslimitado)', 'a1114'],
+  ['a fast model that has no certificate', 'KuKirin G2 Max 1000W 55 km/h', 'kukirin-g2-max'],
   ['a name that goes on after an aside', 'Hikerboy Curtis homologado DGT Dual', 'c1015'],
   ['two motors, said in words', 'Nuxco Emanba con doble motor', 'a1122'],
   [
@@ -73,6 +85,13 @@ test.each([
   ["another maker's model", 'Ecoxtrem Vortex', 'a1109'],
   ['a name behind a variant word', 'RCB Patinete ultra ligero, muy resistente, R16', 'c1013'],
   ['a later generation', 'inmotion climber ii', 'a1108'],
+  ['a certified name at a speed that no certificate covers', 'KuKirin G2 800W 45 km/h', 'c1011'],
+  ['that speed in an address', 'kukirin-g2-pro-600w-45km-h-negro', 'a1156'],
+  ['a certified name said to have no certificate', 'Kaabo Mantis King GT 60V, no homologado', 'a1098'],
+  ['a generation that looks like part of another code', 'Ninebot Max G30 II', 'ninebot-max-g30'],
+  ['a longer name cut short by an unknown word', 'Ducati Pro-I Evo AS', 'b1040'],
+  ['a range of a certified and of an uncertified model', 'ninebot max', 'ninebot-max-g30'],
+  ['a range that is also a brand, alone', 'Xtreme SpeedWay', 'smartgyro-xtreme-speedway'],
   ['an unknown brand', 'Zorzal EV10S Max', 'c1012'],
   ["another brand's number", 'cecotec B1030', 'b1030'],
 ])('%s is only similar: %j', (_kind, query, id) => {
@@ -139,6 +158,33 @@ test('every vehicle is the answer to its title and to its number', () => {
     queriesFor(vehicle).filter((query) => !answersTo(search(query)).includes(vehicle)),
   );
   expect(missed).toEqual([]);
+});
+
+test("every vehicle, or one of the same title, comes first for the list's own words", () => {
+  const missed = content.vehicles.filter((vehicle) => {
+    const result = search(`${vehicle.brand} ${vehicle.model} ${vehicle.version ?? ''}`);
+    return !result.matches.includes(vehicle) && titleOf(allOf(result)[0]) !== titleOf(vehicle);
+  });
+  expect(idsOf(missed)).toEqual([]);
+});
+
+test('every vehicle is indexed under each term of its names', () => {
+  const { vehicles, terms, phrasesAt } = shelfOf(catalogIndex(content).badges);
+  const missed = vehicles.flatMap((vehicle, position) =>
+    phrasesAt(position)
+      .flatMap(({ needed, usual, spare }) => [...needed, ...usual, ...spare])
+      .filter((term) => !terms.get(term)?.includes(position))
+      .map((term) => `${vehicle.id}: ${term}`),
+  );
+  expect(missed).toEqual([]);
+});
+
+test('a search gives the same during and after its preparation', async () => {
+  const copy = { ...content };
+  const prepared = prepareSearch(copy, () => Promise.resolve());
+  expect(searchVehicles(copy, 'g2 pro')).toEqual(search('g2 pro'));
+  await prepared;
+  expect(searchVehicles(copy, 'm365')).toEqual(search('m365'));
 });
 
 test('a vehicle stays among the results at every letter of its title', () => {
