@@ -1,8 +1,8 @@
-import { useSyncExternalStore } from 'react';
+import { use, useSyncExternalStore } from 'react';
 
+import { DaysContext } from '../context/ContentContext';
 import { dayInForce, legalDay } from '../domain/check/legalDay';
 import { onAppStateChange } from './useAppState';
-import { useContent } from './useContent';
 
 const RECHECK_MS = 30_000;
 
@@ -15,12 +15,14 @@ function onTimePassing(listener) {
   };
 }
 
-/** Today in Madrid by the device's clock, which may be wrong. */
-export const useDeviceDay = () => useSyncExternalStore(onTimePassing, () => legalDay(Date.now()));
-
-/** Today in Spanish law, never before the content's publication. A screen left open overnight moves on. */
-export function useLegalDay() {
-  const deviceDay = useDeviceDay();
-  const content = useContent();
-  return content ? dayInForce(deviceDay, content.bundle.publishedAt) : deviceDay;
+/** Follows the clock, so that a screen left open overnight moves to the new day's rules. */
+export function usePassingDays(publishedAt) {
+  const deviceDay = useSyncExternalStore(onTimePassing, () => legalDay(Date.now()));
+  return { deviceDay, legalDay: publishedAt ? dayInForce(deviceDay, publishedAt) : deviceDay };
 }
+
+/** Today in Madrid by the device's clock, which may be wrong. */
+export const useDeviceDay = () => use(DaysContext).deviceDay;
+
+/** Today in Spanish law, never before the content's publication. */
+export const useLegalDay = () => use(DaysContext).legalDay;

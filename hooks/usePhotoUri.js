@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { photoUri } from '../services/photoService';
 
-export const usePhotoUri = (photoUrl) => useMemo(() => (photoUrl ? photoUri(photoUrl) : null), [photoUrl]);
+export const usePhotoUri = (photoUrl) => (photoUrl ? photoUri(photoUrl) : null);

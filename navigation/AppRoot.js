@@ -12,6 +12,7 @@ import DatabaseErrorScreen from '../screens/DatabaseErrorScreen';
 import WelcomeScreen from '../screens/WelcomeScreen';
 import { acknowledgeDisclaimer, usePreferencesStore } from '../stores/preferencesStore';
 import { fontFiles } from '../theme';
+import { ContentProvider } from './ContentProvider';
 import { MainTabs } from './MainTabs';
 
 const FONTS = { ...fontFiles, ...iconFont };
@@ -40,9 +41,9 @@ export function AppRoot() {
   if (content === undefined) return <DatabaseErrorScreen isRetrying={!error} onRetry={refetch} />;
   if (!acknowledged) return <WelcomeScreen onAcknowledge={acknowledge} />;
   return (
-    <>
+    <ContentProvider content={content}>
       <MainTabs />
       {justAcknowledged && <DoubleTapGuard />}
-    </>
+    </ContentProvider>
   );
 }

@@ -57,6 +57,7 @@ export function ListPage({ restartKey, ...listProps }) {
     <FlashList
       ref={list}
       keyExtractor={byId}
+      drawDistance={120}
       // New results are read from the top, so a row that stays must not hold the list where it was.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
