@@ -39,7 +39,7 @@ const shownMatches = () => screen.queryAllByTestId(/^match-/).map(({ props }) =>
 test('a certain match leads, then its fields, then the whole text, with weak matches folded away', async () => {
   const plate = 'VEHÍCULO DE MOVILIDAD PERSONAL Vmax : 25 km/h\nNº CERTIFICADO: B1041 2025\nNIU KQi2 Pro';
   await scan(plate);
-  const parts = [IDENTIFIED, 'Certified scooter', 'What the plate says', 'Text read'];
+  const parts = ['Certified scooter', IDENTIFIED, 'What the plate says', 'Text read'];
   const shown = screen.getAllByText(new RegExp(`^(${parts.join('|')})$`));
   expect(shown.map(({ props }) => props.children)).toEqual(parts);
   screen.getByLabelText('Certificate number: B1041. In the catalog: B1041');
