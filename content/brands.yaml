@@ -166,6 +166,7 @@
 
 - id: kukirin
   name: KuKirin
+  spellings: [Kirin]
   featured: 9
 
 - id: lamborghini

@@ -46,8 +46,9 @@ describe('frames of one label', () => {
     });
   });
 
-  test('a number with no name must be read exactly once', () => {
-    expect(scan('M 9147 CJM\nA1O70', 'M 9147 CJM\nA1O70').confident).toBe(false);
+  test('a number with no name must be read exactly once, but on a register label', () => {
+    expect(scan('M 9147 CJM\nA1O70', 'M 9147 CJM\nA1O70').confident).toBe(true);
+    expect(scan('Certificado A1O70', 'Certificado A1O70').confident).toBe(false);
   });
 
   test("a register label's odd words are no name", () => {

@@ -1,6 +1,7 @@
 // Stage 3: the ranked vehicles, and whether the first is certain.
 import { distance } from 'fastest-levenshtein';
 
+import { MAX_CERTIFIED_KMH } from '../../catalog.js';
 import { isNamed, rankCandidates } from './candidates.js';
 import { figuresOf, joinPlaces, mostRead, nameAsRead } from './facts.js';
 
@@ -34,8 +35,7 @@ export const NOTICE_CODES = [
 ];
 
 const MAX_MATCHES = 10;
-/** No certificate covers a faster vehicle. */
-const MAX_CERTIFIED_KMH = 25;
+
 const UNLISTED_NOTICES = {
   uncertified: 'uncertifiedLabel',
   singleUnit: 'singleUnitCertificate',
@@ -54,10 +54,12 @@ function unlistedNumbers(index, { numbers, page }) {
   });
 }
 
-function isBacked(candidate, isVouchedFor) {
+function isBacked(candidate, kind, isVouchedFor) {
   const { stance, isFirm, sightings, reason } = candidate;
   const isReadTwice = sightings.length > 1;
-  if (stance === 'silent') return (isReadTwice && reason === 'numberExact') || isVouchedFor(candidate);
+  // Only a register label is printed with no name. On any other, a lost name and a repaired number are two faults.
+  const mayBeNameless = kind === 'registerLabel' || reason === 'numberExact';
+  if (stance === 'silent') return (isReadTwice && mayBeNameless) || isVouchedFor(candidate);
   return stance === 'agrees' || (stance === 'backs' && (isFirm || isReadTwice));
 }
 
@@ -113,7 +115,7 @@ export function decide(index, frames, isVouchedFor = () => false) {
   const mayBeRefused = labels.some(({ result }) => result && result.value !== 'granted');
   const confident =
     Boolean(numbered) &&
-    isBacked(numbered, isVouchedFor) &&
+    isBacked(numbered, figures.kind, isVouchedFor) &&
     !isContested(candidates, unlisted) &&
     !isTooFast &&
     !mayBeRefused;

@@ -20,7 +20,7 @@ import { isCaptioned, wordsBeside, wordsInstead } from './strangeWords.js';
  */
 
 const MAX_NAME_LENGTH = 60;
-const BRAND_AND_FIGURE = /^\w+ \d{2,4}$/;
+const ENDS_IN_A_FIGURE = /^(?:[A-Z]+ )?\d{2,4}$/;
 
 /** The values that most frames read: more than one where they tie. */
 export function mostRead(values) {
@@ -50,7 +50,7 @@ function unknownNameWords(label, name) {
   if (isWholePlate || isLogo || label.isTyped) return words;
   const isProduct = (phrase) =>
     isCaptioned(label, phrase) ||
-    BRAND_AND_FIGURE.test(textAt(label.page.text, phrase)) ||
+    ENDS_IN_A_FIGURE.test(textAt(label.page.text, phrase)) ||
     words.some((word) => overlap(word, phrase) && (isVariant(word.value) || isCode(word.value)));
   return joinPlaces(label.page.text, words, /^[ .-]*$/).filter(isProduct);
 }

@@ -64,7 +64,10 @@ export function wordsBeside(label, name) {
       word.start > model.whole.start
         ? !gap || (gap === '\n' && isVariant(word.value))
         : !gap && (word.value.length > 2 || isCode(word.value));
-    return touches && !isWornFormOf(label, word, [...entry.brands, ...entry.versions]);
+    const isPartOfASuffix = [...entry.terms].some(
+      (term) => term.length === 2 && isFiller(term) && term.includes(word.value),
+    );
+    return touches && !isPartOfASuffix && !isWornFormOf(label, word, [...entry.brands, ...entry.versions]);
   });
 }
 
