@@ -47,6 +47,15 @@ describe.each([
   });
 });
 
+// Many small rules each win a case or two, which the targets alone would not miss.
+test.each([
+  ['cases.jsonl', { firstPct: 98.5, listedPct: 99.8, confidentRightPct: 95.3 }],
+  ['official-cases.jsonl', { firstPct: 98, listedPct: 100, confidentRightPct: 86.8 }],
+])('%s scores no less than the documented figures', (file, documented) => {
+  const figures = score('score.mjs', index, readCases(fixture(file)));
+  for (const [name, least] of Object.entries(documented)) expect(figures[name]).toBeGreaterThanOrEqual(least);
+});
+
 test('the benchmark command answers typed and scanned cases', () => {
   const command = [fixture('../../bench/scan.js'), fixture('catalog.json'), fixture('traps.jsonl')];
   const lines = execFileSync(process.execPath, command, { encoding: 'utf8', stdio: 'pipe' })

@@ -100,6 +100,18 @@ describe('frames of one label', () => {
     );
   });
 
+  test('a brand in one frame and a model in another make one name', () => {
+    expect(scan(officialPlate('ZWHEEL', ''), officialPlate('ZRINO-03', '')).matches[0].score).toBe(90);
+  });
+
+  test('a listed name counts beside a register label', () => {
+    expect(scan('NIU KQi Air\nA1070', REGISTER_LABEL).confident).toBe(false);
+  });
+
+  test.each(['NIU', 'ZWHEEL ZRINO'])('a glimpse of %j does not replace the label', (text) => {
+    expect(scan(NAME_SIDE, text)).toEqual(scan(NAME_SIDE));
+  });
+
   test('a lost U does not turn a single-unit certificate into a listed one', () => {
     expect(scan(`${NAME_SIDE}\nAU1070`, `${NAME_SIDE}\nA1070`).confident).toBe(false);
   });

@@ -53,6 +53,11 @@ describe('a name alone', () => {
     'Electric scooter',
     'Patinete eléctrico Pro Max\nMax load 100 kg',
     'Vmax 25 km/h',
+    'Patinete VO1',
+    'Patinete Boltonia',
+    'Cable Lime de un metro K4410X',
+    'Cable Lime de un metro K44IO',
+    'Patinete\nModelo: Suspension',
     'CASCO URBAN PRO\nTalla M 54-58 cm',
     'ICE TEA LIME\nZero sugar 330 ml',
     'Leche fresh entera, conservar en frío',
@@ -74,6 +79,16 @@ test.each([true, false])('an alias backs a number only when it is confirmed (%s)
   const { reading } = evidenceOf(['Tramontana\nD2001 25 km/h'], own);
   expect(reading).toMatchObject({ confident: confirmed, matches: [{ vehicleId: 'v', score: 100 }] });
 });
+
+test.each([
+  ['SMARTGYRD\nPatinete', 'brandOnly'],
+  ['Vendo un NIU que va a 25 km/h', 'brandOnly'],
+  ['vendoCECOTEC', 'brandOnly'],
+  ['Patinete Xiaomi con 5 meses', 'brandOnly'],
+  ['> e\nXiaomi\n5', 'brandOnly'],
+  ['KuKirin con GZ', 'brandOnly'],
+  ['Xiaomi\n5', 'brandAndModel'],
+])('%j is matched by %s', (text, reason) => expect(scan(text).matches[0].reason).toBe(reason));
 
 test('an empty catalog matches nothing', () => {
   expect(evidenceOf(['Cecotec Y45\nA1055'], buildScanIndex([], [])).reading.matches).toEqual([]);

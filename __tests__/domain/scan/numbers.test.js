@@ -56,16 +56,19 @@ describe('a number backed by its name', () => {
     expect(idsOf(reading).slice(0, 2)).toEqual(['a1145', 'a1146']);
   });
 
-  test.each(['B129', '1129', 'B11229', 'B1729'])('%j is near, and picks among equal names', (misread) => {
-    const { confident, matches } = scan(`NIU KQi 300P\n${misread}`);
-    expect(confident).toBe(false);
-    expect(matches[0]).toMatchObject({
-      vehicleId: 'b1129',
-      reason: 'numberNear',
-      score: 94,
-      label: { identity: 'numberUnconfirmed' },
-    });
-  });
+  test.each(['B129', '1129', 'B11229', 'B1I89', 'B1729'])(
+    '%j is near, and picks among equal names',
+    (misread) => {
+      const { confident, matches } = scan(`NIU KQi 300P\n${misread}`);
+      expect(confident).toBe(false);
+      expect(matches[0]).toMatchObject({
+        vehicleId: 'b1129',
+        reason: 'numberNear',
+        score: 94,
+        label: { identity: 'numberUnconfirmed' },
+      });
+    },
+  );
 });
 
 describe('certificate-shaped text that is no certificate', () => {
@@ -96,6 +99,8 @@ describe('certificate-shaped text that is no certificate', () => {
     'sube a 1100 metros',
     'B10552025',
     'Tipo K4410',
+    'AB1999',
+    'Certificado K44IO',
     'AB1041',
     'Modelo:\nA1055',
   ])('%j matches nothing', (text) => expect(scan(text, text)).toMatchObject({ matches: [], notices: [] }));

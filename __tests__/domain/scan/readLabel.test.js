@@ -49,6 +49,9 @@ test.each([
   ['B1041 25 km/h', 'plate'],
   ['Certificado B1041', 'plate'],
   ['Zorzal Brisa 25 km/h', 'other'],
+  ['B1041', 'other'],
+  ['Patinete 1000', 'other'],
+  ['M 1234 BCD Certificado B1041', 'registerLabel'],
 ])('%j is a %s', (text, kind) => expect(readLabel(text).kind).toBe(kind));
 
 test.each([
@@ -59,6 +62,8 @@ test.each([
   'VEHICULO DE MOVILIDAD PERSONAL Vmax',
   'Vmax:',
   'Made in China',
+  'Vel. máx.',
+  'Certificado B1O99',
   'Batería Samsung',
   'Motor\nMarca Bafang',
 ])('%j is all captions and figures', (text) => expect(unexplained(text)).toEqual([]));
@@ -89,6 +94,9 @@ test.each([
   ['45\nVelocidad máxima (km/h)', 45],
   ['Velocidad máxima 25 km/h\n45', 25],
   ['Autonomía 45 km', undefined],
+  ['Velocidad limitada, hasta 45 km', undefined],
+  ['45 km\nVelocidad limitada', undefined],
+  ['Velocidad máxima: 25 km/h\n45', 25],
 ])('the speed of %j is %s', (text, speed) => expect(valueOf('maxSpeedKmh')(text)).toBe(speed));
 
 test.each([
@@ -133,6 +141,7 @@ test.each([
   ['Resultado de la certificación: NEGATIV0', 'refused'],
   ['NEGATIVO', 'refused'],
   ['Resultado: no favorable', 'refused'],
+  ['Resultado: NEGATIVO\nBatería de litio', 'refused'],
   ['Result: positive', 'granted'],
   ['Resultado POSITIVO / NEGATIVO', 'unclear'],
   ['Batería: polo negativo', undefined],

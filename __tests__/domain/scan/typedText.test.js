@@ -36,6 +36,7 @@ describe('an edit of scanned text', () => {
     ['A1055', 'a 1055'],
     ['ZWHEEL ZRINO-03\nA1055', 'A1055'],
     ['XKJL6371A1055', 'A1055'],
+    ['NIU B1041\nXKJL6371A1055', 'A1055'],
   ])('from %j to %j does not confirm the number', (scanned, edited) => {
     expect(identityOf(type(edited, scan(scanned)))).toBe('numberUnconfirmed');
   });

@@ -44,8 +44,7 @@ export function joinPlaces(text, places, bridge) {
 function unknownNameWords(label, name) {
   if (label.namesAPerson) return [];
   const words = [...wordsInstead(label, name), ...wordsBeside(label, name)];
-  const isWholePlate =
-    label.kind === 'plate' && label.maxSpeedKmh && label.year && words.length <= MAX_NAME_WORDS;
+  const isWholePlate = label.kind === 'plate' && label.year && words.length <= MAX_NAME_WORDS;
   const isLogo = /^[A-Z]+$/.test(label.page.text.trim());
   if (isWholePlate || isLogo || label.isTyped) return words;
   const isProduct = (phrase) =>
