@@ -1,8 +1,8 @@
 import { readView } from './paddle/readView.js';
 import { startWorkers } from './paddle/workers.js';
 
-/** PaddleOCR finds lines at any angle, and its time grows with the pixels. */
-export const EYESIGHT = { glancePixels: 320_000, mostPixels: 1_000_000, turns: [] };
+/** PaddleOCR finds lines at any angle, and its time and memory grow with the pixels. */
+export const EYESIGHT = { glancePixels: 320_000, mostPixels: 700_000, turns: [] };
 
 export const isReaderAvailable = () =>
   typeof WebAssembly === 'object' && typeof OffscreenCanvas === 'function';

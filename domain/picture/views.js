@@ -84,7 +84,8 @@ export function tilesOf(box, eyesight) {
     x: box.x + (right * (box.width - width)) / 2,
     y: box.y + (down * (box.height - height)) / 2,
   }));
-  return TILE_TURNS.flatMap((degrees) =>
-    centres.map((centre) => glanceAt({ ...centre, width, height, degrees }, eyesight)),
+  const tiles = TILE_TURNS.flatMap((degrees) =>
+    centres.map((centre) => ({ ...centre, width, height, degrees })),
   );
+  return tiles.map((tile) => glanceAt(tile, { glancePixels: 2 * eyesight.glancePixels }));
 }
