@@ -25,7 +25,7 @@ test('the main job on the real content: disclaimer, search, scan, sheet, verdict
   await expect(phone.page.getByRole('alert')).toContainText('Certified scooter');
   await expect(phone.text(DISCLAIMER)).toBeVisible();
   await expect(phone.row('Circulation certificate').first()).toContainText(/A1055.*Pass/);
-  await expect(phone.row('at most 25')).toContainText(/Unknown.*no data/);
+  await expect(phone.row('Top speed of 25')).toContainText(/25\skm\/h \(as scanned\).*Pass/);
   for (const section of ['Permitted', 'Prohibited', 'Restrictions', 'Related infractions']) {
     await expect(phone.group(section).getByRole('button').first()).toBeVisible();
   }
