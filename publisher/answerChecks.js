@@ -5,16 +5,18 @@ import { INSURANCE_KINDS } from '../domain/answer/steps.js';
 import { CONTENT_TABLES } from '../domain/bundle/format.js';
 import { findById } from '../domain/catalog.js';
 import { httpsHost } from '../domain/sources.js';
+import { valuesIn } from './rowSchemas.js';
 
+// The app fills {placeholders} in answers only. Anywhere else, users would see them as they are.
+const UNFILLED = /(\$\{|[${](?=[a-z]))[\w+-]*\}?/;
+const UNFILLED_IN_ANSWER = /\$[{a-z][\w+-]*\}?|\{[a-z]\w*\b(?!\})/;
 const ANSWER_CODES = [...new Set(Object.values(SITUATIONS).map(({ code }) => code))];
 
 /** Every text in a row, with its field's path. */
-function* textsOf(value, field = '') {
-  if (typeof value === 'string') yield [field, value];
-  else if (value && typeof value === 'object') {
-    for (const [key, inner] of Object.entries(value)) yield* textsOf(inner, field ? `${field}.${key}` : key);
-  }
-}
+const textsOf = (row) =>
+  valuesIn(null, row).flatMap(({ path, value }) =>
+    typeof value === 'string' ? [[path.join('.'), value]] : [],
+  );
 
 function* dangling(field, ids, rows) {
   for (const id of ids) if (id && !findById(rows, id)) yield [field, `Nothing has the id "${id}"`];
@@ -47,9 +49,12 @@ const ROW_FAULTS = {
   milestones: ({ ruleId }, { rules }) => dangling('ruleId', [ruleId], rules),
 };
 
-function* unfilledDates(row) {
+function* unfilledDates(table, row) {
+  const leftover = table === 'answers' ? UNFILLED_IN_ANSWER : UNFILLED;
+  if (!leftover.test(JSON.stringify(row))) return;
   for (const [field, text] of textsOf(row)) {
-    if (text.includes('${')) yield [field, 'This ${…} names no day of limits.yaml'];
+    const [found] = leftover.exec(text) ?? [];
+    if (found) yield [field, `"${found}" names no day of limits.yaml. Write one as \${deadline}`];
   }
 }
 
@@ -68,12 +73,14 @@ function* missingRows({ answers, limits }) {
 export const answerProblems = (bundle) => [
   ...CONTENT_TABLES.flatMap((table) =>
     bundle[table].flatMap((fields, row) =>
-      [...unfilledDates(fields), ...(ROW_FAULTS[table]?.(fields, bundle) ?? [])].map(([field, detail]) => ({
-        table,
-        row,
-        field,
-        detail,
-      })),
+      [...unfilledDates(table, fields), ...(ROW_FAULTS[table]?.(fields, bundle) ?? [])].map(
+        ([field, detail]) => ({
+          table,
+          row,
+          field,
+          detail,
+        }),
+      ),
     ),
   ),
   ...[...missingRows(bundle)].map(([table, detail]) => ({ table, row: null, field: null, detail })),

@@ -1,21 +1,24 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { isAlias, isMap, isSeq, LineCounter, parseDocument, Scalar, visit } from 'yaml';
+import { isAlias, isMap, isScalar, isSeq, LineCounter, parseDocument, Scalar, visit } from 'yaml';
 
 import { OPTIONAL_TABLES } from '../domain/bundle/format.js';
 import { readUpTo } from './files.js';
 import { EditorError } from './terminal.js';
 
 const MAX_FILE_BYTES = 10_000_000;
+// Control characters, line ends that YAML does not know, and what accents become in the wrong encoding.
+const UNREADABLE = /[\0-\x08\x80-\x9f\u2028\u2029\ufffd]|Ã[¡-¿]|â€/;
 
 /** YAML's own signs, which would drop a part of an unquoted text without any error. */
 function swallowedText(node) {
   const sign = (isAlias(node) && '*') || (node.anchor && '&') || (node.tag && '!');
   if (sign) return `A text that starts with ${sign} needs quotes.`;
   const isText = node.type === Scalar.PLAIN && (typeof node.value === 'string' || node.source === '');
+  // After quotes or a number, "# note" is meant as a comment and "#1" is not.
   return (
-    isText &&
     node.comment &&
+    (isText || (isScalar(node) && /^\d/.test(node.comment))) &&
     `"#${node.comment}" would be left out. Put the whole text in quotes, or the comment on a line of its own.`
   );
 }
@@ -33,8 +36,8 @@ export function readContentFile(folder, table) {
     throw new EditorError(`${placeAt(offset)}: ${reason}`);
   };
 
-  const unreadable = text.indexOf('\uFFFD');
-  if (unreadable >= 0) refuse(unreadable, 'Unreadable character. Save the file as UTF-8.');
+  const unreadable = text.search(UNREADABLE);
+  if (unreadable >= 0) refuse(unreadable, 'Unreadable character. Save the file as UTF-8, or type it again.');
   const [error] = document.errors;
   if (error) refuse(error.pos[0], `Not valid YAML. ${error.message}`);
   visit(document, {

@@ -14,7 +14,7 @@ function readAtlas() {
       .filter(({ id }) => provinceCode(id) <= LAST_PROVINCE_CODE)
       .map(({ id, properties: { name } }) => [
         id,
-        { ineCode: id, name, province: provinces.get(provinceCode(id)), population: populations[id] },
+        { ineCode: id, name, province: provinces.get(provinceCode(id)), population: populations[id] ?? null },
       ]),
   );
 }
@@ -42,7 +42,8 @@ export function allMunicipalities(overrides) {
 
 /** A postcode looks like an INE code, and is often another town's. So a row about a town's rules names it too. */
 export function* misnamedTownFaults({ ineCode, name, otherNames, verified, councilUrl }) {
-  if (!verified && !councilUrl) return;
+  const isAboutRules = verified || councilUrl;
+  if (!isAboutRules && !name) return;
   const coded = ATLAS.get(ineCode);
   const whose = `${ineCode} is ${coded ? `the INE code of ${coded.name}` : 'no INE code'}`;
   if (!name) {
@@ -52,8 +53,11 @@ export function* misnamedTownFaults({ ineCode, name, otherNames, verified, counc
   const goesBy = (town, names) => names.some((each) => shareSpelling(town.name, String(each)));
   if (coded && goesBy(coded, [name, otherNames ?? []].flat())) return;
 
-  const namesakes = [...ATLAS.values()].filter((town) => goesBy(town, [name]));
+  // A postcode starts with its province's code. A town that is only renamed may have a namesake elsewhere.
+  const isCandidate = (town) => isAboutRules || provinceCode(town.ineCode) === provinceCode(String(ineCode));
+  const namesakes = [...ATLAS.values()].filter((town) => isCandidate(town) && goesBy(town, [name]));
   const codes = namesakes.map((town) => `${town.ineCode} (${town.province})`).join(' or ');
   if (codes) yield ['ineCode', `${whose}. ${name} is ${codes}. Is this its postcode?`];
-  else if (coded) yield ['name', `${whose}. If that town was renamed, list its former name in otherNames`];
+  else if (coded && isAboutRules)
+    yield ['name', `${whose}. If that town was renamed, list its former name in otherNames`];
 }

@@ -4,6 +4,8 @@ import * as v from 'valibot';
 
 const isObject = (value) => typeof value === 'object' && value !== null;
 
+export const isFilled = (value) => (value ?? '').length !== 0;
+
 /** The schema that describes this value, past `orNull`, `listOf` and unions. */
 function schemaOf(schema, value) {
   if (schema?.wrapped) return schemaOf(schema.wrapped, value);

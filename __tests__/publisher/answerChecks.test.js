@@ -27,6 +27,9 @@ test("a legal date is a day in a field of its own, and words in each text's lang
 
 test.each([
   [/names no day/, withFirst('rules', { body: 'Until ${dedline}' })],
+  [/"{deadline}" names no day/, withFirst('rules', { body: 'Until {deadline}' })],
+  [/"\$deadline" names no day/, withFirst('steps', { note: 'Until $deadline.' })],
+  [/"{deadline" names no day/, withFirst('answers', { text: 'Until {deadline, as reported' })],
   [/"number" is not one of/, withFirst('answers', { text: 'Its number is {number}' })],
   [/Nothing has the id "gone"/, withFirst('steps', { infractionIds: ['gone'] })],
   [/"certifed" is not one of/, withFirst('steps', { answers: ['certifed'] })],

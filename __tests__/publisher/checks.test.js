@@ -17,6 +17,10 @@ const times = (length, make) => Array.from({ length }, (_, index) => make(index)
 const vehicle = (changes) => ({ vehicles: [writtenVehicle(1, changes)] });
 const rule = (changes) => ({ rules: [writtenRule(changes)] });
 const news = (changes) => ({ news: [writtenNews(changes)] });
+const brand = (changes) => ({ brands: [{ id: 'zorzal', name: 'Zorzal', ...changes }] });
+const fine = (changes) => ({
+  infractions: [inSpanishToo(madeUpInfraction(changes), 'title', 'description', 'fineRangeText', 'legalRef')],
+});
 
 function town(changes) {
   const verified = { verified: true, verifiedAt: '2026-09-22', sourceRef: 'Made up', localRules: 'Made up' };
@@ -39,6 +43,13 @@ it.each([
   ['(17079), verifiedAt: 2262-01-01 is in the future', town({ verifiedAt: '2262-01-01' })],
   [/municipalities.yaml:1.*Agullana.*Girona is 17079/, town({ ineCode: '17001' })],
   [/Girona is 17079/, town({ ineCode: '17999' })],
+  ['verifiedAt: 1026-09-22 is before 1990', vehicle({ verifiedAt: '1026-09-22' })],
+  [/Agullana.*Girona is 17079/, { municipalities: [{ ineCode: '17001', name: 'Girona' }] }],
+  ['otherNames.0: It has 201 characters', town({ otherNames: ['x'.repeat(201)] })],
+  ['spellings.0: It has 201 characters', brand({ spellings: ['x'.repeat(201)] })],
+  ['badges: No brand has the id "ducatti"', brand({ badges: ['ducatti'] })],
+  ['amount: Expected euros with no thousands separator', fine({ amount: 1.5 })],
+  ['reducedAmount: It is above amount', fine({ amount: 200, reducedAmount: 1000 })],
   ['(17079), name: ', town({ name: undefined })],
   [
     'aliases: It has 5000 items, and the limit is 100',
@@ -101,6 +112,10 @@ describe('a YAML file', () => {
     ['Rule #1 is…', '"#1 is…" would be left out'],
     ['#1 rule', '"#1 rule" would be left out'],
     ['Rule\n    #1 is…', '"#1 is…" would be left out'],
+    ['"Rule" #1 is…', '"#1 is…" would be left out'],
+    ['> #1 rule\n    of the road', '"#1 rule" would be left out'],
+    ['Rule\u2028one', 'Unreadable character'],
+    ['CirculaciÃ³n', 'Unreadable character'],
     ['&more news', 'A text that starts with & needs quotes'],
     ['!Ojo con esto', 'A text that starts with ! needs quotes'],
   ])('is refused where it would cut the title %j', (typed, words) => {

@@ -1,8 +1,9 @@
-import { translatableFields } from '../rowSchemas.js';
+import { isFilled, translatableFields } from '../rowSchemas.js';
 
 const EDITOR_ONLY_FIELDS = { vehicles: ['use'] };
 // verifiedAt, updatedAt, publishedAt and their like say when something happened.
 const PAST_EVENT = /At$|^sourceDate$/;
+const EARLIEST_YEAR = '1990';
 const languageNames = new Intl.DisplayNames('en', { type: 'language', fallback: 'none' });
 
 function droppedFields(written, kept) {
@@ -24,14 +25,13 @@ export function* unknownFields({ table, written, row }) {
   }
 }
 
-export function* futureDates({ values, today }) {
+export function* impossibleDates({ values, today }) {
   for (const { path, value } of values) {
     const day = PAST_EVENT.test(path.at(-1)) && /^\d{4}-\d\d-\d\d/.exec(value)?.[0];
     if (day && day > today) yield [path.join('.'), `${day} is in the future`];
+    if (day && day < EARLIEST_YEAR) yield [path.join('.'), `${day} is before ${EARLIEST_YEAR}`];
   }
 }
-
-const isFilled = (value) => (value ?? '').length !== 0;
 
 export function* missingTranslations({ values }) {
   for (const { path, value, schema } of values) {

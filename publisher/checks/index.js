@@ -5,7 +5,7 @@ import { legalDay } from '../../domain/check/legalDay.js';
 import { answerProblems } from '../answerChecks.js';
 import { misnamedTownFaults } from '../municipalityRows.js';
 import { valuesIn } from '../rowSchemas.js';
-import { futureDates, missingTranslations, unknownFields } from './anyRow.js';
+import { impossibleDates, missingTranslations, unknownFields } from './anyRow.js';
 import { firstReleaseFaults } from './firstRelease.js';
 import { oversizeFields, oversizeTables } from './sizes.js';
 import { tableFaults } from './tables.js';
@@ -20,7 +20,7 @@ import { tableFaults } from './tables.js';
  * @property {string} today
  */
 
-const BUNDLE_CHECKS = [unknownFields, futureDates, oversizeFields, firstReleaseFaults];
+const BUNDLE_CHECKS = [unknownFields, impossibleDates, oversizeFields, firstReleaseFaults];
 
 const problemsIn = (table, rows, faultsOf) =>
   rows.flatMap((written, row) =>

@@ -19,6 +19,12 @@ const NAME_FIELDS = [
   'version',
   'battery',
   'factoryCodes',
+  'otherNames',
+  'spellings',
+  'lines',
+  'optionalWords',
+  'headline',
+  'gist',
 ];
 
 const markdown = new MarkdownIt();

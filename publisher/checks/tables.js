@@ -10,6 +10,14 @@ import { needed, oneOf } from './faults.js';
 import { vehicleFaults } from './vehicles.js';
 
 const LAW_TABLES = ['rules', 'infractions', 'guides'];
+const FINE_AMOUNTS = ['amount', 'maxAmount', 'reducedAmount', 'maxReducedAmount'];
+const RISING_AMOUNTS = [
+  ['reducedAmount', 'amount'],
+  ['amount', 'maxAmount'],
+  ['maxReducedAmount', 'maxAmount'],
+];
+// YAML reads a Spanish 1.000 as one.
+const LEAST_FINE = 10;
 
 const TABLE_FAULTS = {
   vehicles: vehicleFaults,
@@ -24,7 +32,22 @@ const TABLE_FAULTS = {
       yield ['operator', `This test does not fit the values of ${field}`];
     }
   },
-  infractions: ({ row }) => oneOf(row, 'immobilisation', IMMOBILISATIONS),
+  *infractions({ row }) {
+    yield* oneOf(row, 'immobilisation', IMMOBILISATIONS);
+    for (const field of FINE_AMOUNTS) {
+      if (row[field] !== null && row[field] < LEAST_FINE) {
+        yield [field, `Expected euros with no thousands separator, but received ${row[field]}`];
+      }
+    }
+    for (const [lower, higher] of RISING_AMOUNTS) {
+      if (row[lower] > (row[higher] ?? Infinity)) yield [lower, `It is above ${higher}`];
+    }
+  },
+  *brands({ row, bundle }) {
+    for (const id of row.badges) {
+      if (!findById(bundle.brands, id)) yield ['badges', `No brand has the id "${id}"`];
+    }
+  },
   *municipalities({ row }) {
     if (!row.verified) return;
     yield* needed(row, ['localRules', 'verifiedAt', 'sourceRef'], 'A verified municipality needs it');
