@@ -5,11 +5,8 @@ import { day as daySchema } from '../domain/bundle/fields.js';
 
 const LEGAL_DATE = /\$\{([a-z-]+?)([+-]\d{1,4})?\}/g;
 
-const inWords = (day, language) =>
-  new Date(day).toLocaleDateString(language === 'en' ? 'en-GB' : language, {
-    dateStyle: 'long',
-    timeZone: 'UTC',
-  });
+export const inWords = (day, language, style = { dateStyle: 'long' }) =>
+  new Date(day).toLocaleDateString(language === 'en' ? 'en-GB' : language, { ...style, timeZone: 'UTC' });
 
 /**
  * The rows with each `${deadline}` or `${deadline-1}` replaced by that day of limits.yaml: as a date where it is the
@@ -36,5 +33,5 @@ export function withLegalDates(rows, limits) {
       ]),
     );
   }
-  return fill(rows, 'en');
+  return rows.map((row) => (JSON.stringify(row).includes('${') ? fill(row, 'en') : row));
 }

@@ -5,6 +5,7 @@ import { legalDay } from '../domain/check/legalDay.js';
 import { openBucket } from './bucket.js';
 import { describeDifference } from './difference.js';
 import { describeLosses } from './losses.js';
+import { describeOutdatedMentions } from './movedDates.js';
 import { describeCounts, refuseLastVersion } from './release.js';
 import { readProjectSettings, readSigner } from './settings.js';
 import { publicKeyOf } from './signing.js';
@@ -48,13 +49,23 @@ function describeManifest({ signer }, live) {
   ].filter(Boolean);
 }
 
-/** What publishing would change, and the doubt about it that the editor must settle first, if any. */
+/** A key that is being replaced stays in the app's list. Without it, these settings are out of date or made anew. */
+const doubtAboutKeys = ({ appKeys }, { version, manifest }) =>
+  appKeys.length > 0 &&
+  manifest?.signature &&
+  !isSignedBy(manifest, appKeys) &&
+  `Version ${version} is signed with a key that your EXPO_PUBLIC_CONTENT_PUBLIC_KEYS lacks. ` +
+    'Phones that have only that key would get no more content.';
+
+/** What publishing would change, and the doubts that the editor must settle first. */
 function reviewContent(live, content) {
-  if (live.version === 0) return { summary: `First version: ${describeCounts(content)}.` };
+  if (live.version === 0) return { summary: `First version: ${describeCounts(content)}.`, doubts: [] };
   if (!live.bundle) {
     return {
       summary: `New content: ${describeCounts(content)}.`,
-      doubt: `Live version ${live.version} is missing or damaged, so you would publish without seeing the difference.`,
+      doubts: [
+        `Live version ${live.version} is missing or damaged, so you would publish without seeing the difference.`,
+      ],
     };
   }
   const difference =
@@ -63,7 +74,7 @@ function reviewContent(live, content) {
   const losses = describeLosses(live.bundle, content, legalDay(new Date()));
   return {
     summary: `Difference from version ${live.version}:\n${difference}`,
-    doubt: losses && `Users would lose this:\n${losses}`,
+    doubts: [losses && `Users would lose this:\n${losses}`, describeOutdatedMentions(live.bundle, content)],
   };
 }
 
@@ -80,7 +91,7 @@ async function uploadPhotos(bucket, photos, live) {
 export async function replaceLive(project, live, { content, photos = [], doubt }, options) {
   refuseUnfitRelease(project, live);
   const review = reviewContent(live, content);
-  const doubts = [doubt, review.doubt].filter(Boolean).join('\n');
+  const doubts = [doubt, doubtAboutKeys(project.signer, live), ...review.doubts].filter(Boolean).join('\n');
   console.log([...describeManifest(project, live), review.summary].join('\n'));
   if (doubts) progress(doubts);
   if (options.dryRun) return null;

@@ -8,6 +8,7 @@ import { EditorError } from './terminal.js';
 /**
  * @typedef {object} Signer
  * @property {string | null} privateKey Null when releases go unsigned.
+ * @property {string[]} appKeys Those built into the app, if the settings give them.
  * @property {string[]} publicKeys The keys whose signatures we trust, the private key's own included.
  */
 
@@ -20,7 +21,7 @@ function setting(name) {
 /** @returns {Signer} */
 export function readSigner() {
   const privateKey = setting('CONTENT_SIGNING_KEY') || null;
-  const appKeys = parsePublicKeys(setting('EXPO_PUBLIC_CONTENT_PUBLIC_KEYS').toLowerCase());
+  const appKeys = parsePublicKeys(setting('EXPO_PUBLIC_CONTENT_PUBLIC_KEYS'));
   if (privateKey && !isPrivateKey(privateKey)) {
     throw new EditorError(
       `CONTENT_SIGNING_KEY must be the private key from keygen: ${PRIVATE_KEY_PREFIX} and 64 characters.`,
@@ -32,13 +33,13 @@ export function readSigner() {
     );
   }
   const ownKey = privateKey && publicKeyOf(privateKey);
-  if (appKeys.length === 0) return { privateKey, publicKeys: ownKey ? [ownKey] : [] };
+  if (appKeys.length === 0) return { privateKey, appKeys, publicKeys: ownKey ? [ownKey] : [] };
   if (!appKeys.includes(ownKey)) {
     throw new EditorError(
       'The app would refuse this release. Set CONTENT_SIGNING_KEY to the private half of a key in EXPO_PUBLIC_CONTENT_PUBLIC_KEYS.',
     );
   }
-  return { privateKey, publicKeys: appKeys };
+  return { privateKey, appKeys, publicKeys: appKeys };
 }
 
 export function readProjectSettings() {

@@ -1,6 +1,6 @@
 // A three-way comparison: the release that the folder grew from, the live one, and the folder.
 // It reads bundles as published, so it also sees fields and tables that this checkout does not know.
-import { idField } from '../domain/bundle/format.js';
+import { CONTENT_TABLES, idField } from '../domain/bundle/format.js';
 import { rowName } from './difference.js';
 import { readRelease } from './history.js';
 import { leanBundle, sha256 } from './release.js';
@@ -60,6 +60,18 @@ function describeUndoing(before, published, own) {
   return fields.size > 0 && `would lose its new ${[...fields].join(', ')}`;
 }
 
+/** The tables whose rows were put in a new order that the folder lacks. The app shows rows in that order. */
+function undoneOrders(...releases) {
+  const isInAll = (key) => releases.every((rows) => rows.has(key));
+  const keys = releases.map((rows) => [...rows.keys()].filter(isInAll));
+  return CONTENT_TABLES.filter((table) => {
+    const [before, published, own] = keys.map((all) =>
+      all.filter((key) => key.startsWith(`${table}:`)).join(),
+    );
+    return published !== before && own !== published;
+  });
+}
+
 /** What was published after the folder's last release and is not in `content`: `{ since, lines }`. */
 export async function findUndoneWork(bucket, live, content, receipt) {
   const folderRows = rowsOf(leanBundle(content));
@@ -72,5 +84,8 @@ export async function findUndoneWork(bucket, live, content, receipt) {
     const undoing = describeUndoing(baseRows.get(key), liveRows.get(key), folderRows.get(key));
     return undoing ? `${key}  ${rowName(liveRows.get(key) ?? baseRows.get(key))}: ${undoing}` : [];
   });
-  return { since: base.version, lines };
+  const orders = undoneOrders(baseRows, liveRows, folderRows).map(
+    (table) => `${table}: would lose its new order`,
+  );
+  return { since: base.version, lines: [...lines, ...orders] };
 }

@@ -102,11 +102,31 @@ describe('the receipt', () => {
     expect(await desk.run('publish')).toMatchObject(refused('its new massKg'));
   });
 
+  it('shows that a colleague has put the rows in another order', async () => {
+    const stale = cloneOf(desk);
+    await publishEdit(desk, { vehicles: writtenVehicles(30).reverse() });
+    expect(await publishEdit(stale, { news: [writtenNews()] })).toMatchObject(
+      refused('vehicles: would lose its new order'),
+    );
+  });
+
   it('is not written by a dry run', async () => {
     const before = desk.read(RECEIPT);
     await publishEdit(desk, withFirst({ massKg: 16 }), '--dry-run');
     expect(desk.read(RECEIPT)).toBe(before);
   });
+});
+
+it('asks when a legal date moves and a text still gives the old one', async () => {
+  const withDeadline = (day) => ({
+    limits: [{ id: 'deadline', day }],
+    news: [writtenNews({ body: 'By 9 May 2031' })],
+  });
+  await publishEdit(desk, withDeadline('2031-05-09'));
+  expect(await publishEdit(desk, withDeadline('2031-11-09'))).toMatchObject(
+    refused('to 2031-11-09, and these may still give the old date:\nnews: 1 to read again\n  hello'),
+  );
+  expect(writes()).toEqual([]);
 });
 
 it('keeps a table that a newer tool has published', async () => {

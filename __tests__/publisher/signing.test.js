@@ -43,6 +43,14 @@ it('republishes the same content once for each new key', async () => {
   await expectLive(3, 30);
 });
 
+it("asks before signing for an app that lacks the live version's key", async () => {
+  setKeys(first.privateKey, first.publicKey);
+  await desk.run('publish');
+  setKeys(second.privateKey, second.publicKey);
+  expect(await desk.run('publish')).toMatchObject(refused('would get no more content'));
+  expect(await desk.run('publish', '--yes')).toMatchObject(done('Version 3 is live.'));
+});
+
 it('never goes back to unsigned releases, even once the manifest is deleted', async () => {
   setKeys(first.privateKey);
   desk.edit({ vehicles: writtenVehicles(31) });
