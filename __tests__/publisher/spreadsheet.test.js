@@ -208,3 +208,48 @@ it('asks before erasing a value, or undoing a change made since the export', asy
   );
   expect(catalog()[1].massKg).toBe(16);
 });
+
+it("does not take an export that has only its names left for DGT's list", async () => {
+  saveSheet([{ id: 'q9002', brand: 'Zorzal', model: 'Brisa Dos', certificateNo: 'Q9002' }]);
+  await call(importCsv, { date: '2026-10-08', source: 'DGT' });
+  expect(catalog()).toEqual([FIRST, writtenVehicle(2, { model: 'Brisa Dos', ...UPDATED }), VEHICLES[2]]);
+});
+
+it('asks when one column has been sorted without the others', async () => {
+  await typeOver({}, { model: 'Brisa 3' }, { model: 'Brisa 2' });
+  expect(await desk.run('import', 'sheet.csv')).toMatchObject(refused('Vehicles would swap their model'));
+  expect(catalog()).toEqual(VEHICLES);
+});
+
+it('reads the lines of a cell as the items of a list', async () => {
+  await typeOver({ aliases: 'Racha\r\nViento (?)\n' });
+  await call(importCsv);
+  expect(catalog()[0].aliases.map(({ name }) => name)).toEqual(['Racha', 'Viento']);
+});
+
+describe("a figure's source", () => {
+  async function warningsAfter(cells) {
+    await typeOver({}, cells);
+    await call(importCsv, { dryRun: true });
+    return console.error.mock.calls
+      .flat()
+      .filter((line) => line.startsWith('warning'))
+      .join('\n');
+  }
+
+  it('is doubted if it stays while the figure changes', async () => {
+    expect(await warningsAfter({ massKg: '16' })).toContain(
+      'sheet.csv:3, massKg: The new figure keeps the old source',
+    );
+  });
+
+  it('is doubted if it changes while the figure stays', async () => {
+    const warnings = await warningsAfter({ massKg: '16', figuresSourceRef: 'A review' });
+    expect(warnings).toContain('powerW: The old figure gets a new source');
+    expect(warnings).not.toContain('massKg');
+  });
+
+  it('is taken when both change', async () => {
+    expect(await warningsAfter({ massKg: '16', figureSources: 'massKg (manufacturer): A manual' })).toBe('');
+  });
+});

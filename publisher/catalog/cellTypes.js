@@ -11,6 +11,7 @@ import { garbledFault, tidy } from './csvTable.js';
  * @typedef {object} CellType How one kind of value is written in the spreadsheet. Neither side is ever empty.
  * @property {(value: *, style: { decimalMark: string }) => string} write
  * @property {(cell: string, context: CellContext) => *} read Throws an `EditorError` rather than guess.
+ * @property {boolean} [isList]
  *
  * @typedef {object} CellContext
  * @property {*} current The field's value in the catalog.
@@ -35,7 +36,8 @@ function checkUnguarded(cell, { current, warn }) {
   if (!looksLikeValue(cell)) return;
   const wasCode = [current].flat().some((each) => looksLikeValue(each?.name ?? each ?? ''));
   if (wasCode || looksRewritten(cell)) refuse(rewrittenFault(cell));
-  warn(`A spreadsheet takes "${cell}" for a number or a date. Check that it has lost no zero.`);
+  if (/\d/.test(cell))
+    warn(`A spreadsheet takes "${cell}" for a number or a date. Check that it has lost no zero.`);
 }
 
 /** @type {CellType} */
@@ -115,6 +117,7 @@ export const dayCell = {
 
 /** Several items in one cell, with bars between them. A bar inside an item is written `\|`. */
 export const listCell = ({ writeItem = String, readItem = String } = {}) => ({
+  isList: true,
   write: (items) => textCell.write(items.map((item) => writeItem(item).replaceAll('|', '\\|')).join(' | ')),
   read: (cell, context) =>
     textCell

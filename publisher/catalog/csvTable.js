@@ -13,6 +13,7 @@ import { EditorError } from '../terminal.js';
  */
 
 const MAX_CSV_BYTES = 10_000_000;
+const ENCODING_SAMPLE_BYTES = 300_000;
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_TITLE_ROWS = 30;
 // What Spanish letters become in the wrong encoding, and any other script.
@@ -48,7 +49,7 @@ export const garbledFault = (text) =>
  */
 export function readCsvTable(file, isHeader) {
   const bytes = readUpTo(file, MAX_CSV_BYTES);
-  const text = iconv.decode(bytes, chardet.detect(bytes));
+  const text = iconv.decode(bytes, chardet.detect(bytes.subarray(0, ENCODING_SAMPLE_BYTES)));
   const heads = ({ record }) => isHeader(record);
   const opening = { ...CSV_OPTIONS, to: MAX_TITLE_ROWS + 1, skip_records_with_error: true };
   const delimiter = DELIMITERS.find((each) => parse(text, { ...opening, delimiter: each }).some(heads));

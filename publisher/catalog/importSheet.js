@@ -1,9 +1,10 @@
 import { legalDay } from '../../domain/check/legalDay.js';
 import { compileContent } from '../compile.js';
-import { confirm, counted, EditorError } from '../terminal.js';
+import { confirm, counted, EditorError, progress, shortened } from '../terminal.js';
 import { unguarded } from './cellGuard.js';
 import { listedName, prepareEdits, section } from './edits.js';
 import { cellOf, SHEET_FIELDS } from './sheetColumns.js';
+import { doubtsAbout, sourceWarnings } from './sheetDoubts.js';
 import { readSheetRows } from './sheetRows.js';
 
 function describeChange({ row, changes, isOutdated }) {
@@ -16,16 +17,6 @@ function describeChange({ row, changes, isOutdated }) {
     ...fields,
     ...(isOutdated ? ['changed in the catalog since the export'] : []),
   ].join('; ');
-}
-
-function doubtsAbout(changed) {
-  const erased = changed.flatMap(({ changes }) => Object.values(changes).filter((value) => value === null));
-  const outdated = changed.filter(({ isOutdated }) => isOutdated);
-  return [
-    erased.length > 0 && `Empty cells would erase ${counted(erased.length, 'value')}.`,
-    outdated.length > 0 &&
-      `This would undo changes made to ${counted(outdated.length, 'vehicle')} since the export.`,
-  ].filter(Boolean);
 }
 
 function vehicleAsRead({ row, changes }) {
@@ -67,8 +58,10 @@ export async function importSheet(table, options) {
     ].join('\n'),
   );
   if (!save) return 'Nothing changed.';
-  if (options.dryRun) return 'Dry run: nothing was written.';
   const doubts = doubtsAbout(changed);
+  const warnings = [...shortened([...sourceWarnings(changed)]), ...(options.dryRun ? doubts : [])];
+  for (const warning of warnings) progress(`warning: ${warning}`);
+  if (options.dryRun) return 'Dry run: nothing was written.';
   if (doubts.length > 0 && !(await confirm(`${doubts.join(' ')} Import?`, options))) {
     throw new EditorError('Nothing was written.');
   }

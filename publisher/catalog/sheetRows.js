@@ -12,7 +12,7 @@ import { cellOf, SHEET_COLUMNS, SHEET_FIELDS, sheetColumnOf, stampOf } from './s
  * @property {number} [index] With `row`, its vehicle in the catalog. Both are absent for a new one.
  * @property {object} [row]
  * @property {object} changes
- * @property {boolean} isOutdated The catalog's row is no longer the one that was exported.
+ * @property {boolean} isOutdated It changes a row that is no longer the one that was exported.
  */
 
 const IDENTITY_FIELDS = ['brand', 'model', 'version', 'certificateNo'];
@@ -36,18 +36,20 @@ function readColumns(table) {
   return columns;
 }
 
+/** In a list's cell, people also put each item on a line of its own. */
+const tidyCell = (column, cell) =>
+  tidy(SHEET_FIELDS[column]?.isList ? cell.trim().replace(/[\r\n]+/g, ' | ') : cell);
+
 /** The fields whose cells say something other than the row does, however they spell it. */
-function changesTo(row, cells, { place, dateOrders }, fields = Object.keys(SHEET_FIELDS)) {
+function changesTo(row, cells, { dateOrders, warn }, fields = Object.keys(SHEET_FIELDS)) {
   const changes = {};
   for (const field of fields.filter((each) => each in cells)) {
     const cell = cells[field];
     const exported = cellOf(row, field);
     if (unguarded(cell) === unguarded(exported)) continue;
-    const warn = (message) => progress(`warning: ${place}, ${field}: ${message}`);
+    const context = { current: row[field], dateOrders, warn: (message) => warn?.(`${field}: ${message}`) };
     try {
-      changes[field] = unguarded(cell)
-        ? SHEET_FIELDS[field].read(cell, { current: row[field], dateOrders, warn })
-        : null;
+      changes[field] = unguarded(cell) ? SHEET_FIELDS[field].read(cell, context) : null;
     } catch (error) {
       error.message = `${field}: ${error.message}`;
       throw error;
@@ -63,15 +65,19 @@ function idFor({ brand = '', model = '', version = '', certificateNo }) {
   return foldedWords(name.replaceAll('+', ' plus ')).join('-');
 }
 
-function readRow(cells, catalog, context) {
-  const id = unguarded(cells.id) || idFor(changesTo({}, cells, context, IDENTITY_FIELDS));
+function readRow(cells, catalog, { place, dateOrders }) {
+  const id = unguarded(cells.id) || idFor(changesTo({}, cells, { dateOrders }, IDENTITY_FIELDS));
   const { row, index } = catalog.get(id) ?? {};
   const typed = { ...cells, id: cells.id || cellOf({ id }, 'id') };
   if (!(row && cells.id) && !cells.certificateNo) typed.certificateStatus ||= 'unknown';
-  const changes = changesTo(row ?? {}, typed, context);
-  // A line with no id that meets a vehicle was not exported from it.
-  const isOutdated = Boolean(row && (cells.exportStamp || !cells.id) && cells.exportStamp !== stampOf(row));
-  return { id, place: context.place, index, row, changes, isOutdated };
+  const warn = (message) => progress(`warning: ${place}, ${message}`);
+  const changes = changesTo(row ?? {}, typed, { dateOrders, warn });
+  const isChanged = row && Object.keys(changes).length > 0;
+  // A new line whose name gives the id of an existing vehicle would overwrite that one too.
+  const isOutdated = Boolean(
+    isChanged && (cells.exportStamp || !cells.id) && cells.exportStamp !== stampOf(row),
+  );
+  return { id, place, index, row, changes, isOutdated };
 }
 
 /**
@@ -85,7 +91,7 @@ export function readSheetRows(table, catalogRows) {
   const lines = table.rows.map((line) => ({
     ...line,
     cells: Object.fromEntries(
-      columns.flatMap((column, at) => (column ? [[column, tidy(line.cells[at])]] : [])),
+      columns.flatMap((column, at) => (column ? [[column, tidyCell(column, line.cells[at])]] : [])),
     ),
   }));
   const dateOrders = dateOrdersOf(lines.map(({ cells }) => cells.verifiedAt ?? ''));

@@ -5,13 +5,17 @@ import { isListHeader, listColumnOf } from '../catalog/listedVehicles.js';
 import { sheetColumnOf } from '../catalog/sheetColumns.js';
 import { EditorError, progress } from '../terminal.js';
 
-/** Both kinds of file may name a brand, a model, a number and an id. Any other column of ours marks our own. */
+/** Both kinds of file may name a brand, a model and a number. Any other column of ours marks our own. */
 function isSheetHeader(cells) {
-  const ours = cells.filter(sheetColumnOf);
-  const isOursOnly = (cell) => !listColumnOf(cell) && sheetColumnOf(cell) !== 'id';
+  const columns = cells.map(sheetColumnOf).filter(Boolean);
   // A figureSources cell names columns too, but never these.
-  const namesVehicles = ours.some((cell) => ['id', 'model', 'certificateNo'].includes(sheetColumnOf(cell)));
-  return namesVehicles && ours.length > 1 && (!isListHeader(cells) || ours.some(isOursOnly));
+  const namesVehicles = columns.some((column) => ['id', 'model', 'certificateNo'].includes(column));
+  // A copy of DGT's list may number its rows under "ID", but its own headings are not ours.
+  const isOursOnly = (cell) =>
+    sheetColumnOf(cell) === 'id'
+      ? columns.includes('certificateNo')
+      : sheetColumnOf(cell) && !listColumnOf(cell);
+  return namesVehicles && columns.length > 1 && (!isListHeader(cells) || cells.some(isOursOnly));
 }
 
 export function importCsv(file, options) {
