@@ -1,12 +1,5 @@
 import { Command, CommanderError, InvalidArgumentError } from 'commander';
 
-import { build } from './commands/build.js';
-import { check } from './commands/check.js';
-import { exportCatalog } from './commands/export.js';
-import { importCsv } from './commands/import.js';
-import { keygen } from './commands/keygen.js';
-import { publish } from './commands/publish.js';
-import { rollback } from './commands/rollback.js';
 import { EditorError } from './terminal.js';
 
 const DGT_LIST_PAGE =
@@ -35,24 +28,28 @@ const program = new Command('npm run content --')
   .showHelpAfterError('Add --help to see the usage.')
   .exitOverride();
 
-/** A command takes its arguments and then every option, and returns its closing words. */
-const command = (usage, run, description) =>
+/**
+ * A command is loaded only when it runs, from the file of its name in commands/. Its function takes the arguments
+ * and then every option, and returns its closing words.
+ */
+const command = (usage, functionName, description) =>
   program
     .command(usage)
     .description(description)
     .action(async function () {
+      const { [functionName]: run } = await import(`./commands/${this.name()}.js`);
       console.log(await run(...this.processedArgs, this.optsWithGlobals()));
     });
 
 const publishingCommand = (...definition) =>
   command(...definition)
     .option('--dry-run', 'show the difference and publish nothing')
-    .option('-y, --yes', 'do not ask before publishing a loss');
+    .option('-y, --yes', 'answer yes to any question');
 
-command('export <file.csv>', exportCatalog, 'write the catalog as a spreadsheet')
+command('export <file.csv>', 'exportCatalog', 'write the catalog as a spreadsheet')
   .option('--decimal-point', 'write 14.5 with commas between cells, in place of 14,5 with semicolons')
   .option('-y, --yes', 'replace the file without asking');
-command('import <file.csv>', importCsv, "merge DGT's list, or an exported spreadsheet, into the catalog")
+command('import <file.csv>', 'importCsv', "merge DGT's list, or an exported spreadsheet, into the catalog")
   .option('--date <yyyy-mm-dd>', "the list's date, unless it is in the file's name")
   .option('--source <address>', 'where the list came from', DGT_LIST_PAGE)
   .option('--remove-absent', 'remove the vehicles that an exported spreadsheet no longer has')
@@ -61,18 +58,18 @@ command('import <file.csv>', importCsv, "merge DGT's list, or an exported spread
   .option('-y, --yes', 'answer yes to any question');
 command(
   'check [bundle.json]',
-  check,
+  'check',
   "validate the content folder, or a built bundle, with the app's validator",
 );
-command('build', build, 'write the manifest, bundle and photos to a folder, with no server')
+command('build', 'build', 'write the manifest, bundle and photos to a folder, with no server')
   .requiredOption('--out <dir>', 'the folder to write to')
   .option('--bundle-version <number>', "the bundle's version", versionNumber, 1);
-command('keygen', keygen, 'make a pair of signing keys, and print them as lines for .env');
-publishingCommand('publish', publish, 'make the content folder live as the next version').option(
+command('keygen', 'keygen', 'make a pair of signing keys, and print them as lines for .env');
+publishingCommand('publish', 'publish', 'make the content folder live as the next version').option(
   '--overwrite',
   'undo published changes that this folder lacks',
 );
-publishingCommand('rollback', rollback, "publish an earlier version's content as a new version").argument(
+publishingCommand('rollback', 'rollback', "publish an earlier version's content as a new version").argument(
   '<version>',
   'the version to go back to',
   versionNumber,

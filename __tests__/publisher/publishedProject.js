@@ -1,6 +1,7 @@
 // Importing this gives each test its own project, where `desk` has published version 1 with 30 vehicles.
 import { createHash } from 'node:crypto';
 
+import { writeReceipt } from '../../publisher/receipts.js';
 import { done, openDesk, writtenVehicles } from '../support/editorDesk.js';
 import { startTestProject } from '../support/testProject.js';
 
@@ -44,10 +45,24 @@ export async function expectLive(version, vehicleCount) {
   });
 }
 
+// The tool publishes it once for each file of tests. The other tests get a copy, which is much faster.
+let firstVersion;
+
+async function publishFirstVersion() {
+  expect(await desk.run('publish')).toMatchObject(done('Version 1 is live.'));
+  const { data: objects } = await project.bucket.list();
+  firstVersion = await Promise.all(objects.map(async ({ name }) => [name, await stored(name)]));
+}
+
+async function copyFirstVersion() {
+  await Promise.all(firstVersion.map(([name, body]) => project.put(name, body)));
+  writeReceipt(desk.pathTo('content'), project.url, await liveManifest());
+}
+
 beforeEach(async () => {
   project = await startTestProject();
   desk = deskWith(30);
-  expect(await desk.run('publish')).toMatchObject(done('Version 1 is live.'));
+  await (firstVersion ? copyFirstVersion() : publishFirstVersion());
   project.requests.length = 0;
 });
 
