@@ -72,7 +72,7 @@ export const startsAWord = (words, { searchKey }) =>
  */
 export function withSlips(asTyped, candidates, words) {
   if (asTyped.length === 0) return namedWithSlip(candidates, words, SLIP_IN_PART);
-  const others = candidates.filter(({ ineCode }) => !asTyped.some((row) => row.ineCode === ineCode));
-  const slips = namedWithSlip(others, words, 1);
-  return startsAWord(words, asTyped[0]) ? [...asTyped, ...slips] : [...slips, ...asTyped];
+  const slips = namedWithSlip(candidates, words, 1);
+  const rows = startsAWord(words, asTyped[0]) ? [...asTyped, ...slips] : [...slips, ...asTyped];
+  return [...new Map(rows.map((row) => [row.ineCode, row])).values()];
 }

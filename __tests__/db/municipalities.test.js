@@ -118,6 +118,8 @@ describe('by the names that people use', () => {
       ['25120', 'Lleida', 'Lleida', { population: 140_000 }],
       ['45176', 'Ugena', 'Toledo'],
       ['11037', 'Trebujena', 'Cádiz'],
+      ['21041', 'Huelva', 'Huelva', { population: 140_000 }],
+      ['07058', 'Selva', 'Illes Balears'],
       ['36052', 'Silleda', 'Pontevedra'],
       ['18140', 'Motril', 'Granada', { population: 60_000 }],
       ['16134', 'Motilla del Palancar', 'Cuenca'],
@@ -142,6 +144,7 @@ describe('by the names that people use', () => {
     ['a slip in a linking word', 'coria dle rio', 'Coria del Río'],
     ['a slip before the inside of a word', 'lleda', 'Lleida'],
     ["a slip in a village's name before the inside of a word", 'ujena', 'Ugena'],
+    ['a missing first letter', 'uelva', 'Huelva'],
     ['the country', 'Girona, España', 'Girona'],
     ['a missing space', 'torrepacheco', 'Torre-Pacheco'],
   ])('%s: "%s" finds %s first', async (_kind, query, name) => {
