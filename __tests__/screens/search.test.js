@@ -73,3 +73,13 @@ test('a main brand lists its models under the names that people know', async () 
   await see('Code 051999E · possibly sold as Brisa');
   expect(screen.queryByText('Main brands')).toBeNull();
 });
+
+test('a name that is only reported gets no green tick, and the number does', async () => {
+  const aliases = [{ name: 'Brisa', confirmed: false }];
+  await phone.open(withVehicles({ model: '051999E', certificateNo: 'B1999', aliases }));
+  await type(FIELD, 'zorzal brisa');
+  await see('1 match');
+  expect(screen.queryByText('Certified')).toBeNull();
+  await type(FIELD, 'b1999');
+  await see('Certified');
+});

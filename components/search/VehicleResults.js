@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { isCertified } from '../../domain/catalog';
 import { filterFound, filteredFigures, hasFilters, NO_FILTERS } from '../../domain/search/filters';
-import { isSharedName, searchVehicles } from '../../domain/search/searchVehicles';
+import { isSharedName, mayRestOnReportedName, searchVehicles } from '../../domain/search/searchVehicles';
 import { useContent } from '../../hooks/useContent';
 import { NotListedButton } from '../answer/NotListedButton';
 import { EmptyState, ListPage, Notice, SectionHeader, Stack } from '../design-system';
@@ -17,8 +17,8 @@ const SIMILAR_HEADING = { id: 'similarHeading', type: 'similarHeading' };
 // Takes the green from a certified model that may not be the user's.
 const BY_NAME_ONLY = { identity: 'nameOnly' };
 
-const itemsOf = (type, rows, { isUnsure = false } = {}) =>
-  rows.map((row) => ({ id: `${type}:${row.id}`, type, row, isUnsure }));
+const itemsOf = (type, rows, isUnsure = () => false) =>
+  rows.map((row) => ({ id: `${type}:${row.id}`, type, row, isUnsure: isUnsure(row) }));
 const typeOf = ({ type }) => type;
 
 /**
@@ -52,10 +52,11 @@ export function VehicleResults({
 
   const items = [
     ...itemsOf('first', firstRows ?? []),
-    ...itemsOf('vehicle', matches.concat(listed), { isUnsure: isSharedName(found) }),
+    ...itemsOf('vehicle', matches, (row) => isSharedName(found) || mayRestOnReportedName(row, query)),
+    ...itemsOf('vehicle', listed),
     ...(offersNotListed && hasQuery && hasResults ? [NOT_LISTED] : []),
     ...(similar.length > 0 ? [SIMILAR_HEADING] : []),
-    ...itemsOf('vehicle', similar, { isUnsure: true }),
+    ...itemsOf('vehicle', similar, () => true),
   ];
 
   function renderItem({ item: { type, row, isUnsure } }) {

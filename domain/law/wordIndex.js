@@ -8,7 +8,7 @@ import { isNumber, meaningfulWords, needsNeighbour, startsFiller, stemOf } from 
 
 /**
  * A title, one keyword, a code or a whole text of an entry.
- * @typedef {object} Phrase
+ * @typedef {object} LawPhrase
  * @property {import('./entries.js').LawEntry} entry
  * @property {string[]} words
  * @property {{ whole: number, part: number }} weight
@@ -86,7 +86,7 @@ function buildIndex(entries, language) {
 
 const indexesOf = oncePer(() => ({}));
 
-/** @returns {SearchableMap<Phrase[]>} The phrases that hold each word. */
+/** @returns {SearchableMap<LawPhrase[]>} The phrases that hold each word. */
 export const wordIndexOf = (content, language) =>
   (indexesOf(content)[language] ??= buildIndex(lawEntries(content), language));
 

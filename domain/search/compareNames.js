@@ -1,6 +1,6 @@
 import { isCertified } from '../catalog.js';
 import { isVariant } from '../names/index.js';
-import { readingsOf } from './readings.js';
+import { termUsesOf } from './termUses.js';
 import { namesModel } from './readQuery.js';
 import { isShopWord } from './shopWords.js';
 import { hasDigit, isDistinctive } from './terms.js';
@@ -55,10 +55,10 @@ function likenessTest(asked) {
   };
 }
 
-function positionsWorthComparing(shelf, readings, isAlike) {
+function positionsWorthComparing(shelf, uses, isAlike) {
   const shared = new Int32Array(shelf.vehicles.length);
   const positions = [];
-  for (const [term, ways] of readings) {
+  for (const [term, ways] of uses) {
     const bits = ways.reduce((all, way) => all | way.bits, 0);
     for (const position of shelf.terms.get(term)) {
       if (shared[position] === 0) positions.push(position);
@@ -87,7 +87,7 @@ function fitOf(phrase, missing, ways) {
  * @returns {Comparison[]} One for each name on the shelf that is at all like the query, in the shelf's order.
  */
 export function compareNames(asked, shelf) {
-  const readings = readingsOf(asked, shelf.terms);
+  const uses = termUsesOf(asked, shelf.terms);
   // Of two like terms, the later matters less: "Z Power Mountain" is a Z Power before it is a Z Mountain.
   const lackingCosts = asked.terms.map(({ text }, at) => costOfLacking(text) - at / asked.terms.length);
   const needed = bitsOf(asked.terms, ({ isNeeded }) => isNeeded);
@@ -104,11 +104,11 @@ export function compareNames(asked, shelf) {
     if (isCertified(vehicle)) cost += COSTS.certified;
     const ways = [];
     function take(term) {
-      const reading = readings.get(term)?.find(({ bits }) => (bits & used) === 0);
-      if (!reading) return false;
-      used |= reading.bits;
-      cost += reading.cost;
-      ways.push(reading.how);
+      const termUse = uses.get(term)?.find(({ bits }) => (bits & used) === 0);
+      if (!termUse) return false;
+      used |= termUse.bits;
+      cost += termUse.cost;
+      ways.push(termUse.how);
       return true;
     }
 
@@ -127,7 +127,7 @@ export function compareNames(asked, shelf) {
   }
 
   const comparisons = [];
-  positionsWorthComparing(shelf, readings, isAlike).forEach((position) => {
+  positionsWorthComparing(shelf, uses, isAlike).forEach((position) => {
     shelf.phrasesAt(position).forEach((phrase) => {
       const comparison = compare(shelf.vehicles[position], phrase);
       if (comparison) comparisons.push(comparison);

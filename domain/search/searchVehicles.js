@@ -109,3 +109,9 @@ export function searchVehicles(content, typedText) {
 
 /** Whether a certified and an uncertified model both answer to the query, so that only the plate can tell. */
 export const isSharedName = ({ matches }) => matches.some(isCertified) && !matches.every(isCertified);
+
+/** Whether a match may rest on a retail name that is only reported. Its number leaves no such doubt. */
+export const mayRestOnReportedName = ({ aliases, certificateNo }, text) =>
+  aliases.length > 0 &&
+  aliases.every(({ confirmed }) => !confirmed) &&
+  !(certificateNo && compact(text).includes(compact(certificateNo)));

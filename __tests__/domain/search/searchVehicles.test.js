@@ -45,6 +45,7 @@ test.each([
   ['a "máx." that is no Max', 'Patinete Xiaomi Electric Scooter 5, carga máx. 120 kg, 25 km/h', 'b1079'],
   ['a "max" before a measure', 'KuKirin G2 | Max 55 km', 'c1011'],
   ['a "max" after a measure', 'Xiaomi Electric Scooter 5 700W max, negro', 'b1079'],
+  ["a brand's former name", 'Kugoo Kirin G2 Max', 'kukirin-g2-max'],
   ['a name said twice', 'NIU KQi 300P patinete KQi 300P', 'b1053'],
   ["the list's code and its retail name", 'NAVEE NDF N65i-E', 'b1020'],
   ["the list's L for an I", 'PLATUM DUCATI PRO-l Max', 'b1102'],

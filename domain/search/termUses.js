@@ -3,7 +3,7 @@ import { hasDigit } from './terms.js';
 import { meantBy } from './typos.js';
 
 /**
- * @typedef {object} Reading One way in which a query may mean a term of the shelf.
+ * @typedef {object} TermUse One way in which a query may mean a term of the shelf.
  * @property {number} bits The query's terms that it uses up, a bit for each.
  * @property {'typed' | 'aside' | 'abbreviated' | 'begun' | 'mended' | 'longerCode'} how
  * @property {number} cost
@@ -22,12 +22,12 @@ function howItStarts(term, typed) {
 
 /**
  * @param {import('./readQuery.js').Asked} asked
- * @returns {Map<string, Reading[]>} By the shelf's term.
+ * @returns {Map<string, TermUse[]>} By the shelf's term.
  */
-export function readingsOf({ terms, namesBrand }, known) {
-  const readings = new Map();
+export function termUsesOf({ terms, namesBrand }, known) {
+  const uses = new Map();
   const add = (term, bits, how) =>
-    readings.set(term, [...(readings.get(term) ?? []), { bits, how, cost: COSTS[how] }]);
+    uses.set(term, [...(uses.get(term) ?? []), { bits, how, cost: COSTS[how] }]);
   const last = terms.findLastIndex(({ isNeeded }) => isNeeded);
   const isLoneCharacter =
     !namesBrand && terms.findIndex(({ isNeeded }) => isNeeded) === last && terms[last]?.text.length === 1;
@@ -45,7 +45,7 @@ export function readingsOf({ terms, namesBrand }, known) {
     if (known.has(text) || isVariant(text)) return;
     for (const term of meantBy(text, known)) add(term, bit, 'mended');
   });
-  for (const ways of readings.values())
+  for (const ways of uses.values())
     ways.sort((left, right) => ORDER.indexOf(left.how) - ORDER.indexOf(right.how));
-  return readings;
+  return uses;
 }
