@@ -28,3 +28,15 @@ for (const platform of ['android', 'ios', 'web']) {
     expect(sourcesLike(/ml-kit/).length > 0).toBe(platform !== 'web');
   });
 }
+
+// ESLint keeps these out of our own code.
+const MISSING_IN_HERMES =
+  /(Object|Map)\.groupBy\(|Array\.fromAsync\(|Iterator\.from\(|\.toSorted\(|\.(keys|values|entries)\(\)\s*\.(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)\(/;
+
+for (const platform of ['android', 'ios']) {
+  test(`no library in the ${platform} bundle calls what Hermes lacks`, () => {
+    const { sources, sourcesContent } = JSON.parse(readExport(platform, /\.map$/)[0]);
+    expect(sourcesContent.filter(Boolean).length).toBeGreaterThan(1000);
+    expect(sources.filter((_source, at) => MISSING_IN_HERMES.test(sourcesContent[at]))).toEqual([]);
+  });
+}
