@@ -15,6 +15,12 @@ function categoryOf({ maxSpeedKmh, use }, limits) {
   return use === 'cargo' ? 'B' : 'A';
 }
 
+/** A weight that must not fail the mass rule still decides the kind of insurance, so it goes in a field of its own. */
+function publishedMass({ massKg }, limits) {
+  const testable = limits.testableMass(massKg);
+  return { massKg: testable, withheldMassKg: testable === null ? massKg : null };
+}
+
 /** The vehicles as published today, from the rows of vehicles.yaml and rules.yaml. */
 export function publishedVehicles(rows, rules) {
   const limits = vmpLimits(rules, legalDay(Date.now()));
@@ -22,7 +28,7 @@ export function publishedVehicles(rows, rules) {
     ...row,
     ...(isCertified(row) && GUARANTEED_BY_CERTIFICATE),
     category: categoryOf(row, limits),
-    massKg: limits.testableMass(row.massKg),
+    ...publishedMass(row, limits),
     updatedAt: momentOf([row.updatedAt, row.verifiedAt].filter(Boolean).sort().at(-1)),
   }));
 }

@@ -49,7 +49,7 @@ test("a vehicle's category and published mass follow the limits in the rules", (
     { maxSpeedKmh: 21, massKg: 30 },
   ];
   expect(publishedVehicles(rows, rules)).toMatchObject([
-    { category: 'A', massKg: 29 },
-    { category: 'other', massKg: null },
+    { category: 'A', massKg: 29, withheldMassKg: null },
+    { category: 'other', massKg: null, withheldMassKg: 30 },
   ]);
 });

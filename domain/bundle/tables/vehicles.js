@@ -33,6 +33,7 @@ export const vehicleSchema = v.object({
   category: orNull(category),
   selfBalancing: orNull(v.boolean()),
   ...Object.fromEntries(VEHICLE_FIELDS.map(({ name, type }) => [name, orNull(FIELD_TYPES[type])])),
+  withheldMassKg: orNull(amount),
   photoUrl: orNull(text),
   sourceRef: text,
   verifiedAt: orNull(day),
