@@ -69,12 +69,12 @@
 - id: number-of-another
   ruleIds: [ certificate ]
   headline: The number is another model’s
-  text: In our list, {number} belongs to the {model}. Check the plate before you buy or ride it.
+  text: "In our list, {number} belongs to the {model}. Each version has its own number: check the plate."
   translations:
     es:
       headline: El número es de otro modelo
       text: >-
-        En nuestra lista, {number} corresponde al {model}. Revisa la placa antes de comprarlo o circular.
+        En nuestra lista, {number} corresponde al {model}. Cada versión tiene su número: revisa la placa.
 
 - id: name-of-another
   ruleIds: [ certificate ]
@@ -148,12 +148,12 @@
   ruleIds: [ certificate, marking-plate ]
   headline: Check the number on the plate
   text: >-
-    The scan does not prove that yours is this certified model. It is only if its plate says {number}.
+    This does not yet prove that yours is the certified model. It is only if its plate says {number}.
   translations:
     es:
       headline: Revisa el número de la placa
       text: >-
-        El escaneo no prueba que el tuyo sea este modelo certificado. Solo lo es si su placa dice {number}.
+        Aún no hay prueba de que el tuyo sea este modelo certificado. Solo lo es si su placa dice {number}.
 
 - id: certified-if-same-model
   ruleIds: [ certificate, marking-plate ]
@@ -296,19 +296,20 @@
     es:
       headline: Si no tiene certificado, hasta el {lastDay}
       text: >-
-        Puede circular si está inscrito y es anterior al {cutOff}. Después, multa de 200 €, según lo publicado.
+        Puede circular, inscrito y etiquetado, si es anterior al {cutOff}. Después, multa de 200 €, según lo
+        publicado.
 
 - id: allowance-if-slow
   ruleIds: [ top-speed, no-certificate-allowance, no-certificate-last-day, no-certificate-ban ]
   infractionId: no-certificate
   headline: It may be ridden until {lastDay}
   text: >-
-    Only if it is an older scooter, is registered and cannot pass {speedLimit}. Then a €200 fine, as reported.
+    If on sale before {cutOff}, registered and unable to pass {speedLimit}. Then a €200 fine, as reported.
   translations:
     es:
       headline: Puede circular hasta el {lastDay}
       text: >-
-        Solo si es antiguo, está inscrito y no pasa de {speedLimit}. Después, multa de 200 €, según lo
+        Si es anterior al {cutOff}, está inscrito y no supera {speedLimit}. Después, multa de 200 €, según lo
         publicado.
 
 - id: allowance-if-slow-if-no-number
@@ -323,6 +324,20 @@
       text: >-
         Puede circular si es antiguo, está inscrito y no pasa de {speedLimit}. Después, multa de 200 €, según
         lo publicado.
+
+- id: allowance-if-slow-version
+  ruleIds: [ too-fast-no-allowance, no-certificate-allowance, no-certificate-last-day, no-certificate-ban ]
+  infractionId: no-certificate
+  headline: If it is a slower version, until {lastDay}
+  text: >-
+    The model reportedly reaches {modelSpeed}. Yours must be old, registered and built not to pass
+    {speedLimit}.
+  translations:
+    es:
+      headline: Si es una versión lenta, hasta el {lastDay}
+      text: >-
+        Al modelo se le atribuyen {modelSpeed}. Solo circula si es antiguo, está inscrito y no puede superar
+        {speedLimit}.
 
 - id: may-be-too-fast
   ruleIds: [ power, top-speed, no-certificate-allowance, no-certificate-last-day, no-certificate-ban ]

@@ -17,7 +17,7 @@
   cost: €8.67 by card (fee 4.1), as reported for 2026. We have not found the amount for 2027.
   note: >-
     You get a digital certificate with its identification number. A minor can reportedly be the owner, if a
-    guardian applies.
+    guardian applies. If you buy it already registered, apply for the change of owner within 30 days.
   translations:
     es:
       title: Inscríbelo en la DGT
@@ -32,7 +32,8 @@
         8,67 € con tarjeta (tasa 4.1), según lo publicado para 2026. No hemos encontrado el importe de 2027.
       note: >-
         Recibes un certificado digital con su número de identificación. Según lo publicado, un menor puede ser
-        el titular si lo solicita su tutor.
+        el titular si lo solicita su tutor. Si lo compras ya inscrito, pide el cambio de titular en un plazo de
+        30 días.
 
 - id: register-uncertified
   answers: [ allowance ]
@@ -161,7 +162,7 @@
         Está cerca del límite de 25 kg. Según lo publicado, cuenta la masa de la ficha técnica, sin la batería.
 
 - id: insure
-  answers: [ certified, allowance ]
+  answers: [ certified ]
   insurance: either
   url: https://www.boe.es/buscar/act.php?id=BOE-A-2025-15424
   ruleIds: [ insurance, insurance-heavy ]
@@ -188,13 +189,42 @@
       nearLimitNote: >-
         Está cerca del límite de 25 kg. Según lo publicado, cuenta la masa de la ficha técnica, sin la batería.
 
+- id: insure-uncertified
+  answers: [ allowance ]
+  insurance: either
+  url: https://www.boe.es/buscar/act.php?id=BOE-A-2025-15424
+  ruleIds: [ insurance, insurance-heavy ]
+  infractionIds: [ no-insurance, no-insurance-heavy ]
+  title: Insure it
+  summary: The kind of insurance depends on its weight
+  where: An insurer that covers scooters. Tell them the mass on the data sheet.
+  papers: The registration, as reported, so take it out last.
+  cost: Each insurer sets its price.
+  note: >-
+    Over 25 kg it needs motor insurance, unless it cannot pass 14 km/h. Otherwise it is light insurance, and
+    sources differ on whether a scooter without a certificate must have it.
+  nearLimitNote: >-
+    It is near the 25 kg limit. What counts is reported to be the data sheet’s mass, without the battery.
+  translations:
+    es:
+      title: Asegúralo
+      summary: El tipo de seguro depende de su peso
+      where: En una aseguradora que cubra patinetes. Indícale la masa de la ficha técnica.
+      papers: La inscripción, según lo publicado, así que contrátalo al final.
+      cost: Cada aseguradora fija su precio.
+      note: >-
+        Con más de 25 kg necesita el seguro de vehículo a motor, salvo que no pueda pasar de 14 km/h. Si no, el
+        de vehículo ligero, y las fuentes discrepan sobre si es obligatorio sin certificado.
+      nearLimitNote: >-
+        Está cerca del límite de 25 kg. Según lo publicado, cuenta la masa de la ficha técnica, sin la batería.
+
 - id: certify-unit
   answers: [ allowance, lastDay, noRiding ]
   optional: true
   url: https://www.boe.es/buscar/act.php?id=BOE-A-1999-1826
   title: Have a laboratory certify it
   summary: One unit can get a certificate of its own
-  where: An authorised laboratory, which tells DGT the result within a week.
+  where: An authorised laboratory, which tells DGT the result within a week of issuing it.
   papers: The scooter, and any technical papers that you have.
   cost: We have found no price. Ask before you go.
   note: >-
@@ -204,7 +234,7 @@
     es:
       title: Certifícalo en un laboratorio
       summary: Una unidad puede obtener su propio certificado
-      where: En un laboratorio autorizado, que comunica el resultado a la DGT en una semana.
+      where: En un laboratorio autorizado, que tras emitir el resultado tiene una semana para comunicarlo a la DGT.
       papers: El patinete y la documentación técnica que tengas.
       cost: No hemos encontrado el precio. Pregunta antes de ir.
       note: >-
@@ -234,7 +264,7 @@
   optional: true
   url: https://www.dgt.es/nuestros-servicios/tu-vehiculo/vehiculos-de-movilidad-personal-vmp/
   title: Look it up in DGT’s list
-  summary: The official list is newer than our copy
+  summary: The official list may be newer than our copy
   where: >-
     DGT’s page on personal mobility vehicles. For a single unit’s certificate, ask DGT or the laboratory that
     issued it.
@@ -242,7 +272,7 @@
   translations:
     es:
       title: Búscalo en la lista de la DGT
-      summary: La lista oficial es más reciente que nuestra copia
+      summary: La lista oficial puede ser más reciente que nuestra copia
       where: >-
         En la página de la DGT sobre vehículos de movilidad personal. Si el certificado es individual,
         pregunta a la DGT o al laboratorio que lo emitió.

@@ -1,5 +1,5 @@
-import { oncePer } from '../utils/oncePer.js';
 import { fold } from '../utils/text.js';
+import { confirmsUnit } from './answer/identity.js';
 import { findByCertificate, findById } from './catalog.js';
 import { afterTelling, changeBetween, toSeenEntry } from './catalogChange.js';
 import { parseCertificateNumber } from './certificateNumber.js';
@@ -59,6 +59,9 @@ function currentEntries(saved, vehicles) {
 /** The catalog entry to name it by, or null. One that an update removed is named as it was last seen. */
 export function modelOfSaved(saved, vehicles) {
   const { byLink, byNumber } = currentEntries(saved, vehicles);
+  // A number may be borrowed, so by itself it does not displace the name on the unit's label.
+  const isNamedByLabel = !chosenModelId(saved) && saved.label?.name && saved.label.identity !== 'confirmed';
+  if (isNamedByLabel) return { model: null, isRemoved: false };
   const listed = byLink ?? byNumber;
   const removed = [saved.seenEntries.byLink, saved.seenEntries.byNumber].find((entry) => entry?.model);
   return {
@@ -130,7 +133,7 @@ export function withEdits(saved, edits, vehicles) {
 /** A vehicle not yet saved. A scanned number counts as typed only if the scan confirmed it. */
 export function draftFromClues(clues, vehicles) {
   const { vehicleId = null, purchaseDate = null, label = null, given } = clues;
-  const isConfirmed = vehicleId && label?.identity === 'confirmed' && label.plateNumber;
+  const isConfirmed = vehicleId && confirmsUnit(label) && label.plateNumber;
   const answers = { ...(isConfirmed && { plateNumber: label.plateNumber }), ...given };
   return withEntriesSeen(
     { ...BLANK_VEHICLE, vehicleId, purchaseDate, label, ...splitGiven(answers) },
@@ -138,11 +141,14 @@ export function draftFromClues(clues, vehicles) {
   );
 }
 
-/** The saved vehicles whose nickname or number has every word of the query. */
-export function searchSavedVehicles(myVehicles, query) {
-  const words = fold(query).split(/\s+/);
-  return myVehicles.filter((saved) => words.every((word) => searchKey(saved).includes(word)));
+/** The saved vehicles that have every word of the query in their nickname, or in the `{ model, number }` of `namesOf`. */
+export function searchSavedVehicles(myVehicles, query, namesOf) {
+  // Not reduced to letters and digits: a nickname may be an emoji, or in another alphabet.
+  const words = fold(query).match(/\S+/g);
+  if (!words) return myVehicles;
+  return myVehicles.filter((saved) => {
+    const { model, number } = namesOf(saved);
+    const text = fold([saved.nickname, model, number].join(' '));
+    return words.every((word) => text.includes(word));
+  });
 }
-
-// Not reduced to letters and digits: a nickname may be an emoji, or in another alphabet.
-const searchKey = oncePer((saved) => fold(`${saved.nickname} ${numberOfSaved(saved) ?? ''}`));

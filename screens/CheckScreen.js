@@ -54,7 +54,8 @@ export default function CheckScreen({ navigation }) {
           <Stack key={choiceCount} role="group" aria-label={t('check.sections.result')}>
             <AnswerCard
               assessment={assessment}
-              onGive={(facts) => amend({ given: { ...clues.given, ...facts } })}
+              hasReplied={Object.keys(clues.given ?? {}).length > 0}
+              onReply={(changes) => amend({ ...changes, given: { ...clues.given, ...changes.given } })}
               onAsk={(fields) => navigation.navigate('Questions', { fields })}
             />
             <TechnicalState assessment={assessment} onPress={() => scrollTo(requirements)} />

@@ -39,7 +39,7 @@ export default function VehicleSheetScreen({ route, navigation }) {
       <Heading vehicle={vehicle} label={label} />
       <AnswerCard
         assessment={assessment}
-        onGive={(given) => openCheck({ ...clues, given })}
+        onReply={(changes) => openCheck({ ...clues, ...changes })}
         onAsk={(fields) => navigation.navigate('Questions', { clues, fields })}
       />
       <PillButton
@@ -52,6 +52,11 @@ export default function VehicleSheetScreen({ route, navigation }) {
       <SectionHeader title={t('vehicle.identification')} />
       <Identification vehicle={vehicle} label={label} />
       <SectionHeader title={t('vehicle.technicalData')} />
+      {assessment.answer.code === 'doubtful' && (
+        <AppText variant="secondary" tone="muted">
+          {t('vehicle.figuresInDoubt')}
+        </AppText>
+      )}
       <TechnicalTable subject={assessment.subject} />
       <VehicleSources vehicle={vehicle} />
     </ScrollPage>

@@ -92,6 +92,17 @@ test('a scanned data sheet settles the figures that the catalog lacks', async ({
   await expect(phone.group('Technical requirements')).toContainText(/Mass\s14\.2\skg \(as scanned\)/);
 });
 
+test('with no camera, a figure typed from the data sheet reaches the check', async ({ open, project }) => {
+  await project.publish(madeUpBundle());
+  const phone = await open({ project, camera: null });
+  await check(phone, 'Pluma');
+  await phone.row('Scan the data sheet').click();
+  await phone.field('Type what the data sheet says').fill('Masa 14.2 kg Potencia nominal 350 W');
+  await expect(phone.text(/Not found/)).toHaveCount(0);
+  await phone.tap('Use these figures in Check');
+  await expect(phone.text('Pass: the model meets the requirements tested')).toBeVisible();
+});
+
 test('in Spanish the answer, the technical state and the town fit on the first screen', async ({
   install,
   project,
@@ -118,6 +129,15 @@ test('in Spanish the answer, the technical state and the town fit on the first s
     await phone.tab('Buscar');
     await phone.tap('Atrás');
   }
+});
+
+test('every reply fits a narrow phone', async ({ open, project }) => {
+  await project.publish(madeUpBundle());
+  const phone = await open({ project, viewport: { width: 320, height: 693 } });
+  await check(phone, 'Pluma');
+  await expect(phone.button('No number')).toBeInViewport({ ratio: 1 });
+  await phone.tap('No number');
+  await expect(phone.heading('It has no certificate')).toBeVisible();
 });
 
 test('publishing one changed line of content moves the deadline', async ({ open, project }) => {

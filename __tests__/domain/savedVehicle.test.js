@@ -134,5 +134,20 @@ test.each([
   ['azul', []],
 ])('"%s" finds the nicknames %j', (query, found) => {
   const saved = ['El de Íñigo', '🛴 rojo', 'Самокат'].map((nickname) => ({ ...saveFrom({}), nickname }));
-  expect(searchSavedVehicles(saved, query).map(({ nickname }) => nickname)).toEqual(found);
+  expect(
+    searchSavedVehicles(saved, query, () => ({ model: null, number: null })).map(({ nickname }) => nickname),
+  ).toEqual(found);
+});
+
+test('a number read on paper is not saved as the one on the plate', () => {
+  const label = { identity: 'confirmed', kind: 'certificate', plateNumber: 'Q9001' };
+  expect(saveFrom({ ...LINKED, label }).manualCertificateNo).toBeNull();
+});
+
+test.each([
+  ['confirmed', 'q9001'],
+  ['mismatch', undefined],
+])('an unlinked scooter whose label is "%s" is named after the entry %s', (identity, id) => {
+  const saved = saveFrom({ label: { identity, name: 'Other 300', plateNumber: 'Q9001' } });
+  expect(modelOfSaved(saved, vehicles).model?.id).toBe(id);
 });

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
@@ -21,6 +21,11 @@ async function shared() {
   await tap('Share summary');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
   return new File(shareAsync.mock.calls[0][0]).text();
+}
+
+async function check(clues) {
+  await act(() => chooseVehicleToCheck(clues));
+  await openTab('Check');
 }
 
 async function checkAndSave() {
@@ -50,7 +55,42 @@ test('a saved vehicle keeps its facts and ticks, and is shared without its nickn
   ]);
   const summary = await shared();
   expect(summary).toMatch(/Mass: 14.5\skg \(as entered\)/);
+  expect(summary).toContain('Q9003 (as entered)');
   expect(summary).not.toContain('Secret');
+});
+
+test('a wrong reply is shared as a reply, and can be taken back from the answer itself', async () => {
+  await check({ given: { plateNumber: 'none', soldBeforeCutOff: false } });
+  await see(/it was not on sale before/);
+  expect(await shared()).toMatch(/before 22 January 2024: No \(as entered\)/);
+  await tap('Change details');
+  await act(async () => fireEvent.press(screen.getAllByRole('radio', { name: 'Yes' })[1]));
+  await tap('See the answer');
+  await see('Change details');
+  expect(screen.queryByText(/it was not on sale before/)).toBeNull();
+});
+
+test("a plate with another model's number leads to that model, once the owner says that it is theirs", async () => {
+  await checkAndSave();
+  await tap('Another number');
+  await type('Number on the plate', 'q9001');
+  await tap('See the answer');
+  await see('Is yours that model?');
+  expect(await shared()).toContain('may not be this unit’s');
+  await tap('Yes');
+  await see('Certified scooter');
+  await waitFor(async () =>
+    expect(await listMyVehicles()).toMatchObject([{ vehicleId: 'q9001', manualCertificateNo: 'Q9001' }]),
+  );
+});
+
+test("Check's picker finds a saved vehicle by its model", async () => {
+  await checkAndSave();
+  await check({ vehicleId: 'q9001' });
+  await tap(/Zorzal Brisa/);
+  await type('Nickname, model or certificate', 'pluma');
+  await tap(/Secret name/);
+  expect(await screen.findAllByRole('checkbox')).toHaveLength(3);
 });
 
 test('answers that cannot be saved stay in the form, and leaving it asks first', async () => {
@@ -79,8 +119,7 @@ test.each([
   [{ identity: 'numberUnconfirmed', plateNumber: 'Q9001', maxSpeedKmh: 45 }, /It reaches 45\skm\/h/],
 ])('the label %j follows to Check and its summary, and nothing clears the unit', async (label, warning) => {
   const CLEARS = /is certified|^Certified|does not affect/m;
-  await act(() => chooseVehicleToCheck({ vehicleId: 'q9001', label }));
-  await openTab('Check');
+  await check({ vehicleId: 'q9001', label });
   await see(warning);
   await tap('Reasons and sources');
   expect(screen.queryByText(CLEARS)).toBeNull();

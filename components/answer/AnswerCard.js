@@ -5,16 +5,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnswerWording } from '../../hooks/useAnswerWording';
 import { spacing } from '../../theme';
-import { Announcement, AppText, Icon, Panel, TextButton, TONE_ICONS } from '../design-system';
+import { Announcement, AppText, Icon, Panel, TextButton, TONE_ICONS, Wrap } from '../design-system';
 import { DataAgeNotice } from '../updates/DataAgeNotice';
 import { AnswerReasons } from './AnswerReasons';
 import { SettlingQuestion } from './SettlingQuestion';
 
 /**
- * The answer, the question that would settle it, and its reasons one tap away. `onGive(facts)` takes a reply, and
- * `onAsk(fields)` opens all the questions.
+ * The answer, the question that would settle it, and its reasons one tap away. `onReply(changes)` takes a reply, and
+ * `onAsk(fields)` opens all the questions. Once the user `hasReplied`, it offers the way to take a reply back.
  */
-export function AnswerCard({ assessment, onGive, onAsk }) {
+export function AnswerCard({ assessment, hasReplied, onReply, onAsk }) {
   const { t } = useTranslation();
   const { headline, text } = useAnswerWording(assessment);
   const [showsReasons, setShowsReasons] = useState(false);
@@ -30,14 +30,18 @@ export function AnswerCard({ assessment, onGive, onAsk }) {
           </AppText>
         </View>
         <AppText>{text}</AppText>
-        {answer.question && <SettlingQuestion answer={answer} onGive={onGive} onAsk={onAsk} />}
-        <TextButton
-          label={t('answer.reasons')}
-          icon={showsReasons ? 'chevron-up' : 'chevron-down'}
-          aria-expanded={showsReasons}
-          onPress={() => setShowsReasons(!showsReasons)}
-          style={styles.toggle}
-        />
+        {answer.question && <SettlingQuestion answer={answer} onReply={onReply} onAsk={onAsk} />}
+        <Wrap style={styles.links}>
+          <TextButton
+            label={t('answer.reasons')}
+            icon={showsReasons ? 'chevron-up' : 'chevron-down'}
+            aria-expanded={showsReasons}
+            onPress={() => setShowsReasons(!showsReasons)}
+          />
+          {hasReplied && (
+            <TextButton label={t('answer.change')} icon="create-outline" onPress={() => onAsk({})} />
+          )}
+        </Wrap>
       </Panel>
       <DataAgeNotice />
       {showsReasons && <AnswerReasons assessment={assessment} />}
@@ -54,5 +58,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.xs, paddingTop: 14 },
   headline: { alignItems: 'center', flexDirection: 'row', gap: 10 },
   words: { flex: 1 },
-  toggle: { marginTop: -6 },
+  links: { justifyContent: 'space-between', marginTop: -6, rowGap: 0 },
 });

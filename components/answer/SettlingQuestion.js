@@ -7,15 +7,15 @@ import { spacing } from '../../theme';
 import { AppText, Chip, Wrap } from '../design-system';
 import { DoubleTapGuard } from '../DoubleTapGuard';
 
-export function SettlingQuestion({ answer, onGive, onAsk }) {
+export function SettlingQuestion({ answer, onReply, onAsk }) {
   const { t } = useTranslation();
   const question = t(`answer.questions.${answer.question}`, answer.values);
   const [replyCount, setReplyCount] = useState(0);
 
-  function reply({ gives, asks }) {
-    if (!gives) return onAsk(asks);
+  function reply({ changes, asks }) {
+    if (asks) return onAsk(asks);
     setReplyCount(replyCount + 1);
-    onGive(gives);
+    onReply(changes);
   }
 
   return (
@@ -23,7 +23,7 @@ export function SettlingQuestion({ answer, onGive, onAsk }) {
       <AppText variant="label" style={styles.question}>
         {question}
       </AppText>
-      <Wrap>
+      <Wrap style={styles.replies}>
         {repliesTo(answer).map((each) => (
           <Chip key={each.name} label={t(`answer.replies.${each.name}`)} onPress={() => reply(each)} />
         ))}
@@ -37,4 +37,5 @@ export function SettlingQuestion({ answer, onGive, onAsk }) {
 const styles = StyleSheet.create({
   row: { marginTop: spacing.xs },
   question: { flexBasis: 130, flexGrow: 1 },
+  replies: { maxWidth: '100%' },
 });

@@ -5,7 +5,7 @@ import { StepRow } from './StepRow';
 
 const STEPS_PREVIEWED = 5;
 
-/** The duties of a scooter that may be ridden, and the ways out for one that soon may not. `doneSteps` is null unless it is saved. */
+/** The owner's duties, then their options. `doneSteps` is null unless the vehicle is saved. */
 export function StepsSection({ assessment, doneSteps, onChange }) {
   const { t } = useTranslation();
   const { steps, insurance } = assessment;

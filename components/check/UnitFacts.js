@@ -15,9 +15,7 @@ export function UnitFacts({ clues, assessment }) {
   const { subject, answer } = assessment;
   const { label, given } = clues;
   const onTheLabel = label ? labelText(t, label) : '';
-  const ownFacts = [...knownFacts(subject), 'soldBeforeCutOff'].filter(
-    (name) => subject.facts[name] && subject.facts[name].source !== 'catalog',
-  );
+  const ownFacts = knownFacts(subject).filter((name) => subject.facts[name].source !== 'catalog');
 
   useFocusEffect(stopAwaitingDocument);
 

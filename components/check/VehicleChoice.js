@@ -65,7 +65,7 @@ function CheckPicker({ onClose }) {
           onPick={chooseListed}
           header={query.trim() === '' && <NotListedButton onOpen={onClose} />}
           onNotListed={onClose}
-          firstRows={searchSavedVehicles(myVehicles, query)}
+          firstRows={searchSavedVehicles(myVehicles, query, namesOf)}
           renderFirstRow={renderSaved}
         />
       )}

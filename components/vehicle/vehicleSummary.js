@@ -9,9 +9,9 @@ import { factText, knownFacts, labelText, statusReason, vehicleSources } from '.
  * vehicle but its facts, so no nickname or note can leave the device.
  */
 export function vehicleSummary(assessment, { t, language, wording, names, label, dataAge, sourceName }) {
-  const { subject, state, stateMark, counts, requirements, day } = assessment;
-  const { vehicle, plateNumber } = subject;
-  const line = (labelKey, value) => value && `${t(labelKey)}: ${value}`;
+  const { subject, answer, state, stateMark, counts, requirements, day } = assessment;
+  const { vehicle, plateNumber, numberSource } = subject;
+  const line = (labelKey, value) => value && `${t(labelKey, answer.values)}: ${value}`;
   const title = names?.title ?? t('vehicle.unlisted');
   const failed = requirements
     .filter(({ result, field }) => result === 'fail' && field !== CERTIFICATE_FIELD)
@@ -24,15 +24,20 @@ export function vehicleSummary(assessment, { t, language, wording, names, label,
     [dataAge?.title, dataAge?.text],
     [
       line('vehicle.onTheLabel', label && labelText(t, label)),
-      line('vehicle.unitNumber', plateNumber),
+      line(
+        'vehicle.unitNumber',
+        plateNumber && `${plateNumber} (${t(`vehicle.factSources.${numberSource}`)})`,
+      ),
       line('vehicle.modelNumber', vehicle?.certificateNo),
       statusReason(t, assessment),
     ],
     [
+      t('check.technicalState'),
       t(`check.verdicts.${stateMark.key}`),
       t('check.counts', counts),
       line('check.notMet', failed.join('; ')),
       state !== 'fail' && t(`check.meanings.${state}`),
+      vehicle && answer.code === 'doubtful' && t('vehicle.figuresInDoubt'),
     ],
     shownFacts.map((field) => line(`vehicle.fields.${field}`, factText(t, subject, field))),
     (vehicle ? vehicleSources(t, vehicle) : []).map(

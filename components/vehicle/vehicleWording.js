@@ -29,7 +29,7 @@ export function factText(t, subject, field) {
   return note ? `${text} (${note})` : text;
 }
 
-export const knownFacts = ({ facts }) => FACT_NAMES.filter((name) => facts[name]);
+export const knownFacts = ({ facts }) => [...FACT_NAMES, 'soldBeforeCutOff'].filter((name) => facts[name]);
 
 export const listName = (t, date) => (date ? t('vehicle.datedList', { date }) : t('vehicle.undatedList'));
 

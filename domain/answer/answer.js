@@ -14,7 +14,7 @@ import { situationOf, SITUATIONS } from './situations.js';
  * @property {string[]} fines The infractions that riding it today would be, on account of what it is.
  * @property {{ id: string, from: string } | null} comingFine
  * @property {string[]} ruleIds Its reasons.
- * @property {object} values What its sentence mentions.
+ * @property {object} values What its sentence and its question mention.
  */
 
 const FINED_TODAY = ['notVmp', 'noRiding'];
@@ -35,6 +35,14 @@ function sureName(vehicle, brands) {
   return knownName({ ...vehicle, aliases }, brands).title;
 }
 
+/** The situation's question, unless it cannot be asked or has been answered. */
+function openQuestion(question, { facts, wasScanned }, number) {
+  if (question === 'plateMatches' && !number) return null;
+  if (question === 'soldBeforeCutOff' && facts.soldBeforeCutOff) return null;
+  // One tap must not overrule the name on a label.
+  return question === 'sameModel' && wasScanned ? 'misread' : question;
+}
+
 /** @returns {Answer} */
 export function answerFor({ subject, requirements, conditions }, content, day) {
   const limits = limitsOf(content);
@@ -49,13 +57,15 @@ export function answerFor({ subject, requirements, conditions }, content, day) {
     code,
     situation,
     tone,
-    question: question === 'plateMatches' && !number ? null : question,
+    question: openQuestion(question, subject, number),
     fines: fine && FINED_TODAY.includes(code) ? [fine] : [],
     comingFine: fine && FINED_LATER.includes(code) ? { id: fine, from: banDay } : null,
     ruleIds: reasons(sentence, conditions, content, day).map(({ id }) => id),
     values: {
       number,
       model: model && sureName(model, content.brands),
+      modelId: model?.id,
+      modelSpeed: model?.maxSpeedKmh,
       speed: subject.figures.maxSpeedKmh,
       speedLimit: subject.speedLimit,
       listDate: certifiedListDate(content.vehicles),

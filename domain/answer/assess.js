@@ -24,13 +24,16 @@ import { resultMark, unitBadge } from './tones.js';
 
 const SHOWN_ORDER = ['fail', 'unknown', 'pass'];
 
-function present(requirements, { facts, figures }, answer) {
+function asShown(requirements, { facts, figures }, answer) {
   const isMassSetAside = facts.massKg !== null && figures.massKg === null;
+  // When the model itself is in doubt, so is each figure that comes from its catalog row.
+  const restsOnTheModel = (field) =>
+    field === CERTIFICATE_FIELD || (answer.code === 'doubtful' && facts[field]?.source === 'catalog');
   return SHOWN_ORDER.flatMap((shown) => requirements.filter(({ result }) => result === shown)).map(
     (each) => ({
       ...each,
       caveat: each.field === 'massKg' && isMassSetAside ? 'includesBattery' : each.caveat,
-      mark: resultMark(each.result, each.field === CERTIFICATE_FIELD ? answer.tone : null),
+      mark: resultMark(each.result, restsOnTheModel(each.field) ? answer.tone : null),
     }),
   );
 }
@@ -60,7 +63,7 @@ export function assess(clues, content, day) {
     state,
     stateMark: resultMark(state, answer.tone),
     counts,
-    requirements: present(requirements, subject, answer),
+    requirements: asShown(requirements, subject, answer),
     conditions,
     infractions: relatedInfractions(infractions, { subject, answer, requirements, conditions }),
     insurance,

@@ -63,21 +63,24 @@ export function toQuestionFields(given, amountText) {
   return fields.plateNumber ? { ...fields, hasNumber: 'yes' } : fields;
 }
 
-/** The replies to an answer's own question. Each `gives` facts at once, or `asks` in the form with those fields. */
+/**
+ * The replies to an answer's own question. One either `asks` in the form, which opens with those fields, or
+ * `changes` the clues at once.
+ */
 export function repliesTo({ question, values }) {
-  const askNumber = { hasNumber: 'yes' };
+  const gives = (name, given) => ({ name, changes: { given } });
+  const askNumber = (name, plateNumber = '') => ({ name, asks: { hasNumber: 'yes', plateNumber } });
   return {
     plateMatches: [
-      { name: 'yes', gives: { plateNumber: values.number } },
-      { name: 'no', asks: {} },
+      gives('yes', { plateNumber: values.number }),
+      askNumber('another'),
+      gives('none', CHOICES.hasNumber.no),
     ],
-    hasNumber: [
-      { name: 'yes', asks: askNumber },
-      { name: 'no', gives: CHOICES.hasNumber.no },
-    ],
-    soldBeforeCutOff: ['yes', 'no'].map((name) => ({ name, gives: CHOICES.soldBeforeCutOff[name] })),
+    hasNumber: [askNumber('yes'), gives('no', CHOICES.hasNumber.no)],
+    soldBeforeCutOff: ['yes', 'no'].map((name) => gives(name, CHOICES.soldBeforeCutOff[name])),
     speed: [{ name: 'correct', asks: {} }],
     unknownSpeed: [{ name: 'enter', asks: {} }],
-    misread: [{ name: 'correct', asks: { ...askNumber, plateNumber: values.number } }],
+    misread: [askNumber('correct', values.number)],
+    sameModel: [{ name: 'yes', changes: { vehicleId: values.modelId } }, askNumber('no', values.number)],
   }[question];
 }

@@ -2,29 +2,36 @@ import { FACT_NAMES } from '../vehicleFields.js';
 
 /** Why a scanned document cannot add to what is known of this subject, or null. */
 export function documentProblem({ plateNumber, vehicle }, label) {
+  if (!label.refused && !FACT_NAMES.some((name) => name in label)) return 'noFigures';
   const expected = plateNumber ?? vehicle?.certificateNo;
   const hasAnotherNumber = expected && label.plateNumber && label.plateNumber !== expected;
-  if (hasAnotherNumber || label.identity === 'mismatch') return 'ofAnother';
-  return label.refused || FACT_NAMES.some((name) => name in label) ? null : 'noFigures';
+  return hasAnotherNumber || label.identity === 'mismatch' ? 'ofAnother' : null;
 }
 
 /** Papers describe the model, so they cannot show that this unit is slower than it was said to be. */
-const replaces = (label, name, value) => name in label && !(name === 'maxSpeedKmh' && label[name] < value);
+const replaces = (document, name, value) =>
+  name in document && !(name === 'maxSpeedKmh' && document[name] < value);
 
-/** The clues' `label` and `given` with a document's facts in place of earlier ones. It lifts no doubt. */
-export function withDocument({ label: earlier = {}, given = {} }, label) {
-  const kept = (facts, isReplaced) =>
-    Object.fromEntries(Object.entries(facts).filter((fact) => !isReplaced(...fact)));
-  const keepsIdentity = ['mismatch', 'confirmed'].includes(earlier.identity);
+const notReplaced = (facts, document) =>
+  Object.fromEntries(Object.entries(facts).filter(([name, value]) => !replaces(document, name, value)));
+
+/**
+ * The clues' `label` and `given`, with a document's figures in place of earlier ones. It says which scooter this is
+ * only if it brings the first number read, so it lifts no doubt.
+ */
+export function withDocument({ label: earlier = {}, given = {} }, document) {
+  const { kind, identity, name, plateNumber, ...facts } = document;
   return {
     label: {
-      ...label,
-      ...kept(earlier, (name, value) => replaces(label, name, value)),
-      ...(keepsIdentity && { identity: earlier.identity, name: earlier.name }),
+      ...facts,
+      ...notReplaced(earlier, facts),
+      ...(plateNumber && !earlier.plateNumber && { kind, identity, name, plateNumber }),
       ...(earlier.refused && { refused: true }),
-      // The kind tells whether the mass includes the battery, so it stays with the mass.
-      ...(earlier.massKg && !label.massKg && { kind: earlier.kind }),
+      massReadFrom: facts.massKg ? kind : massReadFrom(earlier),
     },
-    given: kept(given, (name, value) => FACT_NAMES.includes(name) && replaces(label, name, value)),
+    given: notReplaced(given, facts),
   };
 }
+
+/** The kind of label that gave the mass. Only a data sheet's leaves out the battery. */
+export const massReadFrom = (label) => label.massReadFrom ?? label.kind;

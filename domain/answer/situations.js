@@ -1,7 +1,7 @@
 /**
  * @typedef {'notVmp' | 'doubtful' | 'unconfirmed' | 'certified' | 'noRiding' | 'lastDay' | 'allowance' | 'undated'} AnswerCode
  *   `undated` is a scooter with no certificate, when the content has no deadline to judge it by.
- * @typedef {'plateMatches' | 'hasNumber' | 'soldBeforeCutOff' | 'speed' | 'unknownSpeed' | 'misread'} Question
+ * @typedef {'plateMatches' | 'hasNumber' | 'soldBeforeCutOff' | 'speed' | 'unknownSpeed' | 'misread' | 'sameModel'} Question
  */
 
 const situation = (code, tone, question = null, values = []) => ({ code, tone, question, values });
@@ -23,7 +23,7 @@ export const SITUATIONS = {
   'other-category': situation('notVmp', 'error'),
 
   refused: situation('doubtful', 'warning'),
-  'number-of-another': situation('doubtful', 'warning', 'misread', LISTED),
+  'number-of-another': situation('doubtful', 'warning', 'sameModel', LISTED),
   'name-of-another': situation('doubtful', 'warning', 'misread', LISTED),
 
   'unlisted-number': situation('unconfirmed', 'warning', 'misread', ['number']),
@@ -50,6 +50,10 @@ export const SITUATIONS = {
   'allowance-if-old-if-no-number': situation('allowance', 'warning', 'hasNumber'),
   'allowance-if-slow': situation('allowance', 'warning', 'unknownSpeed', ['speedLimit']),
   'allowance-if-slow-if-no-number': situation('allowance', 'warning', 'hasNumber', ['speedLimit']),
+  'allowance-if-slow-version': situation('allowance', 'warning', 'soldBeforeCutOff', [
+    'modelSpeed',
+    'speedLimit',
+  ]),
   'may-be-too-fast': situation('allowance', 'warning', 'unknownSpeed', ['speedLimit']),
 
   undated: situation('undated', 'warning'),
@@ -106,5 +110,8 @@ export function situationOf(subject, { requirements, limits, day }) {
     return isOutsideLimits(requirements, facts) ? 'certified-but-fails' : OF_CERTIFIED[certainty];
   const uncertified = ofUncertified(facts, limits, day);
   if (uncertified === 'allowance-if-slow' && requirements.some(isTooPowerful)) return 'may-be-too-fast';
+  // Owners often give the speed of a limited mode, which does not make a VMP.
+  const isSaidToBeSlower = subject.isSlowerThanItsModel && facts.maxSpeedKmh.source === 'user';
+  if (SITUATIONS[uncertified].code === 'allowance' && isSaidToBeSlower) return 'allowance-if-slow-version';
   return certificateStatus === 'none' ? uncertified : `${uncertified}-if-no-number`;
 }

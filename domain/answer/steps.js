@@ -26,13 +26,13 @@ export function insuranceFor(subject, content) {
   return { kind: insuranceKind(subject, limits), isNearLimit: subject.massIncludesBattery && isNear };
 }
 
-/** The rows of the `steps` table for this answer and kind of insurance. */
-export const stepsFor = (steps, answer, insurance) =>
-  steps.filter(
-    (step) => step.answers.includes(answer.code) && (step.insurance ?? insurance.kind) === insurance.kind,
-  );
+/** The rows of the `steps` table for this answer and kind of insurance. What might be no VMP gets only options. */
+export function stepsFor(steps, { code, situation }, { kind }) {
+  const fitting = steps.filter((step) => step.answers.includes(code) && (step.insurance ?? kind) === kind);
+  return situation === 'may-be-too-fast' ? fitting.filter((step) => step.optional) : fitting;
+}
 
-/** The rules without those that are only about a kind of insurance that this scooter is known not to need. */
+/** Leaves out the rules that only the steps of another kind of insurance cite. */
 export function withoutOtherInsurance(rules, steps, { kind }) {
   const citedBy = (isWanted) => new Set(steps.filter(isWanted).flatMap((step) => step.ruleIds));
   const ofAnyKind = citedBy((step) => step.insurance);

@@ -3,6 +3,7 @@ import { vmpLimits } from '../check/vmpLimits.js';
 import { FACT_NAMES, vehicleField } from '../vehicleFields.js';
 import { identify } from './identity.js';
 import { limitsOf } from './limits.js';
+import { massReadFrom } from './scannedDocument.js';
 
 /**
  * @typedef {object} Clues All that the user has told or shown us, as plain JSON. `{}` is an unlisted scooter.
@@ -26,6 +27,7 @@ import { limitsOf } from './limits.js';
  * @property {Record<string, Fact | null>} facts Those of `FACT_NAMES`, and `soldBeforeCutOff`.
  * @property {object} figures The values that rules test, in the shape of a catalog row.
  * @property {boolean} massIncludesBattery
+ * @property {boolean} isSlowerThanItsModel It keeps to the speed limit, which its catalog row exceeds.
  * @property {number | null} speedLimit The one that it exceeds, or else the one that it must keep to.
  * @property {'speed' | 'seat' | 'category' | null} notVmpBecause
  */
@@ -35,11 +37,17 @@ const factFrom = (source, value) => (value === undefined || value === null ? nul
 
 /** @returns {Fact | null} */
 export function catalogFact(vehicle, name) {
-  const fact = factFrom('catalog', vehicle?.[name]);
+  const fact = factFrom('catalog', vehicle?.[name] ?? (name === 'massKg' ? vehicle?.withheldMassKg : null));
   if (!fact) return null;
   const field = vehicleField(name);
   if (field?.guaranteed && fact.value && isCertified(vehicle)) return { ...fact, trust: 'certificate' };
   return { ...fact, trust: field ? figureSource(vehicle, name).trust : null };
+}
+
+/** What a certificate guarantees holds only for a unit that has that certificate. */
+function modelFact({ vehicle, certificateStatus }, name) {
+  const fact = catalogFact(vehicle, name);
+  return fact?.trust === 'certificate' && certificateStatus !== 'valid' ? null : fact;
 }
 
 /** A later purchase may be second-hand, and an earlier build may have been sold later: neither proves anything. */
@@ -73,26 +81,27 @@ export function buildSubject(clues, content, day) {
   const figures = { certificateStatus };
   for (const name of FACT_NAMES) {
     facts[name] =
-      factFrom('user', given?.[name]) ?? factFrom('label', label?.[name]) ?? catalogFact(vehicle, name);
+      factFrom('user', given?.[name]) ?? factFrom('label', label?.[name]) ?? modelFact(identity, name);
     figures[name] = facts[name]?.value ?? null;
   }
 
   const brokenSpeedLimit = limits.brokenSpeedLimit(figures.maxSpeedKmh);
-  const isSlowerThanItsModel = !brokenSpeedLimit && limits.brokenSpeedLimit(vehicle?.maxSpeedKmh);
+  const isSlowerThanItsModel = !brokenSpeedLimit && limits.brokenSpeedLimit(vehicle?.maxSpeedKmh) !== null;
   const listedCategory = isSlowerThanItsModel ? null : (vehicle?.category ?? null);
   figures.category = brokenSpeedLimit ? 'other' : listedCategory;
 
-  const massIncludesBattery = !(facts.massKg?.source === 'label' && label.kind === 'dataSheet');
-  // The catalog's weights took this step when they were published.
-  if (massIncludesBattery && facts.massKg?.source !== 'catalog') {
-    figures.massKg = limits.testableMass(figures.massKg);
-  }
+  const massSource = facts.massKg?.source;
+  const massIncludesBattery = !(massSource === 'label' && massReadFrom(label) === 'dataSheet');
+  // The catalog publishes as `massKg` only what can be tested.
+  if (massSource === 'catalog') figures.massKg = vehicle.massKg;
+  else if (massIncludesBattery) figures.massKg = limits.testableMass(figures.massKg);
 
   return {
     ...identity,
     facts,
     figures,
     massIncludesBattery,
+    isSlowerThanItsModel,
     speedLimit: brokenSpeedLimit ?? limits.brokenSpeedLimit(Infinity),
     notVmpBecause: notVmpBecause(figures, brokenSpeedLimit !== null),
   };

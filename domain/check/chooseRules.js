@@ -1,4 +1,4 @@
-// Which rules concern a vehicle on a day. Nothing here reads its figures.
+// Which rules concern a vehicle on a day. Nothing here tests them.
 import { isCertified } from '../catalog.js';
 import { FACT_NAMES } from '../vehicleFields.js';
 import { hasEnded, isUpcoming } from './legalDay.js';
@@ -46,10 +46,12 @@ export function chooseRequirements(rules, vehicle, day) {
   };
 }
 
-function concerns({ figures, notVmpBecause }) {
+function concerns({ figures, facts, notVmpBecause }) {
   const [assumedType] = possibleTypes(figures);
   if (!notVmpBecause) {
-    return (rule) => appliesToType(rule, assumedType) && !(isCertified(figures) && isForUncertified(rule));
+    // The allowance's dates mean nothing to a certified scooter, or to one sold too late to have it.
+    const isOutsideAllowance = isCertified(figures) || facts.soldBeforeCutOff?.value === false;
+    return (rule) => appliesToType(rule, assumedType) && !(isOutsideAllowance && isForUncertified(rule));
   }
   // Of all the rules about VMPs, only the one that leaves faster machines out concerns them.
   return (rule) =>

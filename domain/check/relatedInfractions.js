@@ -8,8 +8,8 @@ import { CERTIFICATE_FIELD } from './chooseRules.js';
  */
 
 /**
- * The answer's own fine, then those of failed figures, of the conditions of use, and of what was left open. One
- * that concerns only what the vehicle passed is left out. A machine that is no VMP gets the fine for that alone.
+ * In order: the answer's own fine, fines for failed figures, for conditions of use, and for untested requirements.
+ * Passed requirements bring none. A machine that is no VMP gets only the fine for that.
  * @returns {RelatedInfraction[]}
  */
 export function relatedInfractions(infractions, { subject, answer, requirements, conditions }) {

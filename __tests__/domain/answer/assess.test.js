@@ -4,6 +4,7 @@ import { readFileSync } from 'node:fs';
 import { answerCase } from '../../../dev/bench/answerCases.js';
 import { assess } from '../../../domain/answer/assess.js';
 import { nextMilestone } from '../../../domain/answer/milestones.js';
+import { withDocument } from '../../../domain/answer/scannedDocument.js';
 import { validateBundle } from '../../../domain/bundle/validate.js';
 import { sourceName } from '../../../domain/sources.js';
 import { builtContent } from '../../support/builtContent.js';
@@ -17,7 +18,9 @@ const check = (clues, day = '2027-01-07') => assess(clues, content, day);
 const ids = (rows) => rows.map(({ id }) => id);
 const finesOf = ({ infractions }) => infractions.map(({ infraction }) => infraction.id);
 
-const workedCases = readFileSync('dev/fixtures/answers/cases.jsonl', 'utf8').trim().split('\n');
+const workedCases = ['cases', 'edges'].flatMap((name) =>
+  readFileSync(`dev/fixtures/answers/${name}.jsonl`, 'utf8').trim().split('\n'),
+);
 test.each(workedCases.map((line) => JSON.parse(line)))('worked case $id', ({ want, ...asked }) => {
   expect(answerCase(asked, content)).toMatchObject(want);
 });
@@ -48,7 +51,13 @@ test.each([
   ['zero-11x', null, {}, 'may-be-too-fast'],
   ['segway-gt2', null, {}, 'too-fast-as-reported'],
   ['segway-gt2', null, { plateNumber: 'AU1042' }, 'too-fast-as-reported'],
-  ['segway-gt2', null, { maxSpeedKmh: 25 }, 'allowance-if-old'],
+  ['segway-gt2', null, { maxSpeedKmh: 25 }, 'allowance-if-slow-version'],
+  ['segway-gt2', null, { maxSpeedKmh: 25, soldBeforeCutOff: true }, 'allowance-if-slow-version'],
+  ['segway-gt2', null, { maxSpeedKmh: 25, soldBeforeCutOff: false }, 'sold-too-late'],
+  ['segway-gt2', { maxSpeedKmh: 25 }, {}, 'allowance-if-old'],
+  [NIU, scanned('confirmed', 'B1041', { kind: 'certificate' }), {}, 'certified-if-plate'],
+  [NIU, scanned('confirmed', 'B1041', { kind: 'dataSheet' }), {}, 'certified-if-plate'],
+  [NIU, scanned('confirmed', 'B1041', { kind: 'dataSheet' }), { plateNumber: 'B1041' }, 'certified'],
   [NIU, scanned('confirmed', 'B1041'), {}, 'certified'],
   [NIU, scanned('confirmed', 'B1041'), { plateNumber: 'none' }, 'allowance-if-old'],
   [NIU, scanned('confirmed', 'A1055'), {}, 'number-of-another'],
@@ -109,6 +118,71 @@ test.each([
   [25, 60, 'motor'],
 ])('at %s km/h and %s kg the insurance is %s', (maxSpeedKmh, massKg, kind) => {
   expect(check({ given: { maxSpeedKmh, massKg } }).insurance.kind).toBe(kind);
+});
+
+test('a catalog weight that cannot be tested still decides the insurance', () => {
+  const heavy = content.vehicles.filter(({ withheldMassKg, category }) => withheldMassKg && category === 'A');
+  expect(heavy.length).toBeGreaterThan(0);
+  for (const { id } of heavy) {
+    const { insurance, requirements } = check({ vehicleId: id });
+    expect(insurance.kind).toBe('motor');
+    expect(requirements.find(({ field }) => field === 'massKg')).toMatchObject({
+      result: 'unknown',
+      caveat: 'includesBattery',
+    });
+  }
+});
+
+test.each([
+  [undefined, 'certified-if-plate'],
+  [scanned('confirmed', 'B1041', { kind: 'plate' }), 'certified'],
+  [scanned('mismatch', 'B1041', { kind: 'plate' }), 'name-of-another'],
+])('after the label %j, a data sheet with or without its number leaves "%s"', (label, situation) => {
+  for (const sheet of [scanned('confirmed', 'B1041'), scanned('nameOnly')]) {
+    const clues = withDocument({ label }, { ...sheet, kind: 'dataSheet', massKg: 16 });
+    expect(check({ vehicleId: NIU, ...clues })).toMatchObject({
+      answer: { situation },
+      subject: { massIncludesBattery: false },
+    });
+  }
+});
+
+test.each([
+  [{ vehicleId: 'b1011', given: { plateNumber: 'B1033' } }, 'sameModel'],
+  [{ vehicleId: M365, label: scanned('mismatch', 'B1041') }, 'misread'],
+  [{ vehicleId: M365, label: scanned('nameOnly'), given: { plateNumber: 'B1041' } }, 'misread'],
+  [{ vehicleId: M365, label: scanned('mismatch', 'B1041'), given: { plateNumber: 'B1041' } }, 'misread'],
+  [{ vehicleId: 'segway-gt2', given: { maxSpeedKmh: 25 } }, 'soldBeforeCutOff'],
+  [{ vehicleId: 'segway-gt2', given: { maxSpeedKmh: 25, soldBeforeCutOff: true } }, null],
+])('%j is asked: %s', (clues, question) => {
+  expect(check(clues).answer.question).toBe(question);
+});
+
+test("a unit without its model's certificate is not credited with what that guarantees", () => {
+  const { facts } = check({ vehicleId: NIU, given: { plateNumber: 'Z0000' } }).subject;
+  expect(facts).toMatchObject({ hasLights: null, hasBell: null, hasReflectors: null });
+});
+
+test('under a borrowed number, only what was read on the unit passes in green', () => {
+  const { requirements } = check({ vehicleId: NIU, label: scanned('mismatch', 'B1041', { powerW: 300 }) });
+  expect(requirements.filter(({ mark }) => mark.tone === 'success')).toMatchObject([{ field: 'powerW' }]);
+});
+
+test("a scooter sold too late is not shown the allowance's dates", () => {
+  const dated = (soldBeforeCutOff) =>
+    ids(check({ vehicleId: M365, given: { soldBeforeCutOff } }).conditions.restrictions).filter((id) =>
+      id.startsWith('no-certificate'),
+    );
+  expect(dated(true)).toHaveLength(3);
+  expect(dated(false)).toEqual([]);
+});
+
+test('what might not be a VMP is not told to register as one', () => {
+  expect(ids(check({ vehicleId: 'zero-11x' }).steps)).toEqual(['certify-unit', 'replace']);
+});
+
+test.each([M365, G30])('the insurance step of the uncertified %s says that sources differ', (vehicleId) => {
+  expect(check({ vehicleId }).steps.find((step) => step.insurance).note).toMatch(/sources differ/i);
 });
 
 test("only the scooter's own kind of insurance is among its steps, rules and fines", () => {

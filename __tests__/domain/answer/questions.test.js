@@ -57,7 +57,7 @@ describe('a scanned document', () => {
   test('replaces the figures typed before, and lifts no doubt about the unit', () => {
     const label = { identity: 'mismatch', plateNumber: 'Q9001', name: 'Other 300', refused: true };
     expect(withDocument({ label, given: { massKg: 52, seat: false } }, sheet)).toEqual({
-      label: { ...label, kind: 'dataSheet', massKg: 14 },
+      label: { ...label, massReadFrom: 'dataSheet', massKg: 14 },
       given: { seat: false },
     });
   });

@@ -25,6 +25,12 @@ export async function check({ phone, words, stop }) {
     await stop(`check-${section}`, phone.group(sections[section]));
   }
 
+  await pickVehicle('B1011');
+  await reply('another');
+  await phone.field(questions.plateNumber.label).fill('B1033');
+  await phone.tap(questions.submit);
+  await stop('check-other-version', phone.text(answer.questions.sameModel));
+
   await pickVehicle('King GTR');
   await stop('check-not-a-vmp', phone.text(verdicts.fail));
 
