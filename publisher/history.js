@@ -50,7 +50,7 @@ export async function acceptedBundle(manifest, body, publicKeys) {
   return verdict?.bundle ?? null;
 }
 
-/** @returns {Promise<StoredRelease>} Whoever signed it. */
+/** @returns {Promise<StoredRelease>} Its signature is not checked. */
 export async function readRelease(bucket, version, knownManifest) {
   const manifest = knownManifest ?? (await readManifest(bucket, recordName(version)));
   const body = await bucket.read((manifest && bundlePath(manifest.url)) ?? bundleObjectName(version));

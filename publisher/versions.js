@@ -38,7 +38,7 @@ async function storeBundle(bucket, content, liveVersion) {
   return release;
 }
 
-/** Notes that a manifest has been live. The release stands without the note, which the next publication makes up. */
+/** Notes that a manifest has been live. If that fails, the release stands and the next publication notes it. */
 export const recordRelease = (bucket, manifest) =>
   bucket
     .create(recordName(manifest.version), JSON.stringify(manifest), JSON_TYPE)

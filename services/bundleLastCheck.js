@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-// Only shown, never obeyed: AsyncStorage cannot join the transaction, so it can be lost or out of step.
+// For display only: AsyncStorage cannot join the transaction, so it can be lost or out of step.
 const STORAGE_KEY = 'lastContentCheck';
 
 export const rememberCheck = (etag, checkedAt) =>

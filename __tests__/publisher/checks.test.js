@@ -67,6 +67,7 @@ it.each([
     'There are 1001 rules, and the limit is 1000',
     { rules: times(1001, (n) => writtenRule(n ? { id: `r${n}` } : {})) },
   ],
+  ['withheldMassKg: It follows from massKg', vehicle({ withheldMassKg: 60 })],
   ['kind: Invalid type', rule({ kind: 'advice' })],
   ['appliesTo.ineCodes: There is no such field', rule({ appliesTo: { ineCodes: ['08019'] } })],
   ['appliesTo.categories: Invalid type', rule({ appliesTo: { categories: 5 } })],

@@ -61,7 +61,7 @@ async function typeOver(...edits) {
 
 it('has a column for every field that an editor writes', () => {
   const missing = Object.keys(vehicleSchema.entries).filter((field) => !SHEET_COLUMNS.includes(field));
-  expect(missing).toEqual(['category', 'photoUrl', 'updatedAt']);
+  expect(missing).toEqual(['category', 'withheldMassKg', 'photoUrl', 'updatedAt']);
 });
 
 it.each([

@@ -24,7 +24,7 @@ function signatureFault(data, publicKeys) {
 export function verifyManifest(data, publicKeys) {
   const fault = signatureFault(data, publicKeys);
   if (fault) return { fault };
-  // Before its shape, which a later schema may have changed.
+  // Checked first, because a later schema may have changed the manifest's shape.
   if (data?.schemaVersion > SCHEMA_VERSION) return { fault: 'appTooOld' };
   const { success, output: manifest } = v.safeParse(manifestSchema, data);
   if (!success) return { fault: 'invalid' };

@@ -8,6 +8,7 @@ import { schemaOf } from './tables/index.js';
 
 const ROWS_PER_STEP = 200;
 const NEVER_EMPTY = ['vehicles', 'rules'];
+// Checked even when unchanged, since a row that they cite may be gone.
 const CITING_OTHERS = ['infractions'];
 const ONE_ISSUE_A_FIELD = { abortPipeEarly: true };
 

@@ -8,7 +8,7 @@ import { guarded, looksLikeValue, looksRewritten, rewrittenFault, unguarded } fr
 import { garbledFault, tidy } from './csvTable.js';
 
 /**
- * @typedef {object} CellType How one kind of value is written in the spreadsheet. Neither side is ever empty.
+ * @typedef {object} CellType How one kind of value is written in the spreadsheet. Empty cells never reach it.
  * @property {(value: *, style: { decimalMark: string }) => string} write
  * @property {(cell: string, context: CellContext) => *} read Throws an `EditorError` rather than guess.
  * @property {boolean} [isList]

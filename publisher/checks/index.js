@@ -48,5 +48,5 @@ export const contentProblems = (writtenTables, bundle) => [
   ...answerProblems(bundle),
 ];
 
-/** This one needs no validated bundle. */
+/** Reads the rows as written, so it can run on content that is not valid. */
 export const misnamedTowns = (writtenRows) => problemsIn('municipalities', writtenRows, misnamedTownFaults);

@@ -56,6 +56,7 @@ function* figureFaults(written, vehicle) {
 export function* vehicleFaults({ written, row: vehicle, bundle, today }) {
   yield* oneOf(written, 'use', ['personal', 'cargo']);
   if ('category' in written) yield ['category', 'It follows from maxSpeedKmh and use. Leave it out'];
+  if ('withheldMassKg' in written) yield ['withheldMassKg', 'It follows from massKg. Leave it out'];
   if ('photoUrl' in written) yield ['photoUrl', `Leave it out, and add photos/${vehicle.id}.jpg`];
   yield* certificateFaults(vehicle);
   yield* figureFaults(written, vehicle);
