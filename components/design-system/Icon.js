@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { useColors } from '../../context/AppearanceContext';
 import { radii } from '../../theme';
@@ -9,7 +9,12 @@ export const iconFont = Ionicons.font;
 /** Decoration: the word beside it, or its control's label, carries the meaning. */
 export function Icon({ name, size = 20, tone = 'muted', color }) {
   const colors = useColors();
-  return <Ionicons name={name} size={size} color={color ?? colors[tone]} aria-hidden />;
+  // The library's component wraps this text in two more, only to wait for a font that start-up has loaded.
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: size, color: color ?? colors[tone] }]}>
+      {String.fromCodePoint(Ionicons.glyphMap[name])}
+    </Text>
+  );
 }
 
 export function FeaturedIcon({ name, tone = 'primary', size = 44 }) {
@@ -22,5 +27,6 @@ export function FeaturedIcon({ name, tone = 'primary', size = 44 }) {
 }
 
 const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), userSelect: 'none' },
   circle: { alignItems: 'center', borderRadius: radii.pill, justifyContent: 'center' },
 });

@@ -58,6 +58,7 @@ export function ListPage({ restartKey, ...listProps }) {
       ref={list}
       keyExtractor={byId}
       drawDistance={120}
+      overrideProps={{ initialDrawBatchSize: 6 }}
       // New results are read from the top, so a row that stays must not hold the list where it was.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
