@@ -17,7 +17,10 @@ const hasNewConditions = (before, after) =>
 
 /** What a row can lose while it stays in its table. The first that fits is reported. */
 const ROW_LOSSES = {
-  vehicles: { 'no longer certified': ceases(isCertified) },
+  vehicles: {
+    'no longer certified': ceases(isCertified),
+    'no longer over the speed limit': ceases(({ category }) => category === 'other'),
+  },
   rules: {
     'no longer in force': ceases(isInForce),
     'no longer tested': ceases(({ kind, field }) => kind === 'requirement' && field),

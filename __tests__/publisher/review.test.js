@@ -22,6 +22,7 @@ it('shows a short value before and after its change', () => {
 
 it.each([
   ['vehicles: 1 left without maxSpeedKmh', vehicle({ maxSpeedKmh: 45 }), vehicle({ maxSpeedKmh: null })],
+  ['no longer over the speed limit', vehicle({ category: 'other' }), vehicle({ category: 'A' })],
   ['steps: 1 left without answers', step(['certified']), step([])],
   ['starting later', rule({ effectiveFrom: '2031-01-01' }), rule({ effectiveFrom: '2301-01-01' })],
   ['ending sooner', rule({ effectiveUntil: null }), rule({ effectiveUntil: '2030-01-02' })],
