@@ -57,7 +57,7 @@ const iteratorHelpers = {
   selector:
     'MemberExpression[property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]' +
     " > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!='Object']," +
-    'CallExpression[callee.property.name=/^(toArray|take|drop)$/]',
+    "CallExpression[callee.property.name=/^(toArray|take|drop)$/][callee.object.name!='Children']",
   message: 'Hermes has no iterator helpers; spread the iterator into an array first.',
 };
 
