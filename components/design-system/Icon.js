@@ -11,7 +11,11 @@ export function Icon({ name, size = 20, tone = 'muted', color }) {
   const colors = useColors();
   // The library's component wraps this text in two more, only to wait for a font that start-up has loaded.
   return (
-    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: size, color: color ?? colors[tone] }]}>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, color: color ?? colors[tone] }]}
+    >
       {String.fromCodePoint(Ionicons.glyphMap[name])}
     </Text>
   );
