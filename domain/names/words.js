@@ -42,6 +42,7 @@ export const nameWords = (text) =>
 const PRINTED_FORMS = new Map([
   ['plus', ['plus', '+']],
   ['limited', ['limited', 'ltd']],
+  ['1', ['1', 'i']],
   ['2', ['2', 'ii', 'gen2', '2ndgen', '2ndgeneration', '2gen', '2generacion']],
   ['3', ['3', 'iii', 'gen3', '3rdgen']],
   ['4', ['4', 'gen4']],

@@ -67,10 +67,29 @@ function compareLabels({ frames }, frame) {
 
 export const isSameLabel = (evidence, frame) => compareLabels(evidence, frame) === 'same';
 
+/**
+ * One side has a number with its brand but has lost the model, and the other has that brand with a model but has lost
+ * the number. A bare name may be another scooter's, so it is joined only where it can raise a doubt.
+ */
+function completesTheName(index, evidence, frame) {
+  const sides = [evidence, { frames: [frame], reading: frame.reading }];
+  const numbered = sides.find(({ reading }) => index.byNumber.has(reading.facts.plateNumber));
+  const named = sides.find(({ reading }) => !reading.facts.plateNumber);
+  if (!numbered || !named) return false;
+
+  const [entry] = index.byNumber.get(numbered.reading.facts.plateNumber);
+  const checksOf = ({ frames }) => frames.map(({ label, checkName }) => ({ label, ...checkName(entry) }));
+  const lostTheModel = ({ label, hasBrand, hasModel, otherName }) =>
+    hasBrand && !hasModel && (!otherName || (otherName === 'possible' && label.isWorn));
+  const hasAModel = ({ label, hasBrand, hasModel, otherName }) =>
+    hasBrand && (otherName || (hasModel && label.kind !== 'other'));
+  return checksOf(numbered).some(lostTheModel) && checksOf(named).some(hasAModel);
+}
+
 /** @returns {Evidence} New evidence, with one more frame from `matchFrame`. */
 export function addFrame(index, evidence, frame) {
   const outcome = compareLabels(evidence, frame);
-  if (outcome === 'same') {
+  if (outcome === 'same' || (outcome === 'unknown' && completesTheName(index, evidence, frame))) {
     const frames = [...evidence.frames, frame].slice(-MAX_FRAMES);
     const together = decide(index, frames);
     // A name read earlier never overrules a disagreement that is in view.

@@ -3,7 +3,7 @@ import { oncePer } from '../../utils/oncePer.js';
 import { compact } from '../../utils/text.js';
 import { SCORES } from './decide/candidates.js';
 import { decide } from './decide/decide.js';
-import { stanceOf } from './decide/stance.js';
+import { checkName } from './decide/nameCheck.js';
 import { matchNames } from './match/matchNames.js';
 import { textAt } from './page.js';
 import { readLabel } from './read/readLabel.js';
@@ -12,7 +12,7 @@ import { readLabel } from './read/readLabel.js';
  * @typedef {object} Frame
  * @property {import('./read/readLabel.js').Label} label
  * @property {ReturnType<typeof matchNames>} names
- * @property {(entry: object) => import('./decide/stance.js').Stance} stanceOf
+ * @property {(entry: object) => import('./decide/nameCheck.js').NameCheck} checkName
  * @property {import('./decide/decide.js').Reading} reading Of this text alone.
  * @property {number} strength For choosing between readings: 0 for nothing, else the best score, 100 for any
  *   number that the catalog lacks, and 101 when confident.
@@ -32,8 +32,8 @@ export const EMPTY_READING = {
 const TOO_LONG_READING = { ...EMPTY_READING, notices: [{ code: 'tooLong', value: MAX_SCAN_TEXT_LENGTH }] };
 
 function matchLabel(index, label) {
-  const matched = { label, names: matchNames(index, label) };
-  return { ...matched, stanceOf: oncePer((entry) => stanceOf(matched, entry)) };
+  const names = matchNames(index, label);
+  return { label, names, checkName: oncePer((entry) => checkName(names, entry)) };
 }
 
 function strengthOf({ confident, matches, notices, facts }) {
@@ -59,8 +59,8 @@ export function readTypedText(index, text, scanned = null) {
     isWorn: readLabel(scanned?.text ?? '').isWorn,
   };
   // A number that the camera read gets no surer by deleting what stood around it.
-  const isVouchedFor = ({ name, sightings }) =>
+  const needsNoBacking = ({ entry, sightings }) =>
     !compact(scanned?.text ?? '').includes(compact(textAt(label.page.text, sightings[0]))) ||
-    (scanned.confident && scanned.matches[0].vehicleId === name.entry.id);
-  return decide(index, [matchLabel(index, label)], isVouchedFor);
+    (scanned.confident && scanned.matches[0].vehicleId === entry.id);
+  return decide(index, [matchLabel(index, label)], needsNoBacking);
 }

@@ -6,9 +6,9 @@ import { fold } from '../../utils/text.js';
  * @typedef {object} Page One text in the forms that the scanner compares.
  * @property {string} text
  * @property {string} folded Lower-case ASCII, with every character at its offset in `text`.
- * @property {string} shape Its letters, digits and line breaks as `shapeOf` spells them. Readers lose and add
+ * @property {string} packed Only its letters, digits and line breaks, with look-alikes merged. Readers lose and add
  *   spaces freely, so words are looked for here. A colon counts as a line break.
- * @property {number[]} offsets Where each character of `shape` stands in `text`.
+ * @property {number[]} offsets Where each character of `packed` stands in `text`.
  */
 
 const TO_REPLACE = /[^\n -~]|_/g;
@@ -19,7 +19,7 @@ const EXPLAINED = '§';
 const toAscii = (char) => REPLACEMENTS[char] ?? fold(char).match(/[a-z]/)?.[0] ?? (char.trim() ? '?' : ' ');
 
 /** Gives characters that readers mix up one spelling, so `k1`, `ki` and `kl` compare equal. */
-export const shapeOf = (chars) => chars.replace(/[012568lq]/g, (char) => SHAPES[char]);
+export const mergeLookAlikes = (chars) => chars.replace(/[012568lq]/g, (char) => SHAPES[char]);
 
 /** @returns {Page} */
 export function toPage(text) {
@@ -30,7 +30,7 @@ export function toPage(text) {
     chars += run;
     for (let at = 0; at < run.length; at += 1) offsets.push(index + at);
   }
-  return { text, folded, shape: shapeOf(chars).replace(/:/g, '\n'), offsets };
+  return { text, folded, packed: mergeLookAlikes(chars).replace(/:/g, '\n'), offsets };
 }
 
 export const placeOf = (match) => ({ start: match.index, end: match.index + match[0].length });

@@ -20,7 +20,7 @@ test('the official plate leaves only its brand and model unexplained', () => {
   const label = readLabel(text);
   expect(label).toMatchObject({
     kind: 'plate',
-    numbers: [{ number: 'B1041', start: text.indexOf('B1041'), exact: true, firm: true }],
+    numbers: [{ number: 'B1041', start: text.indexOf('B1041'), exact: true, ambiguous: false }],
     serials: [{ value: '42066/33797573' }],
     maxSpeedKmh: { value: 25 },
     year: { value: 2025 },

@@ -1,17 +1,19 @@
+// The vehicles that a label points to, by its number or by its name, with their scores.
 import { distance } from 'fastest-levenshtein';
 
 import { compareKeys } from '../../../utils/text.js';
-import { shapeOf } from '../page.js';
-
-import { stanceOfFrames } from './stance.js';
+import { mergeLookAlikes } from '../page.js';
+import { checkNameInFrames, namesOnlyIt } from './nameCheck.js';
 
 /**
- * @typedef {object} Candidate A vehicle that the frames of one label point to.
+ * @typedef {object} Candidate
+ * @property {import('../match/scanIndex.js').Entry} entry
  * @property {import('../match/matchNames.js').Name} name From the frame that holds most of it.
  * @property {keyof SCORES} reason
  * @property {number} score
  * @property {import('../read/numbers.js').Sighting[]} sightings Of its number, at most one from each frame.
- * @property {import('./stance.js').Stance} [stance] Only where its number was sighted.
+ * @property {import('./nameCheck.js').NameCheck} [nameCheck] Only where its number was sighted.
+ * @property {boolean} [nameAgrees] Likewise: the label names this vehicle and no other.
  */
 
 export const SCORES = {
@@ -25,12 +27,10 @@ export const SCORES = {
 
 const NUMBER_PIECE = /\b(?=\w*\d\w*\d)\w{4,6}\b/g;
 
-function scoreOf(reason, strength) {
+function scoreOf(reason, share) {
   const { least, most } = SCORES[reason];
-  return Math.round(least + (most - least) * strength);
+  return Math.round(least + (most - least) * share);
 }
-
-export const isNamed = ({ stance }) => stance === 'agrees' || stance === 'backs';
 
 const listedBrandsUnread = ({ entry, brands }) =>
   entry.listedBrands.filter((listed) => !brands.some(({ term }) => term === listed)).length;
@@ -43,75 +43,83 @@ const bestNameFirst = (left, right) =>
 
 const namesIn = (frames, entry) => frames.map(({ names }) => names.nameOf(entry)).sort(bestNameFirst);
 
-/** Other frames gave nearly this number at least as often, and the name agrees with theirs. */
-const isMisreadingOf = (candidate, other) =>
-  !isNamed(candidate) &&
-  isNamed(other) &&
-  candidate.sightings.length <= other.sightings.length &&
-  distance(candidate.name.entry.number, other.name.entry.number) === 1;
+/** Some frame's likeliest reading of what can only be a certificate number is this vehicle's. */
+export const isPlainlyRead = ({ entry, sightings }) =>
+  sightings.some(({ ambiguous, number }) => !ambiguous && number === entry.number);
 
-function byNumber(index, frames) {
+function candidateByNumber(frames, entry) {
+  const sightings = frames.flatMap(
+    ({ label }) => label.numbers.find(({ repairs }) => repairs.includes(entry.number)) ?? [],
+  );
+  const isExact = sightings.some(({ exact, number }) => exact && number === entry.number);
+  const reason = isExact ? 'numberExact' : 'numberRepaired';
+  const [name] = namesIn(frames, entry);
+  const nameCheck = checkNameInFrames(frames, entry);
+  const nameAgrees = namesOnlyIt(nameCheck);
+  const score = scoreOf(reason, nameAgrees ? (1 + name.model.share) / 2 : 0);
+  return { entry, name, reason, score, sightings, nameCheck, nameAgrees };
+}
+
+/** Of two numbers one character apart, the one that fits the name wins unless fewer frames read it. */
+const outvotes = (winner, loser) =>
+  winner.nameAgrees &&
+  !loser.nameAgrees &&
+  winner.sightings.length >= loser.sightings.length &&
+  distance(winner.entry.number, loser.entry.number) === 1;
+
+function candidatesByNumber(index, frames) {
   const numbers = new Set(frames.flatMap(({ label }) => label.numbers.flatMap(({ repairs }) => repairs)));
   const candidates = [...numbers]
     .flatMap((number) => index.byNumber.get(number) ?? [])
-    .map((entry) => {
-      const sightings = frames.flatMap(
-        ({ label }) => label.numbers.find(({ repairs }) => repairs.includes(entry.number)) ?? [],
-      );
-      const [name] = namesIn(frames, entry);
-      const stance = stanceOfFrames(frames, entry);
-      const reason = sightings.some(({ exact, number }) => exact && number === entry.number)
-        ? 'numberExact'
-        : 'numberRepaired';
-      const score = scoreOf(reason, isNamed({ stance }) ? (1 + name.model.share) / 2 : 0);
-      const isFirm = sightings.some(({ firm, number }) => firm && number === entry.number);
-      return { name, reason, score, sightings, stance, isFirm };
-    })
-    .filter((candidate) => candidate.isFirm || isNamed(candidate));
-  return candidates.filter((candidate) => !candidates.some((other) => isMisreadingOf(candidate, other)));
+    .map((entry) => candidateByNumber(frames, entry))
+    .filter((candidate) => isPlainlyRead(candidate) || candidate.nameAgrees);
+  return candidates.filter((candidate) => !candidates.some((other) => outvotes(other, candidate)));
 }
 
-/** Whether a word or number of the label is this vehicle's number with one character changed, lost or added. */
-function isNearlyRead({ entry, model }, frames, numbered) {
-  const settled = numbered.filter(isNamed).flatMap(({ sightings }) => sightings);
-  // A brand has many numbers in a row, so one of them is near any other well-formed number.
-  const mayBeMisread = (sighting) =>
+/** Whether the label has this vehicle's number with one character changed, lost or added. */
+function hasNearlyItsNumber(frames, { entry, model }, settled) {
+  // A brand has many numbers in a row, so one of them is near any well-formed number: that takes a whole model.
+  const isOpen = (sighting) =>
     sighting.kind === 'model' && !settled.includes(sighting) && (model.whole || !sighting.exact);
-  return frames
-    .flatMap(({ label }) => [
-      ...label.numbers.filter(mayBeMisread).map(({ number }) => number),
-      ...(label.rest.match(NUMBER_PIECE) ?? []),
-    ])
-    .some((piece) => distance(shapeOf(piece.toLowerCase()), shapeOf(entry.number.toLowerCase())) === 1);
+  const pieces = frames.flatMap(({ label }) => [
+    ...label.numbers.filter(isOpen).map(({ number }) => number.toLowerCase()),
+    ...(label.rest.match(NUMBER_PIECE) ?? []),
+  ]);
+  const wanted = mergeLookAlikes(entry.number.toLowerCase());
+  return pieces.some((piece) => distance(mergeLookAlikes(piece), wanted) === 1);
 }
 
-function byName(frames, numbered) {
+function candidatesByName(frames, numbered) {
   const entries = new Set(frames.flatMap(({ names }) => names.named.map(({ entry }) => entry)));
   const names = [...entries]
     .map((entry) => namesIn(frames, entry).find(({ reason }) => reason))
     .sort(bestNameFirst);
   const [best] = names;
-  const bestWholeFit = names.find(({ model }) => model.whole?.edits === 0)?.fit ?? 0;
+  const bestExactFit = names.find(({ model }) => model.whole?.edits === 0)?.fit ?? 0;
+  const settled = numbered.filter(({ nameAgrees }) => nameAgrees).flatMap(({ sightings }) => sightings);
+
+  function reasonFor(name) {
+    const { entry, fit, model } = name;
+    if (entry.number && fit >= bestExactFit && hasNearlyItsNumber(frames, name, settled)) return 'numberNear';
+    // One frame may have read the brand, and another the model.
+    const hasBrand = namesIn(frames, entry).some(({ reason }) => reason?.startsWith('brand'));
+    return hasBrand && model.fit > 0 ? 'brandAndModel' : name.reason;
+  }
+
   return names
-    .filter(({ entry }) => !numbered.some((other) => other.name.entry === entry))
+    .filter((name) => !numbered.some(({ entry }) => entry === name.entry))
     .map((name) => {
-      const isNear = name.entry.number && name.fit >= bestWholeFit && isNearlyRead(name, frames, numbered);
-      const hasBrand = namesIn(frames, name.entry).some(({ reason }) => reason?.startsWith('brand'));
-      const reason =
-        (isNear && 'numberNear') || (hasBrand && name.model.fit > 0 ? 'brandAndModel' : name.reason);
+      const reason = reasonFor(name);
       // Measured against the best name, so that "K2 Pro" ranks below "K2 Pro XL" where the label says the latter.
       const share = Math.min(name.model.share, (best.model.share * name.fit) / (best.fit || 1));
-      return { name, reason, score: scoreOf(reason, share), sightings: [] };
+      return { entry: name.entry, name, reason, score: scoreOf(reason, share), sightings: [] };
     });
 }
 
 /** @returns {Candidate[]} Best first. */
 export function rankCandidates(index, frames) {
-  const numbered = byNumber(index, frames);
-  return [...numbered, ...byName(frames, numbered)].sort(
-    (left, right) =>
-      right.score - left.score ||
-      right.sightings.length - left.sightings.length ||
-      bestNameFirst(left.name, right.name),
+  const numbered = candidatesByNumber(index, frames);
+  return [...numbered, ...candidatesByName(frames, numbered)].sort(
+    (left, right) => right.score - left.score || right.sightings.length - left.sightings.length,
   );
 }

@@ -1,8 +1,6 @@
 // Stage 3: the ranked vehicles, and whether the first is certain.
-import { distance } from 'fastest-levenshtein';
-
-import { MAX_CERTIFIED_KMH } from '../../catalog.js';
-import { isNamed, rankCandidates } from './candidates.js';
+import { rankCandidates } from './candidates.js';
+import { isConfident, isTooFast } from './confidence.js';
 import { figuresOf, joinPlaces, mostRead, nameAsRead } from './facts.js';
 
 /**
@@ -44,54 +42,47 @@ const UNLISTED_NOTICES = {
 
 /** Z codes, single units' numbers, and well-formed numbers that the catalog lacks. */
 function unlistedNumbers(index, { numbers, page }) {
-  return numbers.filter(({ number, kind, firm, exact, expected }) => {
-    if (!firm || index.byNumber.has(number)) return false;
+  return numbers.filter(({ number, kind, ambiguous, exact, announced }) => {
+    if (ambiguous || index.byNumber.has(number)) return false;
     if (index.laboratories.has(number[0])) return exact || kind === 'singleUnit';
+    if (kind === 'uncertified') return exact || announced;
     // Any other letter may start a model's name, as in ENGWE Y1000.
-    return kind === 'uncertified'
-      ? exact || expected
-      : exact && (expected || page.shape.length === number.length);
+    const isTheWholeText = page.packed.length === number.length;
+    return exact && (announced || isTheWholeText);
   });
 }
 
-function isBacked(candidate, kind, isVouchedFor) {
-  const { stance, isFirm, sightings, reason } = candidate;
-  const isReadTwice = sightings.length > 1;
-  // Only a register label is printed with no name. On any other, a lost name and a repaired number are two faults.
-  const mayBeNameless = kind === 'registerLabel' || reason === 'numberExact';
-  if (stance === 'silent') return (isReadTwice && mayBeNameless) || isVouchedFor(candidate);
-  return stance === 'agrees' || (stance === 'backs' && (isFirm || isReadTwice));
+/** @returns {import('./confidence.js').Findings} */
+function findingsOf(index, frames) {
+  const labels = frames.map(({ label }) => label);
+  return {
+    candidates: rankCandidates(index, frames),
+    unlisted: labels.flatMap((label) => unlistedNumbers(index, label)),
+    figures: figuresOf(labels),
+    results: labels.flatMap(({ result }) => result?.value ?? []),
+  };
 }
 
-/** Whether the label holds another number with as good a title to be its certificate. */
-function isContested([first, ...others], unlisted) {
-  const { sightings, stance, reason, name } = first;
-  const isRival = (other) =>
-    other.sightings.length >= Math.max(1, sightings.length - Number(stance === 'silent')) &&
-    (isNamed(other) === isNamed(first) || other.sightings.some(({ expected }) => expected)) &&
-    (other.reason === 'numberExact' || reason !== 'numberExact');
-  const isUnlistedRival = ({ kind, expected, number }) =>
-    kind === 'singleUnit' || stance === 'silent' || (expected && distance(number, name.entry.number) > 1);
+/** The unlisted number to tell the user of: a Z code, or else the one that most frames read. */
+function chiefUnlisted(unlisted) {
+  const [commonest] = mostRead(unlisted.map(({ number }) => number));
   return (
-    others.some(isRival) ||
-    unlisted.some(({ kind }) => kind === 'uncertified') ||
-    unlisted.filter((other) => !sightings.includes(other) && isUnlistedRival(other)).length >=
-      sightings.length
+    unlisted.find(({ kind }) => kind === 'uncertified') ?? unlisted.find(({ number }) => number === commonest)
   );
 }
 
 /** The frame to show: the latest of those with a number and the fullest name. */
 function clearestFrame(frames) {
   const worth = ({ label, names }) =>
-    100 * Number(label.numbers.some((sighting) => sighting.firm)) +
+    100 * Number(label.numbers.some(({ ambiguous }) => !ambiguous)) +
     Math.max(0, ...names.named.map(({ fit, brands }) => fit + brands.length));
   return frames.reduce((best, next) => (worth(next) >= worth(best) ? next : best));
 }
 
-function highlightsIn({ label, names }, { name, sightings }) {
-  const { brands, model, hits } = names.nameOf(name.entry);
+function highlightsIn({ label, names }, { entry, sightings }) {
+  const { brands, model, hits } = names.nameOf(entry);
   const numbers = label.numbers.filter((sighting) => sightings.includes(sighting));
-  const versions = hits.filter(({ term }) => name.entry.versions.includes(term));
+  const versions = hits.filter(({ term }) => entry.versions.includes(term));
   return joinPlaces(label.page.text, [...numbers, ...brands, ...model.hits, ...versions], /^$/);
 }
 
@@ -99,67 +90,55 @@ const withoutUnread = (fields) =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== undefined));
 
 /**
- * A reading is confident when its number is backed and nothing on the label contradicts it.
- * `isVouchedFor(candidate)` says that its number needs no backing.
+ * @param {(candidate: import('./candidates.js').Candidate) => boolean} [needsNoBacking] True of a typed number.
  * @returns {Reading}
  */
-export function decide(index, frames, isVouchedFor = () => false) {
-  const labels = frames.map(({ label }) => label);
-  const candidates = rankCandidates(index, frames);
-  const numbered = candidates[0]?.stance ? candidates[0] : null;
-  const unlisted = labels.flatMap((label) => unlistedNumbers(index, label));
-  const figures = figuresOf(labels);
+export function decide(index, frames, needsNoBacking = () => false) {
+  const findings = findingsOf(index, frames);
+  const { candidates, figures } = findings;
+  const numbered = candidates[0]?.nameCheck ? candidates[0] : null;
+  const confident = Boolean(numbered) && isConfident(findings, needsNoBacking);
+  const disagrees = numbered?.nameCheck.otherName === 'certain';
 
-  const disagrees = numbered?.stance === 'disagrees';
-  const isTooFast = figures.maxSpeedKmh > MAX_CERTIFIED_KMH;
-  const mayBeRefused = labels.some(({ result }) => result && result.value !== 'granted');
-  const confident =
-    Boolean(numbered) &&
-    isBacked(numbered, figures.kind, isVouchedFor) &&
-    !isContested(candidates, unlisted) &&
-    !isTooFast &&
-    !mayBeRefused;
-
-  const [mostReadUnlisted] = mostRead(unlisted.map(({ number }) => number));
-  const stray = confident
-    ? undefined
-    : (unlisted.find(({ kind }) => kind === 'uncertified') ??
-      unlisted.find(({ number }) => number === mostReadUnlisted));
-  const plateNumber = stray?.number ?? numbered?.name.entry.number;
-  const [registerNumber] = mostRead(labels.flatMap((label) => label.registerNumber?.value ?? []));
+  const unlisted = confident ? undefined : chiefUnlisted(findings.unlisted);
+  const plateNumber = unlisted?.number ?? numbered?.entry.number;
+  const [registerNumber] = mostRead(frames.flatMap(({ label }) => label.registerNumber?.value ?? []));
   const notices = [
-    isTooFast && { code: 'tooFast', value: figures.maxSpeedKmh },
+    isTooFast(figures) && { code: 'tooFast', value: figures.maxSpeedKmh },
     figures.refused && { code: 'refused' },
-    disagrees && { code: 'numberDisagrees', value: numbered.name.entry.number },
-    stray && { code: UNLISTED_NOTICES[stray.kind], value: stray.number },
+    disagrees && { code: 'numberDisagrees', value: numbered.entry.number },
+    unlisted && { code: UNLISTED_NOTICES[unlisted.kind], value: unlisted.number },
     registerNumber && !plateNumber && { code: 'registerLabelOnly', value: registerNumber },
   ].filter(Boolean);
 
   const shown = clearestFrame(frames);
+  // Where number and name disagree, the printed name is not the first match's.
   const printed = candidates.slice(disagrees ? 1 : 0).find(({ name }) => name.reason)?.name;
   const name = nameAsRead(printed?.label ?? shown.label, printed);
+  const facts = withoutUnread({ ...figures, plateNumber, name });
 
   function identityOf(candidate) {
-    if (disagrees || (confident && candidate && candidate !== numbered)) return 'mismatch';
-    if (confident) return 'confirmed';
+    if (disagrees) return 'mismatch';
+    if (confident) return candidate === numbered ? 'confirmed' : 'mismatch';
+    if (!candidate) return 'nameOnly';
     // A data sheet's figures must not be taken for a sister model's.
-    if (figures.kind === 'dataSheet' && candidate && shown.stanceOf(candidate.name.entry) === 'disagrees')
+    if (figures.kind === 'dataSheet' && shown.checkName(candidate.entry).otherName === 'certain')
       return 'mismatch';
-    return candidate?.reason.startsWith('number') ? 'numberUnconfirmed' : 'nameOnly';
+    return candidate.reason.startsWith('number') ? 'numberUnconfirmed' : 'nameOnly';
   }
-  const facts = withoutUnread({ ...figures, plateNumber, name });
+
   return {
     text: shown.label.page.text,
     confident,
     matches: candidates.slice(0, MAX_MATCHES).map((candidate) => ({
-      vehicleId: candidate.name.entry.id,
+      vehicleId: candidate.entry.id,
       score: candidate.score,
       reason: candidate.reason,
       highlights: highlightsIn(shown, candidate),
       label: { identity: identityOf(candidate), ...facts },
     })),
     notices,
-    facts: { identity: identityOf(null), ...facts },
+    facts: { identity: identityOf(confident ? numbered : null), ...facts },
     registerNumber,
     searchText: (confident ? plateNumber : (name ?? plateNumber)) ?? '',
   };

@@ -1,7 +1,7 @@
+import { foldedWords } from '../../../utils/text.js';
 import { isVariant } from '../../names/index.js';
-import { isCode } from '../match/nameHits.js';
-import { overlap, textAt } from '../page.js';
-import { MAX_NAME_WORDS } from './stance.js';
+import { textAt } from '../page.js';
+import { MAX_NAME_WORDS } from './nameCheck.js';
 import { isCaptioned, wordsBeside, wordsInstead } from './strangeWords.js';
 
 /**
@@ -20,7 +20,9 @@ import { isCaptioned, wordsBeside, wordsInstead } from './strangeWords.js';
  */
 
 const MAX_NAME_LENGTH = 60;
-const ENDS_IN_A_FIGURE = /^(?:[A-Z]+ )?\d{2,4}$/;
+const MODEL_CODE = /^(?:[a-z]+\d\w*|\d{3,4}[a-z]?)$/;
+const PHONE_NUMBER = /\d{3}\W\d{3}/;
+const PERSONAL_NAME = /^(?:[A-ZÀ-Ü][a-zà-ü]+[ -]?){2,}$/;
 
 /** The values that most frames read: more than one where they tie. */
 export function mostRead(values) {
@@ -40,18 +42,31 @@ export function joinPlaces(text, places, bridge) {
   return joined;
 }
 
+/** "ORBITEC OB500", "Lumbre Pro": at most one plain word, and then only what models are called. */
+function readsAsAProduct(phrase) {
+  const words = foldedWords(phrase);
+  const isModelWord = (word) => isVariant(word) || MODEL_CODE.test(word);
+  return words.slice(words.length > 1 ? 1 : 0).every(isModelWord) && !PHONE_NUMBER.test(phrase);
+}
+
 /** Unknown words may be a person's name, so they are kept only where the label shows them to be a product's. */
 function unknownNameWords(label, name) {
   if (label.namesAPerson) return [];
+  const { text } = label.page;
   const words = [...wordsInstead(label, name), ...wordsBeside(label, name)];
-  const isWholePlate = label.kind === 'plate' && label.year && words.length <= MAX_NAME_WORDS;
-  const isLogo = /^[A-Z]+$/.test(label.page.text.trim());
-  if (isWholePlate || isLogo || label.isTyped) return words;
-  const isProduct = (phrase) =>
-    isCaptioned(label, phrase) ||
-    ENDS_IN_A_FIGURE.test(textAt(label.page.text, phrase)) ||
-    words.some((word) => overlap(word, phrase) && (isVariant(word.value) || isCode(word.value)));
-  return joinPlaces(label.page.text, words, /^[ .-]*$/).filter(isProduct);
+  const isLogo = /^[A-Z]+$/.test(text.trim());
+  if (isLogo || label.isTyped) return words;
+
+  const phrases = joinPlaces(text, words, /^[ .-]*$/);
+  const isWholePlate =
+    label.kind === 'plate' && label.year && label.maxSpeedKmh && words.length <= MAX_NAME_WORDS;
+  // A plate prints one name, so where there are two, one may be on an owner's sticker beside it.
+  const hasOneName = !name && phrases.length === 1;
+  return phrases.filter((phrase) => {
+    const printed = textAt(text, phrase);
+    const isOnThePlate = isWholePlate && (hasOneName || !PERSONAL_NAME.test(printed));
+    return isOnThePlate || isCaptioned(label, phrase) || readsAsAProduct(printed);
+  });
 }
 
 /** The brand and model as printed. `name` is the catalog's name that fits the label best, if any does. */

@@ -1,9 +1,8 @@
 // Stage 2: how much of each vehicle's name a label holds.
 import { oncePer } from '../../../utils/oncePer.js';
-
-import { lineAround, strikeOut, touchesAny } from '../page.js';
-
+import { lineAround, overlap, strikeOut, textAt, touchesAny } from '../page.js';
 import { findNameHits, isClear, isCode, mayRunOn, standsApart } from './nameHits.js';
+import { lexiconOf, termsOf } from './scanIndex.js';
 
 /**
  * @typedef {import('./nameHits.js').NameHit} NameHit
@@ -25,9 +24,11 @@ const SCATTERED_WORDS_WEIGHT = 0.8;
 
 const totalFit = (hits) => hits.reduce((sum, hit) => sum + hit.fit, 0);
 
-/** Dirt makes short words too, so those count as printed ("G2") or after a name or caption ("Xiaomi 5"). */
-function isInPlace(label, { term, read, start }, neighbours) {
-  if (term.length > 2 || (isCode(term) && read === term)) return true;
+/** Dirt makes short words too, so those count as printed ("G2", "6.0") or after a name or caption ("Xiaomi 5"). */
+function isInPlace(label, hit, neighbours) {
+  const { term, read, start } = hit;
+  if (term.length > 2 || (read === term && (isCode(term) || /^\d\.\d$/.test(textAt(label.page.text, hit)))))
+    return true;
   const before = strikeOut(label.rest, neighbours).slice(lineAround(label.rest, start).start, start);
   return /§{3}\W*$/.test(before) || (!label.isWorn && !/\w/.test(before));
 }
@@ -57,13 +58,17 @@ function reasonFor(index, label, brands, model) {
 function readName(index, label, entry, brandHits, familyHits) {
   const ownBrands = brandHits.filter(({ term }) => entry.brands.includes(term));
   const ownTerms = familyHits.filter(
-    ({ term, read }) => entry.terms.has(term) && (term.length > 1 || read === term),
+    ({ term, read }) => termsOf(entry).has(term) && (term.length > 1 || read === term),
   );
 
   const anchors = [...ownBrands, ...ownTerms].filter((hit) => hit.fit > 2 || hit.closes);
   const isPrinted = (hit) => standsApart(hit, anchors) || mayRunOn(label, hit);
   const printedBrands = ownBrands.filter((hit) => isPrinted(hit) || hit.read === hit.term);
-  const terms = ownTerms.filter(isPrinted);
+  // "UrbanRide" is two edits from its own brand, Urban Glide.
+  const isTheBrand = (hit) =>
+    hit.edits > 0 &&
+    printedBrands.some((brand) => brand.edits === 0 && overlap(brand, hit) === hit.end - hit.start);
+  const terms = ownTerms.filter((hit) => isPrinted(hit) && !isTheBrand(hit));
 
   const printed = [...printedBrands, ...terms];
   const inPlace = terms.filter((hit) => isInPlace(label, hit, printed));
@@ -88,7 +93,7 @@ export function matchNames(index, label) {
   const brandHits = findNameHits(index.brandLexicon, label).filter(
     (hit) => hit.opens || mayRunOn(label, hit),
   );
-  const hitsOf = oncePer((family) => findNameHits(family.lexicon, label));
+  const hitsOf = oncePer((family) => findNameHits(lexiconOf(family), label));
   const nameOf = oncePer((entry) => readName(index, label, entry, brandHits, hitsOf(entry.family)));
   const namesFor = (hits, filed) =>
     [...new Set(hits.flatMap(({ term }) => filed.get(term)))].map(nameOf).filter(({ reason }) => reason);

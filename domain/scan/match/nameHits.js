@@ -59,6 +59,6 @@ export function isClear(label, { term, read, edits, fit, opens, closes }) {
   const isLegible = read === term || fit > SAFE_LENGTH - 1;
   if (!isLongAndExact && !(opens && closes && isLegible)) return false;
   // Many names are everyday words too (Ice, Lime, Seat, Raptor).
-  const isMostOfTheText = 2 * term.length >= label.page.shape.length;
+  const isMostOfTheText = 2 * term.length >= label.page.packed.length;
   return label.isAboutScooters || isMostOfTheText || fit >= UNMISTAKABLE_LENGTH;
 }

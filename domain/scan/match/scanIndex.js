@@ -1,3 +1,4 @@
+import { oncePer } from '../../../utils/oncePer.js';
 import { compact, foldedWords } from '../../../utils/text.js';
 import { isVariant, namesOf, printedForms } from '../../names/index.js';
 import { buildLexicon } from '../lexicon.js';
@@ -6,12 +7,12 @@ import { buildLexicon } from '../lexicon.js';
  * @typedef {object} Entry A vehicle's names as terms: folded, and with no spaces.
  * @property {string} id
  * @property {string | null} number
- * @property {{ entries: Entry[], lexicon: Map }} family
+ * @property {Entry[]} family The entries of its brand family, itself among them.
  * @property {string[]} brands
  * @property {string[]} listedBrands
  * @property {(import('../../names/vehicleNames.js').ModelName & { spellings: string[] })[]} models
  * @property {string[]} versions
- * @property {Set<string>} terms All that its own label may print, whole or word by word.
+ * @property {{ vehicle: object, names: import('../../names/vehicleNames.js').VehicleNames }} source For `termsOf`.
  */
 
 /** Models are named after these, and so are all sorts of goods. */
@@ -41,16 +42,22 @@ function isDistinctive(words) {
 }
 
 /** The terms that point to a vehicle even where its brand is not read. */
-const distinctiveTerms = ({ models }) =>
+const distinctiveTerms = oncePer(({ models }) =>
   models.flatMap(({ telling, spellings }) => [
     ...(isDistinctive(telling) ? spellings : []),
     ...telling.filter((word) => isDistinctive([word])),
-  ]);
+  ]),
+);
 
 function toEntry(vehicle, names, family) {
-  const models = names.models.map((model) => ({ ...model, spellings: spellingsOf(model) }));
-  const versions = names.versions.flatMap(spellingsOf);
-  const words = [...names.models, ...names.versions].flatMap((name) => name.words.flatMap(printedForms));
+  // A long factory code is easier to find with its market suffix, as it may then have one more edit.
+  const listed = compact(vehicle.model);
+  const asListed = ({ isFactoryCode, key }) => (isFactoryCode && listed.slice(0, -2) === key ? [listed] : []);
+  const models = names.models.map((model) => ({
+    ...model,
+    spellings: [...spellingsOf(model), ...asListed(model)],
+  }));
+
   return {
     id: vehicle.id,
     number: vehicle.certificateNo && compact(vehicle.certificateNo).toUpperCase(),
@@ -58,17 +65,26 @@ function toEntry(vehicle, names, family) {
     brands: names.brands.map(compact).filter(Boolean),
     listedBrands: vehicle.brand.split(', ').map(compact),
     models,
-    versions,
-    terms: new Set([
-      ...models.flatMap(({ spellings }) => spellings),
-      ...versions,
-      ...words,
-      ...foldedWords(vehicle.model),
-      compact(vehicle.model),
-      ...names.optionalWords,
-    ]),
+    versions: names.versions.flatMap(spellingsOf),
+    source: { vehicle, names },
   };
 }
+
+/** All that a vehicle's own label may print, whole or word by word. */
+export const termsOf = oncePer(
+  ({ models, versions, source: { vehicle, names } }) =>
+    new Set([
+      ...models.flatMap(({ spellings }) => spellings),
+      ...versions,
+      ...[...names.models, ...names.versions].flatMap(({ words }) => words.flatMap(printedForms)),
+      ...foldedWords(vehicle.model),
+      ...[vehicle.model, vehicle.version ?? ''].map(compact).filter(Boolean),
+      ...names.optionalWords,
+    ]),
+);
+
+/** Built when a label first shows the family, since a user scans few of them. */
+export const lexiconOf = oncePer((family) => buildLexicon(family.flatMap((entry) => [...termsOf(entry)])));
 
 function fileUnder(entries, keysOf) {
   const filed = new Map();
@@ -86,14 +102,12 @@ export function buildScanIndex(vehicles, brands) {
   const families = new Map();
   const entries = vehicles.map((vehicle) => {
     const names = namesOf(vehicle, brands);
-    if (!families.has(names.family)) families.set(names.family, { entries: [] });
+    if (!families.has(names.family)) families.set(names.family, []);
     const entry = toEntry(vehicle, names, families.get(names.family));
-    entry.family.entries.push(entry);
+    entry.family.push(entry);
     return entry;
   });
-  for (const family of families.values()) {
-    family.lexicon = buildLexicon(family.entries.flatMap(({ terms }) => [...terms]));
-  }
+
   const byNumber = fileUnder(entries, ({ number }) => (number ? [number] : []));
   const byBrand = fileUnder(entries, (entry) => entry.brands);
   const distinctive = new Set(entries.flatMap(distinctiveTerms));

@@ -7,8 +7,10 @@ import { lineAround, textAt, touchesAny } from '../page.js';
  */
 const CAPTION_WORDS = {
   person:
-    'titular propietario apellidos solicitante comprador vendedor cliente domicilio firmado dni nie owner holder surname applicant customer buyer seller',
-  refused: 'negativo negative desfavorable denegado rechazado refused rejected',
+    'titular propietario apellidos solicitante comprador vendedor cliente domicilio firmado fdo dni nie ' +
+    'dueno duena tomador asegurado destinatario owner holder surname applicant customer buyer seller',
+  refused:
+    'negativo negative desfavorable denegado rechazado revocado revocada anulado anulada refused rejected revoked failed',
   granted: 'positivo positive favorable',
   result: 'resultado result',
   registration: 'inscripcion registration',
@@ -17,7 +19,7 @@ const CAPTION_WORDS = {
   maker: 'fabricante fabricado manufacturer manufactured importador importer laboratorio madein',
   serial: 'serie serial bastidor identificacion sn vin',
   otherCode: 'informe report lote batch lot cif nif vat ref referencia pn cp',
-  speed: 'velocidad velocidadmax velmax speed maxspeed',
+  speed: 'velocidad velocidadmax velmax speed maxspeed topspeed',
   otherFigure:
     'maxima maximo maximum maxload maxweight maxpower load carga cargamax pesomax masamax potenciamax pico peak mmta ' +
     'usuario input output entrada salida autonomia longitud anchura altura manillar distancia capacidad capacity tension voltage fecha date tipologia',
@@ -25,15 +27,15 @@ const CAPTION_WORDS = {
   power: 'nominal rated continua',
   motor: 'motor',
   selfBalancing: 'autoequilibrado selfbalancing',
-  model: 'modelo model comercial',
+  model: 'modelo model denominacion nombrecomercial',
   brand: 'marca brand make',
   version: 'version',
   dataSheet: 'ficha caracteristicas tecnicas datasheet',
   scooter: 'vehiculo movilidad personal vmp dgt patinete scooter escooter kickscooter vehicle mobility',
   name: 'nombre name',
   plain:
-    'numero number num ano year fabricacion construccion marcadounico marcaje placa electrico electric ' +
-    'potencia power total neto net ordendemarcha runningorder kmh',
+    'numero number num ano year fabricacion construccion marcadounico marcado marcaje placa electrico electric ' +
+    'comercial fabrica potencia power total neto net ordendemarcha runningorder kmh',
 };
 
 /**
@@ -59,10 +61,16 @@ export const USUAL_CAPTIONS = [
   'electricscooter',
 ];
 
-const LINK = '(?:del?|la|en|of|in|and|n[or029]?|[oy])';
+const LINK = '(?:de[li]?|la|en|of|in|and|n[or029]?|[oy])';
 const LINK_WORD = new RegExp(`^${LINK}{1,2}$`);
 const JOINS_CAPTION_WORDS = new RegExp(`^[ ./(]*(?:${LINK}[ .]*){0,2}$`);
-const ON_EVERY_PLATE = ['brand', 'model', 'serial', 'speed', 'plain'];
+/** Other short captions count only where they are read exactly. */
+const OFTEN_PRINTED =
+  'marca brand modelo model serie serial speed velmax numero number placa power total altura'.split(' ');
+/** These are one letter from other text: "Marca DUALTRON", "provocado". */
+const EXACT_ONLY = 'marcado marcaje revocado revocada anulado anulada'.split(' ');
+/** Marta, María and Marco are one letter from "Marca". */
+const GIVEN_NAME = /^mar(?:[git]a|c[eio]|c? )(?! ?[:y])/;
 const LETTER = /[a-z]/;
 /** A caption longer than this is no accident, even inside a run of letters. */
 const UNMISTAKABLE_FIT = 5;
@@ -77,11 +85,12 @@ function isCaptionWord(folded, hit) {
   // It would take the start of the next word: "Velocidad máx|ima".
   if ((runsOn && term.endsWith('max')) || (edits > 0 && /\W\w{1,3}$/.test(folded.slice(start, end + 1))))
     return false;
-  if (fit > UNMISTAKABLE_FIT) return true;
+  if (EXACT_ONLY.includes(term)) return read === term && !runsOn && !LETTER.test(folded.charAt(start - 1));
+  if (term === 'marca' && GIVEN_NAME.test(folded.slice(start))) return false;
+  if (fit > UNMISTAKABLE_FIT || read === 'vmp') return true;
   const [lettersBefore] = /[a-z]*$/.exec(folded.slice(Math.max(0, start - UNMISTAKABLE_FIT), start));
   if (lettersBefore && !isLinkWord(lettersBefore)) return false;
-  const mayBeWorn = term.length >= UNMISTAKABLE_FIT && ON_EVERY_PLATE.includes(FIELD_OF.get(term));
-  return mayBeWorn || (!runsOn && read.replace(/[./]/g, '') === term);
+  return OFTEN_PRINTED.includes(term) || (!runsOn && read.replace(/[./]/g, '') === term);
 }
 
 /** @returns {Caption[]} In reading order. */

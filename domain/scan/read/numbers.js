@@ -6,8 +6,8 @@ import { mentions } from './captions.js';
  * @typedef {import('../page.js').Place & import('../../certificateNumber.js').CertificateNumber & object} Sighting
  * @property {string[]} repairs Every number that it may be, with `number`, the likeliest, first.
  * @property {boolean} exact No look-alike was repaired.
- * @property {boolean} expected It follows a certificate's caption, or is on a register label.
- * @property {boolean} firm If false, it may be something else, and counts only where the name agrees.
+ * @property {boolean} announced It follows a certificate's caption, or is on a register label.
+ * @property {boolean} ambiguous It may be a postcode, a model or a measurement, so it counts only where the name agrees.
  */
 
 // What a misread character may have been, likeliest first.
@@ -38,6 +38,7 @@ const NUMBER_LIKE = new RegExp(
 const CODE_BEFORE = /\d[a-z]*[-/_.]$/;
 const CODE_AFTER = /^[-/_.](?!20\d\d\b)[a-z]*\d/;
 const UNIT_AFTER = /^ ?(?:k?wh?|mah|[cm]m|k?g|ml|rpm|hz|lm|eur|euros|metros)\b/;
+const YEAR_OR_SPEED_AFTER = /^ (?:20\d\d\b|\d\d ?k[^g])/;
 const NO_WORD_BETWEEN = /^[^a-z0-9§\n]*(?:n[or]?\b)?[^a-z0-9§\n]*(\n)?[^a-z0-9§\n]*$/;
 const OTHER_CODES = ['serial', 'otherCode', 'model'];
 
@@ -96,11 +97,14 @@ export function findCertificateSightings({ folded }, rest, captions, isRegisterL
     if ((isOtherCode && !gap[1]) || (isSpaced && /[a-z]/.test(lead))) return [];
 
     const exact = repairs[0] === chars.toUpperCase();
-    const expected = isRegisterLabel || (Boolean(gap) && caption.field === 'certificate');
-    // With a year run into it and no speed after that, it has the shape of a company's tax number.
+    const announced = isRegisterLabel || (Boolean(gap) && caption.field === 'certificate');
+    // With a year run into it and no speed after that, it looks like a company's tax number.
     const standsAlone = !/[a-z]/.test(lead + tail) && (!tail || /^ ?§/.test(rest.slice(end + tail.length)));
-    const looksRight = /^[a-z].*\d.*\d/.test(chars) && !UNIT_AFTER.test(folded.slice(end));
-    const firm = expected || (standsAlone && looksRight && !isOtherCode);
-    return { ...parsed, start, end, repairs, exact, expected, firm };
+    const after = folded.slice(end);
+    const looksRight = /^[a-z].*\d.*\d/.test(chars)
+      ? !UNIT_AFTER.test(after)
+      : YEAR_OR_SPEED_AFTER.test(after);
+    const ambiguous = !announced && (!standsAlone || !looksRight || Boolean(isOtherCode));
+    return { ...parsed, start, end, repairs, exact, announced, ambiguous };
   });
 }

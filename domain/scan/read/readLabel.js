@@ -2,6 +2,7 @@
 import { lineAround, placeOf, strikeOut, textAt, toPage } from '../page.js';
 import { findCaptions, isLinkWord, mentions } from './captions.js';
 import { findQuantity, findSelfBalancing, findSpeeds, findYear } from './figures.js';
+import { findFlaws } from './flaws.js';
 import { findCertificateSightings, findRegisterNumber } from './numbers.js';
 
 /**
@@ -16,12 +17,13 @@ import { findCertificateSightings, findRegisterNumber } from './numbers.js';
  * @property {Field[]} serials
  * @property {Place} [brand] What follows its caption. The official plate has none, so there it is in `rest`.
  * @property {Place} [model] Likewise.
+ * @property {Place[]} nameRows Where a brand or model may be whose caption has nothing after it.
  * @property {Field} [maxSpeedKmh]
  * @property {Field} [year]
  * @property {Field} [massKg]
  * @property {Field} [powerW]
  * @property {Field} [selfBalancing]
- * @property {Field} [result] `granted`, `refused`, or `unclear` where a form prints both.
+ * @property {Field} [result] `granted`, `refused`, `unread`, or `unclear` where a form prints both.
  * @property {Place[]} explained Captions and figures, which no name is part of.
  * @property {Place[]} otherFields The captions of anything but the name.
  * @property {Place[]} asides Text about a person, the maker or a part, which does not name the vehicle.
@@ -29,16 +31,17 @@ import { findCertificateSightings, findRegisterNumber } from './numbers.js';
  * @property {boolean} namesAPerson
  * @property {boolean} isAboutScooters
  * @property {boolean} [isTyped] Nothing in it is dirt.
+ * @property {Place[]} flaws Specks, and misread captions.
  * @property {boolean} isWorn Much of it was misread, so an odd word may be too.
  */
 
 export const LABEL_KINDS = ['plate', 'dataSheet', 'certificate', 'registerLabel', 'other'];
 
-const SERIAL = /\b(?=[a-z]{0,6}\d(?:[a-z/-]{0,2}\d){6})[a-z0-9/-]+/g;
+// "SG27245-23" has as many digits, and is a model.
+const SERIAL = /\b(?![a-z]+\d{1,5}-\d\d?\b)(?=[a-z]{0,6}\d(?:[a-z/-]{0,2}\d){6})[a-z0-9/-]+/g;
 const MEASUREMENT = /\b(?:\d+(?:[.,]\d+)? ?(?:kg|k?wh?|v|m?ah|[ckm]m|hz)|ipx?\d+)\b/g;
-const SPECK = /(?<!\S)(?:[a-z0O]|[A-Za-z][a-z]|[^\w\s:/|+€·-]+)(?!\S)|[[\]{}<>=_$«»¿]|^\||\|$/gm;
+const DENIAL = /\bresult\w*[a-z ]*\W+no ?(?:apto|conforme|favorable)/;
 const FLAWS_OF_A_WORN_LABEL = 2;
-const SHORT_WORD = /^(?:de|la|el|en|un|of|in|by|no|y|mi|go|kg)$/i;
 const HAS_WORD = /[a-z0-9]{2}/;
 
 /** @returns {Field[]} The words of `rest`, without those that only join others. */
@@ -90,15 +93,29 @@ function findNameField(rest, captions, field) {
     .find((place) => /\w/.test(textAt(rest, place)));
 }
 
+/** In a tilted table, a value is read on the row above or below its caption. */
+function rowsAroundEmptyNames(rest, captions) {
+  return captions
+    .filter(({ field, value }) => ['brand', 'model'].includes(field) && !/\w/.test(textAt(rest, value)))
+    .map(({ start }) => lineAround(rest, start))
+    .map(({ start, end }) => ({
+      start: lineAround(rest, Math.max(0, start - 1)).start,
+      end: lineAround(rest, end + 1).end,
+    }));
+}
+
 function findResult({ folded }, captions) {
+  const [result, refused, granted] = ['result', 'refused', 'granted'].map((wanted) =>
+    captions.find(({ fields }) => fields.includes(wanted)),
+  );
+  const toField = ({ start, end }, value) => ({ start, end, value });
   // A battery has a negative pole.
-  if (mentions(captions, 'part') && !mentions(captions, 'result')) return undefined;
-  const denial = /\bresult\w*[a-z ]*\W+no (?:apto|conforme|favorable)/.exec(folded);
-  if (denial) return { ...placeOf(denial), value: 'refused' };
-  const caption =
-    captions.find(({ field }) => field === 'refused') ?? captions.find(({ field }) => field === 'granted');
-  const value = caption?.field === 'refused' && mentions(captions, 'granted') ? 'unclear' : caption?.field;
-  return caption && { start: caption.start, end: caption.end, value };
+  if (mentions(captions, 'part') && !result) return undefined;
+  const denial = DENIAL.exec(folded);
+  if (denial) return toField(placeOf(denial), 'refused');
+  if (refused) return toField(refused, granted ? 'unclear' : 'refused');
+  if (granted) return toField(granted, 'granted');
+  return result && toField(result, 'unread');
 }
 
 function kindOf(captions, { registerNumber, numbers, maxSpeedKmh }) {
@@ -106,18 +123,6 @@ function kindOf(captions, { registerNumber, numbers, maxSpeedKmh }) {
   if (mentions(captions, 'result', 'registration')) return 'certificate';
   if (registerNumber) return 'registerLabel';
   return mentions(captions, 'certificate') || (maxSpeedKmh && numbers.length > 0) ? 'plate' : 'other';
-}
-
-/** Dirt that was read as characters, and captions that were misread. */
-function countFlaws(text, rest, captions) {
-  const specks = (text.match(SPECK) ?? []).filter((speck) => !SHORT_WORD.test(speck));
-  // "Nº" and "V." are parts of captions.
-  const strays = rest.match(/^[^\Wnv] +§|§ +\w$/gm) ?? [];
-  return (
-    specks.length +
-    strays.length +
-    captions.flatMap(({ words }) => words).filter(({ edits }) => edits > 0).length
-  );
 }
 
 /** @returns {Label} */
@@ -141,11 +146,12 @@ export function readLabel(text) {
   );
   rest = strikeOut(rest, registerNumber?.places ?? []);
   const numbers = findCertificateSightings(page, rest, captions, Boolean(registerNumber));
-  rest = strikeOut(rest, [...numbers.filter(({ exact, expected }) => exact || expected), ...asides]);
+  rest = strikeOut(rest, [...numbers.filter(({ exact, announced }) => exact || announced), ...asides]);
   const year = loneYear ?? findYear(rest);
   const serials = [...rest.matchAll(SERIAL)].map((match) => ({ ...placeOf(match), value: match[0] }));
   rest = strikeOut(rest, [...serials, ...[...rest.matchAll(MEASUREMENT)].map(placeOf), year]);
 
+  const flaws = findFlaws(page, rest, captions);
   const [maxSpeedKmh] = speeds.filter(({ value }) => value).sort((left, right) => right.value - left.value);
   return {
     page,
@@ -155,6 +161,7 @@ export function readLabel(text) {
     serials,
     brand: findNameField(rest, captions, 'brand'),
     model: findNameField(rest, captions, 'model'),
+    nameRows: rowsAroundEmptyNames(rest, captions),
     maxSpeedKmh,
     year,
     massKg: findQuantity(page, captionsAbove('part', 'motor'), 'mass'),
@@ -169,7 +176,8 @@ export function readLabel(text) {
     isAboutScooters:
       Boolean(maxSpeedKmh) ||
       mentions(captions, 'scooter') ||
-      numbers.some(({ firm, exact }) => firm && exact),
-    isWorn: countFlaws(text, rest, captions) >= FLAWS_OF_A_WORN_LABEL,
+      numbers.some(({ ambiguous, exact }) => exact && !ambiguous),
+    flaws,
+    isWorn: flaws.length >= FLAWS_OF_A_WORN_LABEL,
   };
 }
