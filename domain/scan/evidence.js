@@ -48,7 +48,7 @@ const MARKS = [
     of: (frame) => bestNames(frame).flatMap(({ model }) => (model.whole ? model.name.key : [])),
     same: isSameName,
     // Two scooters of one model are two labels, so a name alone never vouches for a number.
-    links: (left, right, hasNumber) => isSameName(left, right) && !hasNumber,
+    links: (_left, _right, hasNumber) => !hasNumber,
   },
 ];
 

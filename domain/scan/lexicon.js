@@ -76,6 +76,7 @@ export function findTerms(lexicon, page) {
   const { packed } = page;
   for (let position = 0; position < packed.length; position += 1) {
     const tryPiece = (filed) => {
+      // Only for speed: most pieces fail here, and need no aligning.
       const hit = packed.startsWith(filed.piece, position) && hitAround(page, position, filed);
       if (hit) hits.push(hit);
     };

@@ -6,6 +6,7 @@ import { answerCases, readCases, scanCase, scoreAnswers } from '../../../dev/ben
 import { madeUpCases } from '../../../dev/bench/scanLabels.js';
 import { enlargeCatalog } from '../../../dev/bench/scanLargeCatalog.js';
 import { sweepCases } from '../../../dev/bench/scanSweep.js';
+import { MAX_CERTIFIED_KMH } from '../../../domain/catalog.js';
 import { buildScanIndex } from '../../../domain/scan/index.js';
 import { brands, fixture, index, vehicles } from './scanning.js';
 
@@ -37,7 +38,7 @@ describe.each([
   // The target for confidence is 93 here too. docs/scan-matching.md says why this set falls short of it.
   test('the official layouts meet the targets but that for confidence, and none is confident and wrong', () => {
     expectTargetsMet(within, readCases(fixture('official-cases.jsonl')), {
-      confidentRightPct: 86.8,
+      confidentRightPct: 90.1,
       confidentWrong: 0,
     });
   });
@@ -49,11 +50,12 @@ describe.each([
 
 // Many small rules each win a case or two, which the targets alone would not miss.
 test.each([
-  ['cases.jsonl', { firstPct: 98.5, listedPct: 99.8, confidentRightPct: 95.3 }],
-  ['official-cases.jsonl', { firstPct: 98, listedPct: 100, confidentRightPct: 86.8 }],
+  ['cases.jsonl', { firstPct: 98.5, listedPct: 99.8, confidentRightPct: 96.7 }],
+  ['official-cases.jsonl', { firstPct: 98, listedPct: 100, confidentRightPct: 90.1 }],
 ])('%s scores no less than the documented figures', (file, documented) => {
   const figures = score('score.mjs', index, readCases(fixture(file)));
   for (const [name, least] of Object.entries(documented)) expect(figures[name]).toBeGreaterThanOrEqual(least);
+  expect(figures.confidentWrong).toBe(0);
 });
 
 test('the benchmark command answers typed and scanned cases', () => {
@@ -77,4 +79,11 @@ test('the targets hold in a catalog ten times larger', () => {
 
 test('every honest plate of the published catalog is confident, and no dishonest one', () => {
   expect(score('score-traps.mjs', publishedIndex, sweepCases(published, brands, 7)).missed).toEqual({});
+});
+
+// The scanner must warn of a fast plate even where a bundle has no rule for speed, so it has the figure itself.
+test("the scanner's speed limit is the content's", () => {
+  const rules = parse(readFileSync('content/rules.yaml', 'utf8'));
+  const limits = rules.filter(({ field, operator }) => field === 'maxSpeedKmh' && operator === 'lte');
+  expect(limits.map(({ value }) => value)).toEqual([MAX_CERTIFIED_KMH]);
 });

@@ -94,6 +94,18 @@ describe('frames of one label', () => {
     expect(idsOf(reading)).not.toContain('a1078');
   });
 
+  test('beside the right name, a lead of one frame settles between two numbers', () => {
+    const frames = ['A1146', 'A1145', 'A1145'].map((number) =>
+      officialPlate('MINIMOTORS MINI SPECIAL', number),
+    );
+    expect(scan(...frames)).toMatchObject({ confident: true, facts: { plateNumber: 'A1145' } });
+  });
+
+  test("a disagreement keeps an earlier frame's warning", () => {
+    const { notices } = scan(officialPlate('SXT', 'B1041', 45), officialPlate('SXT', 'B1041', ''));
+    expect(notices.map(({ code }) => code)).toEqual(['tooFast', 'numberDisagrees']);
+  });
+
   test('a number that more frames read does not', () => {
     expect(scan(...['A1078', 'A1078', 'A1070'].map((number) => `${NAME_SIDE}\n${number}`)).confident).toBe(
       false,
@@ -182,5 +194,6 @@ describe('when the camera moves to another label', () => {
 test('a frame past the limit is refused', () => {
   const atLimit = 'Cecotec Y45 A1055'.padEnd(MAX_SCAN_TEXT_LENGTH);
   expect(scan(atLimit).confident).toBe(true);
+  expect(matchFrame(index, `${atLimit} `).label.numbers).toEqual([]);
   expect(scan(`${atLimit} `)).toMatchObject({ matches: [], notices: [{ code: 'tooLong' }] });
 });

@@ -15,6 +15,10 @@ test('the facts hold what was read, and nothing else', () => {
   });
 });
 
+test('a confirmed plate is so whether or not its vehicle is asked for', () => {
+  expect(labelFor(scan('NIU KQi2 Pro B1041'), null).identity).toBe('confirmed');
+});
+
 test.each(['B1999', 'Z0000', 'BU1041'])('the number %s goes with a match by name', (plateNumber) => {
   const reading = type(`NIU KQi2 Pro ${plateNumber}`);
   expect(labelFor(reading, 'b1041')).toMatchObject({ identity: 'nameOnly', plateNumber });
@@ -36,6 +40,10 @@ test.each([
   ['MARCA:TRAMUN\nMODELO:Tour Max\nNº SERIE: 4637787577009', 'TRAMUN Tour Max'],
   [officialPlate('LUMBRE Viento', 'B1222'), 'LUMBRE Viento'],
   ['Como nuevo\nORBITEC OB500', 'ORBITEC OB500'],
+  ['SMARTGYRO RYDER\nA1061', 'SMARTGYRO RYDER'],
+  [officialPlate('Lumbre Viento', 'B1222'), 'Lumbre Viento'],
+  [officialPlate('Lumbre\nViento', 'B1222'), 'Lumbre Viento'],
+  ['Nombre del modelo: Lumbre Viento', 'Lumbre Viento'],
   ['VELOTRA', 'VELOTRA'],
   ['KuKirin G2 Max\nA1156', 'KuKirin G2 Max'],
   ['Nombre comercial: Lumbre Viento', 'Lumbre Viento'],
@@ -56,6 +64,21 @@ test.each([
   'Nombre: Nuria Quesada\nCertificado: B1222',
   'Nuria Quesada\nCalle Mayor 3',
   'Nuria Quesada 12345678Z',
+  'Tomador: Nuria Quesada\nMarca: SXT',
+  'Marca: SXT Fdo.: Nuria Quesada',
+  'Conductora: Nuria Quesada X8',
+  'Max y Nuria Quesada',
+  'María Nuria Quesada',
+  'Marco, Nuria Quesada',
+  'Nuria Quesada 3B',
+  'Nuria 612 345 678',
+  'Factura a: Nuria Quesada\nCertificado B1222\nAño 2025',
+  officialPlate('SXT 300\nNuria Quesada', 'B1222'),
+  officialPlate('NIU\nNuria Quesada', 'B1222'),
+  'Nuria Quesada\nCertificado B1222 2025',
+  'Nuria Quesada\nCertificado B1222 25 km/h',
+  'Nuria Quesada\n2025 25 km/h',
+  'Gracias por todo Nuria Quesada vuelva muy pronto\nCertificado B1222 2025 25 km/h',
   'Nuria',
   'Nuria Quesada\n2025',
   'Gracias por su compra, Nuria Quesada, vuelva pronto\nCertificado B1222 2025',

@@ -18,6 +18,13 @@ describe('a name alone', () => {
     ['where the list spells 1 as l', 'Kamikaze K1', 'a1202'],
     ['in an advert', '350 €\nXiaomi Electric Scooter 5 Max\nComo nuevo', 'b1080'],
     ['under the brand that it is listed with', 'EVERCROSS EV85F', 'b1115'],
+    ['run into other letters at both ends', 'KUKIRING2PROxx', 'a1156'],
+    ['run into its brand', 'G2KuKirin', 'c1011'],
+    ['run into a word before it', 'NIU xxKQi2 Pro', 'b1041'],
+    ['where the model holds a caption', 'Cecotec Z POWER', 'a1050'],
+    ["with the model's first letter misread", 'KuKirin04 Max', 'kukirin-g4-max'],
+    ['by a digit after a caption and its brand', '> e\nMarca Xiaomi 6', 'b1133'],
+    ['under its importer and its badge', 'MINIMOTORS\nDualtron Victor Luxury Plus', 'a1197'],
     ['with a plus sign', 'Pure Electric Air 3 Pro+', 'a1075'],
     ['before a caption that starts with Max', 'KuKirin G2 Max load 120 kg', 'c1011'],
     ['of an uncertified model', 'Xiaomi Electric Scooter 4 Pro', 'xiaomi-electric-scooter-4-pro'],
@@ -53,6 +60,7 @@ describe('a name alone', () => {
     'Electric scooter',
     'Patinete eléctrico Pro Max\nMax load 100 kg',
     'Vmax 25 km/h',
+    'Patinete\nResolution: 800',
     'Patinete VO1',
     'Patinete Boltonia',
     'Cable Lime de un metro K4410X',
@@ -83,12 +91,31 @@ test.each([true, false])('an alias backs a number only when it is confirmed (%s)
 test.each([
   ['SMARTGYRD\nPatinete', 'brandOnly'],
   ['Vendo un NIU que va a 25 km/h', 'brandOnly'],
+  ['Cecotec\n4480730499331', 'brandOnly'],
   ['vendoCECOTEC', 'brandOnly'],
   ['Patinete Xiaomi con 5 meses', 'brandOnly'],
   ['> e\nXiaomi\n5', 'brandOnly'],
   ['KuKirin con GZ', 'brandOnly'],
   ['Xiaomi\n5', 'brandAndModel'],
 ])('%j is matched by %s', (text, reason) => expect(scan(text).matches[0].reason).toBe(reason));
+
+test('a brand is not taken for a model that is spelt like it', () => {
+  const own = buildScanIndex(
+    ['85 EVO', 'UrbanRide 85'].map((model) => ({ id: model, brand: 'Urban Glide', model, aliases: [] })),
+    [],
+  );
+  expect(idsOf(evidenceOf(['Urban Glide UrbanRide'], own).reading)[0]).toBe('UrbanRide 85');
+  expect(idsOf(evidenceOf(['UrbanGlide 85 EVO'], own).reading)[0]).toBe('85 EVO');
+});
+
+test('part of a common name backs no number', () => {
+  expect(scan('Modelo: Dual\nA1122').confident).toBe(false);
+  expect(scan('Modelo: Fresh\nA1117').confident).toBe(false);
+});
+
+test("a badge picks among its importer's vehicles", () => {
+  expect(idsOf(scan('PLATUMPatinete\nModelo: JEEP'))[0]).toBe('b1028');
+});
 
 test('an empty catalog matches nothing', () => {
   expect(evidenceOf(['Cecotec Y45\nA1055'], buildScanIndex([], [])).reading.matches).toEqual([]);

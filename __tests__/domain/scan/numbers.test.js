@@ -13,6 +13,7 @@ describe('a number backed by its name', () => {
     'A10552025',
     '25km/hA1055',
     '2025A1055',
+    'SERIE:\nA1055',
     'A1055 V. máx 25 km/h',
     'S/N 4171494477092 A1055',
   ])('%j scores 100 on the first frame', (line) => {
@@ -37,8 +38,25 @@ describe('a number backed by its name', () => {
     expect(matches[0]).toMatchObject({ vehicleId: 'a1055', reason: 'numberRepaired', score: 99 });
   });
 
-  test.each(['NIU B1941', 'NIU KQi 300P B1053'])('%j makes no other number of the brand near', (text) => {
-    expect(scan(text).matches.map(({ reason }) => reason)).not.toContain('numberNear');
+  test.each(['NIU B1941', 'MINIMOTORS MINI SPECIAL A1145'])(
+    '%j makes no other number of the brand near',
+    (text) => {
+      expect(scan(text).matches.map(({ reason }) => reason)).not.toContain('numberNear');
+    },
+  );
+
+  test('what may be a postcode needs the model, a second frame, or a year or speed after it', () => {
+    const readings = [
+      scan('Cecotec\n41055 Sevilla'),
+      scan('Cecotec Y45\n41055'),
+      scan('Cecotec\n41055', 'Cecotec\n41055'),
+      scan('Cecotec\n41055 25 km/h'),
+    ];
+    expect(readings.map(({ confident }) => confident)).toEqual([false, true, true, true]);
+  });
+
+  test('after its caption, a repaired number needs only the brand', () => {
+    expect(scan('Ninebot\nCERTIFICADO: 81052').confident).toBe(true);
   });
 
   test('a letter of no known laboratory is repaired where the name agrees', () => {

@@ -2,7 +2,7 @@ import { MAX_SCAN_TEXT_LENGTH } from '../../../domain/scan/index.js';
 import { identityOf, scan, type } from './scanning.js';
 
 describe('typed by hand', () => {
-  test.each(['A1055', ' a 1055 ', 'a-1055', 'certificado A1055', 'Nº A1055'])(
+  test.each(['A1055', ' a 1055 ', 'a-1055', 'certificado A1055', 'Nº A1055', 'mi patinete pone A1055'])(
     '%j needs no backing',
     (text) => {
       expect(type(text)).toMatchObject({

@@ -79,8 +79,7 @@ function candidatesByNumber(index, frames) {
 /** Whether the label has this vehicle's number with one character changed, lost or added. */
 function hasNearlyItsNumber(frames, { entry, model }, settled) {
   // A brand has many numbers in a row, so one of them is near any well-formed number: that takes a whole model.
-  const isOpen = (sighting) =>
-    sighting.kind === 'model' && !settled.includes(sighting) && (model.whole || !sighting.exact);
+  const isOpen = (sighting) => model.whole && sighting.kind === 'model' && !settled.includes(sighting);
   const pieces = frames.flatMap(({ label }) => [
     ...label.numbers.filter(isOpen).map(({ number }) => number.toLowerCase()),
     ...(label.rest.match(NUMBER_PIECE) ?? []),
@@ -92,7 +91,7 @@ function hasNearlyItsNumber(frames, { entry, model }, settled) {
 function candidatesByName(frames, numbered) {
   const entries = new Set(frames.flatMap(({ names }) => names.named.map(({ entry }) => entry)));
   const names = [...entries]
-    .map((entry) => namesIn(frames, entry).find(({ reason }) => reason))
+    .map((entry) => namesIn(frames, entry).find(({ foundBy }) => foundBy))
     .sort(bestNameFirst);
   const [best] = names;
   const bestExactFit = names.find(({ model }) => model.whole?.edits === 0)?.fit ?? 0;
@@ -102,8 +101,8 @@ function candidatesByName(frames, numbered) {
     const { entry, fit, model } = name;
     if (entry.number && fit >= bestExactFit && hasNearlyItsNumber(frames, name, settled)) return 'numberNear';
     // One frame may have read the brand, and another the model.
-    const hasBrand = namesIn(frames, entry).some(({ reason }) => reason?.startsWith('brand'));
-    return hasBrand && model.fit > 0 ? 'brandAndModel' : name.reason;
+    if (!namesIn(frames, entry).some(({ foundBy }) => foundBy === 'brand')) return 'modelOnly';
+    return model.fit > 0 ? 'brandAndModel' : 'brandOnly';
   }
 
   return names

@@ -113,7 +113,7 @@ export function decide(index, frames, needsNoBacking = () => false) {
 
   const shown = clearestFrame(frames);
   // Where number and name disagree, the printed name is not the first match's.
-  const printed = candidates.slice(disagrees ? 1 : 0).find(({ name }) => name.reason)?.name;
+  const printed = candidates.slice(disagrees ? 1 : 0).find(({ name }) => name.foundBy)?.name;
   const name = nameAsRead(printed?.label ?? shown.label, printed);
   const facts = withoutUnread({ ...figures, plateNumber, name });
 

@@ -40,13 +40,13 @@ function hasBetterModel({ named }, name) {
 }
 
 /** A worn letter in a long word is a misreading. "G3" for "G2", or "i9" for "i9 Max", may be what is printed. */
-function mayBeASister({ label, brands, reason, hits, model: { whole, name } }) {
-  if (!name || whole?.edits === 0) return false;
+function mayBeASister({ label, brands, foundBy, hits, model: { whole, name } }) {
+  if (!name) return false;
   const isRead = (form) =>
     hits.some(({ term }) => term === form && (!whole || form.length === 2)) ||
     mergeLookAlikes(whole?.read ?? '').includes(mergeLookAlikes(form));
   const unread = name.telling.filter((word) => !REVISION.test(word) && !printedForms(word).some(isRead));
-  if (!whole) return Boolean(reason ?? brands[0]) && !name.isFactoryCode && unread.some(tellsSistersApart);
+  if (!whole) return Boolean(foundBy ?? brands[0]) && !name.isFactoryCode && unread.some(tellsSistersApart);
 
   const { term, read, edits } = whole;
   const swapsADigit =
@@ -74,7 +74,9 @@ function findOtherName(names, name) {
       ? instead.length <= MAX_NAME_WORDS && !mayBeItsRetailName
       : beside.some(({ value }) => tellsSistersApart(value));
   if (readsAsAName && !label.isWorn) return { otherName: 'certain' };
-  if (mayBeASister(name)) return { otherName: 'possible' };
+  // A maker often differs from the brand, but with no other name on the label it may be the brand.
+  const hasOnlyAMaker = label.namesAMaker && name.hits.length === 0;
+  if (hasOnlyAMaker || mayBeASister(name)) return { otherName: 'possible' };
   const strangeWords = [...instead, ...beside];
   return strangeWords.length > 0 ? { otherName: 'possible', strangeWords } : { otherName: null };
 }
@@ -82,10 +84,10 @@ function findOtherName(names, name) {
 /** @returns {NameCheck} For one frame's `names`. */
 export function checkName(names, entry) {
   const name = names.nameOf(entry);
-  const { brands, model, reason } = name;
+  const { brands, model, foundBy } = name;
   const hasBrand = brands.length > 0;
   // With no brand beside it, one letter may be dirt, and an unconfirmed alias only suggests a vehicle.
-  const hasModel = hasBrand ? model.whole : (reason || model.whole?.fit > 1) && model.name.confirmed;
+  const hasModel = hasBrand ? model.whole : (foundBy || model.whole?.fit > 1) && model.name.confirmed;
   return { hasBrand, hasModel: Boolean(hasModel), ...findOtherName(names, name) };
 }
 

@@ -58,9 +58,8 @@ function isNoise(label, word) {
     const opensItsField = !/\w/.test(label.rest.slice(lineAround(label.rest, start).start, start));
     if (opensItsField && value.length > 1) return false;
   } else if (isPartOfAnotherField(label, word)) return true;
-  return (
-    !isCode(value) && (isAmidWear(label, word) ? WORN : CLEAN).scratch.test(textAt(label.page.text, word))
-  );
+  const { scratch } = isAmidWear(label, word) ? WORN : CLEAN;
+  return !isCode(value) && scratch.test(textAt(label.page.text, word));
 }
 
 /** The words that this vehicle's name and number do not explain. */

@@ -1,6 +1,6 @@
 // Stage 2: how much of each vehicle's name a label holds.
 import { oncePer } from '../../../utils/oncePer.js';
-import { lineAround, overlap, strikeOut, textAt, touchesAny } from '../page.js';
+import { lineAround, strikeOut, textAt, touchesAny } from '../page.js';
 import { findNameHits, isClear, isCode, mayRunOn, standsApart } from './nameHits.js';
 import { lexiconOf, termsOf } from './scanIndex.js';
 
@@ -15,7 +15,7 @@ import { lexiconOf, termsOf } from './scanIndex.js';
  *   name, read `whole` or word by word. `share` is how much of that name was read.
  * @property {NameHit[]} hits Every place that the vehicle's names explain.
  * @property {number} fit The characters that its model and version explain.
- * @property {'brandAndModel' | 'modelOnly' | 'brandOnly' | null} reason Null if it is too faint to be listed.
+ * @property {'brand' | 'model' | null} foundBy Null if it is too faint to be listed.
  */
 
 const NO_MODEL = { hits: [], fit: 0, share: 0 };
@@ -44,14 +44,12 @@ function readModel(name, hits, neighbours) {
   return { name, hits: words, fit, share: fit / name.key.length };
 }
 
-function reasonFor(index, label, brands, model) {
+function foundBy(index, label, brands, model) {
+  // A faint brand and a whole model back each other.
+  if (brands.length > 0) return model.whole || brands.some((hit) => isClear(label, hit)) ? 'brand' : null;
   const isTelling = (hit) =>
     index.distinctive.has(hit.term) || (model.whole && touchesAny(hit, [label.model]));
-  if (brands.length === 0)
-    return model.hits.some((hit) => isTelling(hit) && isClear(label, hit)) ? 'modelOnly' : null;
-  // A faint brand and a whole model back each other.
-  if (!model.whole && !brands.some((hit) => isClear(label, hit))) return null;
-  return model.fit > 0 ? 'brandAndModel' : 'brandOnly';
+  return model.hits.some(isTelling) ? 'model' : null;
 }
 
 /** @returns {Name} */
@@ -66,8 +64,7 @@ function readName(index, label, entry, brandHits, familyHits) {
   const printedBrands = ownBrands.filter((hit) => isPrinted(hit) || hit.read === hit.term);
   // "UrbanRide" is two edits from its own brand, Urban Glide.
   const isTheBrand = (hit) =>
-    hit.edits > 0 &&
-    printedBrands.some((brand) => brand.edits === 0 && overlap(brand, hit) === hit.end - hit.start);
+    hit.edits > 0 && printedBrands.some((brand) => brand.edits === 0 && brand.start === hit.start);
   const terms = ownTerms.filter((hit) => isPrinted(hit) && !isTheBrand(hit));
 
   const printed = [...printedBrands, ...terms];
@@ -82,7 +79,7 @@ function readName(index, label, entry, brandHits, familyHits) {
   const hits = [...brands, ...terms.filter(isNeeded)];
   const version = hits.find((hit) => entry.versions.includes(hit.term) && !touchesAny(hit, model.hits));
   const fit = model.fit + (version?.fit ?? 0) * (model.whole ? 1 : SCATTERED_WORDS_WEIGHT);
-  return { entry, label, brands, model, hits, fit, reason: reasonFor(index, label, brands, model) };
+  return { entry, label, brands, model, hits, fit, foundBy: foundBy(index, label, brands, model) };
 }
 
 /**
@@ -96,7 +93,7 @@ export function matchNames(index, label) {
   const hitsOf = oncePer((family) => findNameHits(lexiconOf(family), label));
   const nameOf = oncePer((entry) => readName(index, label, entry, brandHits, hitsOf(entry.family)));
   const namesFor = (hits, filed) =>
-    [...new Set(hits.flatMap(({ term }) => filed.get(term)))].map(nameOf).filter(({ reason }) => reason);
+    [...new Set(hits.flatMap(({ term }) => filed.get(term)))].map(nameOf).filter((name) => name.foundBy);
 
   const byBrand = namesFor(brandHits, index.byBrand);
   const modelHits = byBrand.some(({ model }) => model.whole) ? [] : findNameHits(index.modelLexicon, label);

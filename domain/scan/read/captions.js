@@ -16,10 +16,11 @@ const CAPTION_WORDS = {
   registration: 'inscripcion registration',
   certificate: 'certificado certificacion certificate certification cert homologacion homologado approval',
   part: 'bateria battery cargador charger adapter adaptador neumaticos llantas',
-  maker: 'fabricante fabricado manufacturer manufactured importador importer laboratorio madein',
+  maker: 'fabricante manufacturer',
+  origin: 'fabricado manufactured importador importer laboratorio madein',
   serial: 'serie serial bastidor identificacion sn vin',
   otherCode: 'informe report lote batch lot cif nif vat ref referencia pn cp',
-  speed: 'velocidad velocidadmax velmax speed maxspeed topspeed',
+  speed: 'velocidad velocidadmax velmax speed maxspeed topspeed kmh',
   otherFigure:
     'maxima maximo maximum maxload maxweight maxpower load carga cargamax pesomax masamax potenciamax pico peak mmta ' +
     'usuario input output entrada salida autonomia longitud anchura altura manillar distancia capacidad capacity tension voltage fecha date tipologia',
@@ -35,7 +36,7 @@ const CAPTION_WORDS = {
   name: 'nombre name',
   plain:
     'numero number num ano year fabricacion construccion marcadounico marcado marcaje placa electrico electric ' +
-    'comercial fabrica potencia power total neto net ordendemarcha runningorder kmh',
+    'comercial fabrica potencia power total neto net ordendemarcha runningorder codigo',
 };
 
 /**
@@ -86,8 +87,8 @@ function isCaptionWord(folded, hit) {
   if ((runsOn && term.endsWith('max')) || (edits > 0 && /\W\w{1,3}$/.test(folded.slice(start, end + 1))))
     return false;
   if (EXACT_ONLY.includes(term)) return read === term && !runsOn && !LETTER.test(folded.charAt(start - 1));
-  if (term === 'marca' && GIVEN_NAME.test(folded.slice(start))) return false;
-  if (fit > UNMISTAKABLE_FIT || read === 'vmp') return true;
+  if (GIVEN_NAME.test(folded.slice(start))) return false;
+  if (fit > UNMISTAKABLE_FIT) return true;
   const [lettersBefore] = /[a-z]*$/.exec(folded.slice(Math.max(0, start - UNMISTAKABLE_FIT), start));
   if (lettersBefore && !isLinkWord(lettersBefore)) return false;
   return OFTEN_PRINTED.includes(term) || (!runsOn && read.replace(/[./]/g, '') === term);

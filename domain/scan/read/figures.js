@@ -4,10 +4,10 @@ import { asDigits } from './numbers.js';
 
 // The plate's "Vmax" is read with its value, since VMAX is a brand too.
 const SPEED =
-  /((?<![a-km-z0-9])[vy][ .i]{0,2}m\w{0,2}\W*i?)?(?:\b(1[01]\d)|(\d[\dso]|\bz?\d))([.,]\d)?[ .]?(km[ .]?[/il1]? ?h|kph|mph|k[mn][a-z/]{0,2}\b|k\b)|(?:v[ .]{0,2}max *[:.]|(?<=personal\W{0,4})vmax)[ :]*(\d\d\b)?/g;
+  /((?<![a-km-z0-9])[vy][ .i]{0,2}m\w{0,2}\W*i?)?(?:\b(1[01]\d)|(\d[\dso]|\bz?\d))([.,]\d)?[ .]{0,3}(km[ .]?[/il1]? ?h|kph|mph|k[mn][a-z/]{0,2}\b|k\b)|(?:v[ .]{0,2}max *[:.(]|(?<=personal\W{0,4})vmax)[ :]*(\d\d\b)?/g;
 const PER_HOUR = /h$|^km[/il]/;
 const KMH_PER_MPH = 1.6;
-const BARE_SPEED = /^\W*(\d\d)(?:[.,]0)?\W*$/;
+const LONE_SPEED = /^\D*\b((?:1[01]|\d)\d(?:[.,]\d)?)\W*$/;
 const QUANTITY = /^[^a-z0-9]*(?:\(?(k?[gw])\)?[ :]*)?(\d+(?:[.,]\d+)?) ?(k?[gw])?[ .,;|]*$/;
 const THOUSANDS = /^([1-9])[.,](\d{3})$/;
 /** What a scooter can have. Its maximum load and a neighbouring row's figure fall outside. */
@@ -32,20 +32,27 @@ function speedsWithUnits({ folded }, captions) {
   });
 }
 
-/** A table has the unit in the caption, and a reader may give the value the line below or above. */
-function speedsInTables({ folded }, captions) {
-  return captions
-    .filter(({ field }) => field === 'speed')
-    .flatMap(({ start, value }) => {
-      const places = [value, lineAround(folded, value.end + 1), lineAround(folded, Math.max(0, start - 1))];
-      const place = places.find((other) => BARE_SPEED.test(textAt(folded, other)));
-      return place ? { ...place, value: Number(BARE_SPEED.exec(textAt(folded, place))[1]) } : [];
-    });
+/** A figure in a box or a table's cell may be read after its unit, or on the line below or above. */
+function speedNear({ folded }, caption) {
+  const line = lineAround(folded, caption.start);
+  const [after, below, above] = [
+    { start: caption.end, end: line.end },
+    lineAround(folded, line.end + 1),
+    lineAround(folded, Math.max(0, line.start - 1)),
+  ];
+  const isALoneFigure = (place) =>
+    LONE_SPEED.test(textAt(folded, place)) && (place === after || !/[a-z]/.test(textAt(folded, place)));
+  const place = [after, below, above].find(isALoneFigure);
+  return place
+    ? { ...place, value: Number(LONE_SPEED.exec(textAt(folded, place))[1].replace(',', '.')) }
+    : [];
 }
 
 export function findSpeeds(page, captions) {
   const speeds = speedsWithUnits(page, captions);
-  return speeds.some(({ value }) => value) ? speeds : [...speeds, ...speedsInTables(page, captions)];
+  if (speeds.some(({ value }) => value)) return speeds;
+  const ofSpeed = captions.filter(({ field }) => field === 'speed');
+  return [...speeds, ...ofSpeed.flatMap((caption) => speedNear(page, caption))];
 }
 
 /** The vehicle's `mass` or nominal `power`: one plausible figure, alone beside its caption. */

@@ -29,6 +29,7 @@ import { findCertificateSightings, findRegisterNumber } from './numbers.js';
  * @property {Place[]} asides Text about a person, the maker or a part, which does not name the vehicle.
  * @property {string} rest The folded text with all of the above struck out: the words left unexplained.
  * @property {boolean} namesAPerson
+ * @property {boolean} namesAMaker
  * @property {boolean} isAboutScooters
  * @property {boolean} [isTyped] Nothing in it is dirt.
  * @property {Place[]} flaws Specks, and misread captions.
@@ -65,12 +66,10 @@ function partHeading({ folded }, captions, fields) {
 function findAsides(page, captions) {
   const partsStart = partHeading(page, captions, ['part', 'motor']);
   return captions.flatMap((caption, at) => {
-    const { field, start, value } = caption;
-    if (
-      ['maker', 'part', 'motor'].includes(field) ||
-      (['brand', 'model'].includes(field) && start > partsStart)
-    )
-      return value;
+    const { field, fields, start, value } = caption;
+    const isAMaker = field === 'maker' && !fields.includes('brand');
+    const isAPartsName = ['brand', 'model'].includes(field) && start > partsStart;
+    if (isAMaker || isAPartsName || ['origin', 'part', 'motor'].includes(field)) return value;
     if (field !== 'person') return [];
     // A surname may look like a caption, so only the certificate's, or one that starts a line, ends a person's name.
     const place = textAfter(page, caption);
@@ -146,7 +145,10 @@ export function readLabel(text) {
   );
   rest = strikeOut(rest, registerNumber?.places ?? []);
   const numbers = findCertificateSightings(page, rest, captions, Boolean(registerNumber));
-  rest = strikeOut(rest, [...numbers.filter(({ exact, announced }) => exact || announced), ...asides]);
+  // Beside a captioned number, another may be a model: "X1000".
+  const hasAnnounced = numbers.some(({ announced }) => announced);
+  const certificates = numbers.filter(({ exact, announced }) => (hasAnnounced ? announced : exact));
+  rest = strikeOut(rest, [...certificates, ...asides]);
   const year = loneYear ?? findYear(rest);
   const serials = [...rest.matchAll(SERIAL)].map((match) => ({ ...placeOf(match), value: match[0] }));
   rest = strikeOut(rest, [...serials, ...[...rest.matchAll(MEASUREMENT)].map(placeOf), year]);
@@ -172,6 +174,7 @@ export function readLabel(text) {
     otherFields: captions.filter(({ field }) => !['brand', 'model', 'scooter'].includes(field)),
     asides,
     rest,
+    namesAMaker: mentions(captions, 'maker'),
     namesAPerson: mentions(captions, 'person', 'registration'),
     isAboutScooters:
       Boolean(maxSpeedKmh) ||
