@@ -144,6 +144,7 @@ test.each([
   ['a short brand run into a letter', 'Modelo: RCBD\nC1022'],
   ['a version that is part of the model', 'VX2 PROST\nA1178'],
   ["a version that is part of a sister's model", 'VICTOR LUXURY\nB1066'],
+  ['a year run into the name', 'Certificado B1105\nPLATUM JEEP2025'],
   ['a granted certificate', 'Resultado: POSITIVO\nNIU KQi2 Pro\nB1041'],
   ['a worn short word', worn('SMARTGYRO CROSSOVER-LA\nA1058')],
   ['a word on the next line', 'NIU KQi2 Pro\nNegro\nB1041'],

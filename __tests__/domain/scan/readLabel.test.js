@@ -105,6 +105,7 @@ test.each([
   ['Velocidad máxima (km/h) 27,5', 27.5],
   ['Velocidad máxima por construcción: 45', 45],
   ['Vmax: km/h\nDOBLE Z 75', undefined],
+  ['Velocidad máxima (km/h) 45 e', 45],
   ['Autonomía 45 km', undefined],
   ['Velocidad limitada, hasta 45 km', undefined],
   ['45 km\nVelocidad limitada', undefined],

@@ -2,7 +2,8 @@ import { foldedWords } from '../../../utils/text.js';
 import { isVariant } from '../../names/index.js';
 import { textAt } from '../page.js';
 import { MAX_NAME_WORDS } from './nameCheck.js';
-import { isCaptioned, wordsBeside, wordsInstead } from './strangeWords.js';
+import { isCaptioned } from './noise.js';
+import { wordsBeside, wordsInstead } from './strangeWords.js';
 
 /**
  * @typedef {object} LabelFacts What a label said of the unit, as plain JSON. A field that was not read is absent.

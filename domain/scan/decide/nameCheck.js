@@ -3,7 +3,8 @@ import { distance } from 'fastest-levenshtein';
 
 import { isVariant, printedForms, tellsSistersApart } from '../../names/index.js';
 import { mergeLookAlikes, overlap } from '../page.js';
-import { isAmidWear, wordsBeside, wordsInstead } from './strangeWords.js';
+import { isAmidWear } from './noise.js';
+import { wordsBeside, wordsInstead } from './strangeWords.js';
 
 /**
  * @typedef {object} NameCheck
@@ -42,6 +43,7 @@ function hasBetterModel({ named }, name) {
 /** A worn letter in a long word is a misreading. "G3" for "G2", or "i9" for "i9 Max", may be what is printed. */
 function mayBeASister({ label, brands, foundBy, hits, model: { whole, name } }) {
   if (!name) return false;
+  // A numeral that the model has lost may be whole in the version: "PRO II".
   const isRead = (form) =>
     hits.some(({ term }) => term === form && (!whole || form.length === 2)) ||
     mergeLookAlikes(whole?.read ?? '').includes(mergeLookAlikes(form));

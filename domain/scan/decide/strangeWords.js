@@ -1,66 +1,14 @@
 // A borrowed number usually sits beside a name that the catalog lacks. All that shows of such a name is words
-// that nothing explains, so they must be told from the words that dirt and wear make.
-import { distance } from 'fastest-levenshtein';
-
-import { isFiller, isVariant, tellsSistersApart } from '../../names/index.js';
-import { resembles } from '../lexicon.js';
+// that nothing explains, beside the right name or instead of it.
+import { isFiller, isVariant } from '../../names/index.js';
 import { isCode } from '../match/nameHits.js';
 import { termsOf } from '../match/scanIndex.js';
-import { lineAround, mergeLookAlikes, overlap, strikeOut, textAt, textBetween, touchesAny } from '../page.js';
-import { USUAL_CAPTIONS } from '../read/captions.js';
+import { lineAround, overlap, strikeOut, textAt, textBetween } from '../page.js';
 import { wordsOf } from '../read/readLabel.js';
+import { isAmidWear, isCaptioned, isDocument, isNoise, isWornFormOf, LONG_WORD } from './noise.js';
 
-// Scratches are read as short words, mostly in lower case, and a rivet as a zero. A misread caption or name
-// keeps this share of its pairs of letters.
-const CLEAN = { scratch: /^(?:\w?[a-z]|0)$/, captionShare: 0.8, nameShare: 0.7 };
-const WORN = { scratch: /^(?:..?|.[^A-Z\d].|[^A-Z\d].{2,3})$/, captionShare: 0.55, nameShare: 0.4 };
-const LOOKS_LIKE_A_NAME = /^[A-Z][a-z]{3,}$|[A-Z]{4}|^[A-Z]{3}$|^[A-Y]{1,3}\d{1,2}$/;
 const TYPED_AROUND_A_NUMBER = /^(?:el|una?|con|que|pone|dice|tiene|lleva|my|the|is|says|plate)$/;
-
-/** A shorter word resembles too much by chance. */
-const LONG_WORD = 6;
 const NO_NAME = { brands: [], hits: [], model: { hits: [] }, entry: { brands: [], models: [] } };
-
-const isDocument = ({ kind }) => kind === 'dataSheet' || kind === 'certificate';
-
-export const isCaptioned = ({ brand, model }, word) => touchesAny(word, [brand, model]);
-
-/** Wear is patchy: a capitalised word on a line with no flaw is print, however worn the rest of the label is. */
-export function isAmidWear({ isWorn, flaws, page }, word) {
-  const isCrisp =
-    /^[A-Z\d]./.test(textAt(page.text, word)) && !touchesAny(lineAround(page.text, word.start), flaws);
-  return isWorn && !isCrisp;
-}
-
-function isPartOfAnotherField(label, word) {
-  const { value, start, end } = word;
-  const { captionShare } = label.isWorn && value.length >= LONG_WORD ? WORN : CLEAN;
-  if (
-    /^\.?:/.test(label.rest.slice(end, end + 2)) ||
-    (value.length > 3 && resembles(value, USUAL_CAPTIONS, captionShare))
-  )
-    return true;
-  if (touchesAny(word, label.nameRows)) return false;
-  const sharesALine = touchesAny(lineAround(label.rest, start), label.otherFields);
-  // A document has one field to a row, most of them figures, but a plate's name may share a line with one.
-  if (isDocument(label)) return sharesALine || /^\d{4}$/.test(value);
-  if (!sharesALine) return false;
-  const isItsBrokenValue = (caption) =>
-    ['serial', 'certificate'].includes(caption.field) &&
-    /^[^\w§\n]*[a-z]*\d\w*$/.test(label.rest.slice(caption.end, end));
-  if (label.otherFields.some(isItsBrokenValue)) return true;
-  return isAmidWear(label, word) && !LOOKS_LIKE_A_NAME.test(textAt(label.page.text, word));
-}
-
-function isNoise(label, word) {
-  const { value, start } = word;
-  if (isCaptioned(label, word)) {
-    const opensItsField = !/\w/.test(label.rest.slice(lineAround(label.rest, start).start, start));
-    if (opensItsField && value.length > 1) return false;
-  } else if (isPartOfAnotherField(label, word)) return true;
-  const { scratch } = isAmidWear(label, word) ? WORN : CLEAN;
-  return !isCode(value) && scratch.test(textAt(label.page.text, word));
-}
 
 /** The words that this vehicle's name and number do not explain. */
 function strangeWords(label, { entry, hits }) {
@@ -70,13 +18,6 @@ function strangeWords(label, { entry, hits }) {
   return wordsOf(strikeOut(label.rest, [...hits, ...ownNumbers])).filter(
     (word) => !isFiller(word.value) && !meansNothing(word),
   );
-}
-
-function isWornFormOf(label, { value }, terms) {
-  const mayBeAnotherModel = label.isWorn && value.length > 3 ? isVariant : tellsSistersApart;
-  if (value.length < 3 || mayBeAnotherModel(value)) return false;
-  const isOneEditAway = terms.some((term) => distance(mergeLookAlikes(term), mergeLookAlikes(value)) <= 1);
-  return isOneEditAway || resembles(value, terms, (label.isWorn ? WORN : CLEAN).nameShare);
 }
 
 /** Strange words that touch the model's name: "G2 Master". A variant word may have wrapped to the next line. */

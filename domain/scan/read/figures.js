@@ -7,7 +7,8 @@ const SPEED =
   /((?<![a-km-z0-9])[vy][ .i]{0,2}m\w{0,2}\W*i?)?(?:\b(1[01]\d)|(\d[\dso]|\bz?\d))([.,]\d)?[ .]{0,3}(km[ .]?[/il1]? ?h|kph|mph|k[mn][a-z/]{0,2}\b|k\b)|(?:v[ .]{0,2}max *[:.(]|(?<=personal\W{0,4})vmax)[ :]*(\d\d\b)?/g;
 const PER_HOUR = /h$|^km[/il]/;
 const KMH_PER_MPH = 1.6;
-const LONE_SPEED = /^\D*\b((?:1[01]|\d)\d(?:[.,]\d)?)\W*$/;
+// A speck may follow it, but not "km" or "kg".
+const LONE_SPEED = /^\D*\b((?:1[01]|\d)\d(?:[.,]\d)?)(?: (?!k)[a-z]{1,2})?\W*$/;
 const QUANTITY = /^[^a-z0-9]*(?:\(?(k?[gw])\)?[ :]*)?(\d+(?:[.,]\d+)?) ?(k?[gw])?[ .,;|]*$/;
 const THOUSANDS = /^([1-9])[.,](\d{3})$/;
 /** What a scooter can have. Its maximum load and a neighbouring row's figure fall outside. */

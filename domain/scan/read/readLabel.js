@@ -145,9 +145,11 @@ export function readLabel(text) {
   );
   rest = strikeOut(rest, registerNumber?.places ?? []);
   const numbers = findCertificateSightings(page, rest, captions, Boolean(registerNumber));
-  // Beside a captioned number, another may be a model: "X1000".
+  // Beside a captioned number, another that stands as a word may be a model: "X1000".
   const hasAnnounced = numbers.some(({ announced }) => announced);
-  const certificates = numbers.filter(({ exact, announced }) => (hasAnnounced ? announced : exact));
+  const certificates = numbers.filter(
+    ({ exact, announced, ambiguous }) => announced || (exact && (ambiguous || !hasAnnounced)),
+  );
   rest = strikeOut(rest, [...certificates, ...asides]);
   const year = loneYear ?? findYear(rest);
   const serials = [...rest.matchAll(SERIAL)].map((match) => ({ ...placeOf(match), value: match[0] }));
