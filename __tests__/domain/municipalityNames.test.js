@@ -16,6 +16,6 @@ test.each([
 
 test('keys sort as the shown names do, a name before its longer namesakes', () => {
   const names = ['Coruña, A', 'Ávila', 'Avilés', 'Elx/Elche', 'León', 'León del Río', 'Leona'];
-  const keys = names.map(municipalitySearchKey);
+  const keys = names.map((name) => municipalitySearchKey(name));
   expect([...keys].sort()).toEqual(keys);
 });

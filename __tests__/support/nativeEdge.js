@@ -44,4 +44,11 @@ jest.mock('expo-crypto', () => {
 });
 
 // The preset's `fetch` answers nothing; this is Node's own.
-globalThis.fetch = runInThisContext('fetch');
+const nodeFetch = runInThisContext('fetch');
+globalThis.fetch = async (url, options) => {
+  if (options?.redirect !== 'error') return nodeFetch(url, options);
+  // With that option, Node 20 ignores an abort that follows a garbage collection.
+  const response = await nodeFetch(url, { ...options, redirect: 'manual' });
+  if (response.headers.has('location')) throw new TypeError('Unexpected redirect');
+  return response;
+};

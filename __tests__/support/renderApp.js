@@ -63,8 +63,6 @@ export function setUpPhone() {
     phone.project = await startTestProject();
   });
   beforeEach(async () => {
-    // The whole app runs on real timers and a real server, so it also updates between a test's actions.
-    globalThis.IS_REACT_ACT_ENVIRONMENT = false;
     Object.assign(process.env, phone.project.settings);
     phone.project.intercept = null;
     sqliteHooks.beforeStatement = null;
