@@ -63,8 +63,7 @@ function readName(index, label, entry, brandHits, familyHits) {
   const isPrinted = (hit) => standsApart(hit, anchors) || mayRunOn(label, hit);
   const printedBrands = ownBrands.filter((hit) => isPrinted(hit) || hit.read === hit.term);
   // "UrbanRide" is two edits from its own brand, Urban Glide.
-  const isTheBrand = (hit) =>
-    hit.edits > 0 && printedBrands.some((brand) => brand.edits === 0 && brand.start === hit.start);
+  const isTheBrand = (hit) => hit.edits > 0 && printedBrands.some((brand) => brand.start === hit.start);
   const terms = ownTerms.filter((hit) => isPrinted(hit) && !isTheBrand(hit));
 
   const printed = [...printedBrands, ...terms];
