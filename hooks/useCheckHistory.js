@@ -13,8 +13,9 @@ import { useDatabaseWrite, usePagedRead } from './useDatabaseAccess';
 
 const HISTORY = QUERY_KEYS.checkRecords;
 
-/** Read only while its screen is in view. */
-export const useCheckHistory = () => usePagedRead(HISTORY, listCheckRecords, { enabled: useIsFocused() });
+/** Read only while its screen is in view, and from its first page on each visit. */
+export const useCheckHistory = () =>
+  usePagedRead(HISTORY, listCheckRecords, { enabled: useIsFocused(), gcTime: 0 });
 
 export const useClearCheckHistory = () => useDatabaseWrite(clearCheckRecords, [HISTORY]);
 

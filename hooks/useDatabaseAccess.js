@@ -14,16 +14,15 @@ export function useDatabaseWrite(write, affects) {
 }
 
 /** Reads a long list a page at a time, through `readPage({ limit, offset })`. */
-export function usePagedRead(queryKey, readPage, { enabled = true } = {}) {
+export function usePagedRead(queryKey, readPage, queryOptions) {
   const query = useInfiniteQuery({
     queryKey,
-    enabled,
     queryFn: ({ pageParam }) => readPage({ limit: PAGE_SIZE, offset: pageParam }),
     initialPageParam: 0,
     getNextPageParam: (page, _pages, offset) => (page.length === PAGE_SIZE ? offset + PAGE_SIZE : null),
     select: joinPages,
     placeholderData: keepPreviousData,
-    gcTime: 0,
+    ...queryOptions,
   });
   const loadMore = () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false });
   return { query, rows: query.data, loadMore };

@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { useGutter } from '../../hooks/useScreenWidth';
 import { spacing } from '../../theme';
+import { useReadingOrder } from './readingOrder';
 
 const byId = (row) => row.id;
 
@@ -66,6 +67,7 @@ export function ListPage({ restartKey, ...listProps }) {
       ItemSeparatorComponent={ListGap}
       ListHeaderComponentStyle={styles.listHeader}
       contentContainerStyle={[styles.page, useGutter()]}
+      {...useReadingOrder(list)}
       {...listProps}
     />
   );
