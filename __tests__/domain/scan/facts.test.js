@@ -54,6 +54,10 @@ test.each([
   ['Xiaomi Electric Scooter 4 Pro (2nd Gen)', 'Xiaomi Electric Scooter 4 Pro (2nd Gen)'],
   ['KuKirin G2 Master', 'KuKirin G2 Master'],
   ['NIU KQi2 Pro B1041', 'B1041'],
+  ['NURIA QUESADA\nINFLATE TO 50 PSI', 'INFLATE TO 50 PSI'],
+  ['Cargador de Nuria Quesada, salida de 42 V', ''],
+  ['cargador de 42 V, llamar al 600 123 456', ''],
+  ['TITULAR: NURIA QUESADA 70 KG', ''],
 ])('%j is searched for as %j', (text, searchText) => expect(scan(text).searchText).toBe(searchText));
 
 test.each([

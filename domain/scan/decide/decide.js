@@ -1,7 +1,7 @@
 // Stage 3: the ranked vehicles, and whether the first is certain.
 import { rankCandidates } from './candidates.js';
 import { isConfident, isTooFast } from './confidence.js';
-import { figuresOf, joinPlaces, mostRead, nameAsRead } from './facts.js';
+import { figuresOf, joinPlaces, linesWithMeasures, mostRead, nameAsRead } from './facts.js';
 
 /**
  * @typedef {object} Match
@@ -140,7 +140,7 @@ export function decide(index, frames, needsNoBacking = () => false) {
     notices,
     facts: { identity: identityOf(confident ? numbered : null), ...facts },
     registerNumber,
-    searchText: (confident ? plateNumber : (name ?? plateNumber)) ?? '',
+    searchText: (confident ? plateNumber : (name ?? plateNumber)) ?? linesWithMeasures(shown.label),
   };
 }
 

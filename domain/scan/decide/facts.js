@@ -24,6 +24,8 @@ const MAX_NAME_LENGTH = 60;
 const MODEL_CODE = /^(?:[a-z]+\d\w*|\d{3,4}[a-z]?)$/;
 const PHONE_NUMBER = /\d{3}\W\d{3}/;
 const PERSONAL_NAME = /^(?:[A-ZÀ-Ü][a-zà-ü]+[ -]?){2,}$/;
+const NAME_AND_SURNAME = /[A-ZÀ-Ü][a-zà-ü]+ [A-ZÀ-Ü][a-zà-ü]+/;
+const MEASURE = /\d ?(?:kg|km|wh?|v|m?ah?|hz|[cm]m|psi|kpa|bar|lbs?)\b/i;
 
 /** The values that most frames read: more than one where they tie. */
 export function mostRead(values) {
@@ -93,6 +95,16 @@ export function nameAsRead(label, name) {
       .slice(0, MAX_NAME_LENGTH)
       .trim() || undefined
   );
+}
+
+/** For a label with no name in it: the lines that state a measure, which a line about a person does not. */
+export function linesWithMeasures({ page, namesAPerson }) {
+  const lines = namesAPerson ? [] : page.text.split('\n');
+  return lines
+    .filter((line) => MEASURE.test(line) && !PHONE_NUMBER.test(line) && !NAME_AND_SURNAME.test(line))
+    .join(' ')
+    .slice(0, MAX_NAME_LENGTH)
+    .trim();
 }
 
 /** The kind and the figures that the frames of one label agree on. */
