@@ -45,7 +45,7 @@ try {
   await tour(phone, values.language, async (name) => {
     await phone.page.waitForTimeout(SETTLE_MS);
     await phone.page.evaluate(enlargeText, textScale);
-    await phone.page.screenshot({ path: `${folder}/${String(++count).padStart(2, '0')}-${name}.png` });
+    await phone.page.screenshot({ path: `${folder}/${String(++count).padStart(3, '0')}-${name}.png` });
   });
   console.log(`${count} pictures in ${folder}`);
 } finally {

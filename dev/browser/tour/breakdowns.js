@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /** Runs in the page. Every screen that shows a date reads it through this. */
 function breakCalendar() {
   const { prototype } = Intl.DateTimeFormat;
@@ -9,24 +11,29 @@ function breakCalendar() {
 export async function breakdowns({ phone, words, stop }) {
   const { page, context } = phone;
   const appUrl = page.url();
-  const searchField = words.search.field;
+  // A tab lets go of the database a moment after it has closed.
+  const openIn = (tab) =>
+    expect(async () => {
+      const searchField = tab.getByRole('textbox', { name: words.search.field });
+      await tab.goto(appUrl);
+      await searchField.or(tab.getByText(words.startup.databaseFailed)).waitFor();
+      expect(await searchField.isVisible()).toBe(true);
+    }).toPass({ timeout: 60_000 });
 
   await page.goto('about:blank');
   const otherTab = await context.newPage();
-  await otherTab.goto(appUrl);
-  await otherTab.getByRole('textbox', { name: searchField }).waitFor();
+  await openIn(otherTab);
   await page.bringToFront();
   await phone.launch();
   await stop('database-error', phone.heading(words.startup.databaseFailed));
   await otherTab.close();
 
-  await phone.launch();
-  await phone.field(searchField).waitFor();
+  await openIn(page);
   await page.evaluate(breakCalendar);
   await phone.tab(words.tabs.Rules);
   await phone.heading(words.startup.crashed).waitFor();
   await page.evaluate(() => globalThis.mendCalendar());
   await stop('crash', phone.heading(words.startup.crashed));
   await phone.tap(words.common.retry);
-  await phone.field(searchField).waitFor();
+  await phone.field(words.search.field).waitFor();
 }

@@ -2,7 +2,7 @@ export async function search({ phone, words, stop, back }) {
   const query = phone.field(words.search.field);
   await stop('search', phone.heading(words.search.mainBrands));
   await phone.tap('Segway');
-  await stop('search-brand', phone.row('B1078'));
+  await stop('search-brand', phone.row(/^Segway ./).first());
   await query.fill('niu kqi3');
   await stop('search-similar', phone.heading(words.search.similar));
   await query.fill('zzzz');
