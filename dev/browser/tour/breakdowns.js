@@ -1,11 +1,12 @@
 import { expect } from '@playwright/test';
 
-/** Runs in the page. Every screen that shows a date reads it through this. */
+/** Runs in the page. The app reads the day again whenever it comes back into view. */
 function breakCalendar() {
   const { prototype } = Intl.DateTimeFormat;
   const working = Object.getOwnPropertyDescriptor(prototype, 'format');
   Object.defineProperty(prototype, 'format', { configurable: true, value: null });
   globalThis.mendCalendar = () => void Object.defineProperty(prototype, 'format', working);
+  document.dispatchEvent(new Event('visibilitychange'));
 }
 
 export async function breakdowns({ phone, words, stop }) {
@@ -30,7 +31,6 @@ export async function breakdowns({ phone, words, stop }) {
 
   await openIn(page);
   await page.evaluate(breakCalendar);
-  await phone.tab(words.tabs.Rules);
   await phone.heading(words.startup.crashed).waitFor();
   await page.evaluate(() => globalThis.mendCalendar());
   await stop('crash', phone.heading(words.startup.crashed));
