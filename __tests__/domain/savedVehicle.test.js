@@ -35,11 +35,14 @@ describe('facts', () => {
     });
   });
 
-  test.each(['numberUnconfirmed', 'nameOnly', 'mismatch'])('a scan that was %s stays so', (identity) => {
-    const label = { identity, plateNumber: 'Q9001' };
-    const saved = withEdits(saveFrom({ ...LINKED, label }), { nickname: 'Mine' }, vehicles);
-    expect(cluesOfSaved(saved)).toEqual({ ...LINKED, myVehicleId: 'mine', label, given: {} });
-  });
+  test.each(['numberUnconfirmed', 'nameUnconfirmed', 'nameOnly', 'mismatch'])(
+    'a scan that was %s stays so',
+    (identity) => {
+      const label = { identity, plateNumber: 'Q9001' };
+      const saved = withEdits(saveFrom({ ...LINKED, label }), { nickname: 'Mine' }, vehicles);
+      expect(cluesOfSaved(saved)).toEqual({ ...LINKED, myVehicleId: 'mine', label, given: {} });
+    },
+  );
 
   test('a confirmed scan does not confirm a model that is linked later', () => {
     const saved = saveFrom({ ...LINKED, label: { identity: 'confirmed', plateNumber: 'Q9001' } });

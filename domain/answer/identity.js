@@ -19,7 +19,7 @@ export const NO_NUMBER = 'none';
  * - `confirmed`: the number on it is the model's.
  * - `assumed`: nobody has looked at its plate.
  * - `unbackedReading`: a scan did not prove it.
- * - `nameUnchecked`: its label has a name that was never compared with the typed number.
+ * - `nameUnchecked`: its label has a name that may be another model's, or was never compared with the typed number.
  *
  * It has no certificate:
  * - `noNumber`: it has no number, or a Z code.
@@ -48,6 +48,7 @@ function certaintyOf({ chosen, plate, numberOwner, label, isTyped }) {
   // Typing another number says that the scan misread it. Typing the same one does not settle a mismatch.
   const wasMisread = Boolean(label?.plateNumber) && label.plateNumber !== plate.number;
   const scanned = wasMisread ? null : label?.identity;
+  if (scanned === 'nameUnconfirmed') return 'nameUnchecked';
   if (scanned === 'mismatch') return 'nameOfAnother';
   if (scanned === 'confirmed') return isTyped || confirmsUnit(label) ? 'confirmed' : 'assumed';
   if (!isTyped) return 'unbackedReading';

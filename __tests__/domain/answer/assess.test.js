@@ -61,6 +61,8 @@ test.each([
   [NIU, scanned('confirmed', 'B1041'), {}, 'certified'],
   [NIU, scanned('confirmed', 'B1041'), { plateNumber: 'none' }, 'allowance-if-old'],
   [NIU, scanned('confirmed', 'A1055'), {}, 'number-of-another'],
+  [NIU, scanned('nameUnconfirmed', 'B1041'), {}, 'certified-if-same-model'],
+  [NIU, scanned('nameUnconfirmed', 'B1041'), { plateNumber: 'B1041' }, 'certified-if-same-model'],
   [NIU, scanned('numberUnconfirmed', 'B1041'), {}, 'certified-if-read-well'],
   [NIU, scanned('numberUnconfirmed', 'B1041'), { plateNumber: 'B1041' }, 'certified'],
   [NIU, scanned('nameOnly'), {}, 'certified-if-read-well'],
@@ -229,7 +231,7 @@ describe('for any clues on any day', () => {
     vehicleId: someVehicle,
     purchaseDate: fc.constantFrom('2022-05-01', '2025-05-01'),
     label: some({
-      identity: fc.constantFrom('confirmed', 'numberUnconfirmed', 'nameOnly', 'mismatch'),
+      identity: fc.constantFrom('confirmed', 'numberUnconfirmed', 'nameUnconfirmed', 'nameOnly', 'mismatch'),
       plateNumber,
       refused: rarely,
       ...figures,

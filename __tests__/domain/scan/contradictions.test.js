@@ -89,16 +89,21 @@ test.each([
   ['an unknown model on a worn plate', worn('NIU TRAMUN\nB1041')],
   ['a variant word on a worn plate', worn('KuKirin G2 Master\nC1011')],
   ['a number among other text', 'Vendo barato casi nuevo poco uso entrega rápida\nB1041'],
-  ['two numbers of one name', 'NIU KQi 300P\nB1053 B1129'],
-  ['a second captioned number', 'NIU KQi2 Pro B1041\nCertificado A1055'],
-  ['a second captioned number that we lack', 'NIU KQi2 Pro B1041\nCertificado B1999'],
-  ['an unlisted number beside a nameless one', 'B1041\nB1999'],
   ['a letter of its own name after the model', 'KuKirin G2 G\nC1011'],
   ['a short name like a caption on a worn plate', worn('Velox\nB1041')],
   ['an unknown word that starts the line of the model', 'HILEY\nSuper TIGER EVO\nB1142'],
   ["an unknown word before a document's model", 'Ficha técnica\nMarca HILEY\nModelo Super TIGER EVO\nB1142'],
   ['a letter of "Scooter" after the model', 'Xiaomi Electric Scooter 5 T\nB1079'],
   ['a maker and no name', 'Fabricante: Tramun\nCertificado B1041'],
+])('%s leaves the name unconfirmed', (_, text) => {
+  expect(thrice(text).matches[0]).toMatchObject({ score: 100, label: { identity: 'nameUnconfirmed' } });
+});
+
+test.each([
+  ['two numbers of one name', 'NIU KQi 300P\nB1053 B1129'],
+  ['a second captioned number', 'NIU KQi2 Pro B1041\nCertificado A1055'],
+  ['a second captioned number that we lack', 'NIU KQi2 Pro B1041\nCertificado B1999'],
+  ['an unlisted number beside a nameless one', 'B1041\nB1999'],
   ['a Z code', 'NIU KQi2 Pro\nB1041\nZ0000'],
   ['a form that prints both results', 'Resultado: POSITIVO / NEGATIVO\nNIU KQi2 Pro\nB1041'],
 ])('%s leaves the number unconfirmed', (_, text) => {

@@ -124,6 +124,7 @@ export function decide(index, frames, needsNoBacking = () => false) {
     // A data sheet's figures must not be taken for a sister model's.
     if (figures.kind === 'dataSheet' && shown.checkName(candidate.entry).otherName === 'certain')
       return 'mismatch';
+    if (candidate.nameCheck?.otherName) return 'nameUnconfirmed';
     return candidate.reason.startsWith('number') ? 'numberUnconfirmed' : 'nameOnly';
   }
 

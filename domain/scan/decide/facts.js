@@ -8,7 +8,8 @@ import { wordsBeside, wordsInstead } from './strangeWords.js';
 /**
  * @typedef {object} LabelFacts What a label said of the unit, as plain JSON. A field that was not read is absent.
  *   It never holds a person's name or the label's text, so it may be stored and shared.
- * @property {'confirmed' | 'numberUnconfirmed' | 'nameOnly' | 'mismatch'} identity How it bears on one vehicle.
+ * @property {'confirmed' | 'numberUnconfirmed' | 'nameUnconfirmed' | 'nameOnly' | 'mismatch'} identity How it bears
+ *   on one vehicle. `nameUnconfirmed` is its number beside a name that may be a misreading, or another model's.
  * @property {import('../read/readLabel.js').Label['kind']} kind
  * @property {string} [plateNumber] Listed or not: `B1041`, `B1999`, `Z0000`.
  * @property {string} [name] Brand and model, as read.
