@@ -72,7 +72,7 @@ test('a wrong reply is shared as a reply, and can be taken back from the answer 
 
 test("a plate with another model's number leads to that model, once the owner says that it is theirs", async () => {
   await checkAndSave();
-  await tap('Another number');
+  await tap('Another');
   await type('Number on the plate', 'q9001');
   await tap('See the answer');
   await see('Is yours that model?');

@@ -25,7 +25,7 @@ export function ResultCount({ found: { matches, listed, similar }, isAnnounced, 
   const summary = isOnlySimilar ? t('search.noExactMatch') : counted;
   return (
     <View>
-      <Wrap style={action && styles.withAction}>
+      <Wrap>
         <AppText
           variant={isOnlySimilar ? 'strong' : 'secondary'}
           tone={isOnlySimilar ? 'text' : 'muted'}
@@ -33,7 +33,7 @@ export function ResultCount({ found: { matches, listed, similar }, isAnnounced, 
         >
           {summary}
         </AppText>
-        {action}
+        {action && <View style={styles.action}>{action}</View>}
       </Wrap>
       {isOnlySimilar && (
         <AppText variant="secondary" tone="muted">
@@ -47,6 +47,6 @@ export function ResultCount({ found: { matches, listed, similar }, isAnnounced, 
 
 const styles = StyleSheet.create({
   // The action's tap area is taller than its label.
-  withAction: { marginVertical: -10 },
+  action: { marginVertical: -10 },
   summary: { flex: 1 },
 });
