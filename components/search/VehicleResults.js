@@ -14,7 +14,7 @@ import { RowFigures } from './RowFigures';
 const NOT_LISTED = { id: 'notListed', type: 'notListed' };
 const SIMILAR_HEADING = { id: 'similarHeading', type: 'similarHeading' };
 
-// Takes the green from a certified model that may not be the user's.
+// A certified model that may not be the user's is tagged "check the plate", as in a scan by name.
 const BY_NAME_ONLY = { identity: 'nameOnly' };
 
 const itemsOf = (type, rows, isUnsure = () => false) =>
