@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { builtContent } from '../support/builtContent.js';
 import { madeUpBundle, madeUpRule } from '../support/madeUpContent.js';
-import { expect, openSheet, SEARCH_FIELD, test } from './fixtures.js';
+import { check, expect, openSheet, SEARCH_FIELD, test } from './fixtures.js';
 
 const BEFORE_THE_DEADLINE = '2027-01-08T12:00:00Z';
 
@@ -14,11 +14,6 @@ async function openBeforeTheDeadline(open, project) {
   const phone = await open({ project });
   await phone.page.clock.setFixedTime(BEFORE_THE_DEADLINE);
   return phone;
-}
-
-async function check(phone, vehicle) {
-  await openSheet(phone, vehicle);
-  await phone.tap('Check this vehicle');
 }
 
 async function shared(phone) {

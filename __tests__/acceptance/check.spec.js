@@ -1,5 +1,5 @@
 import { madeUpBundle } from '../support/madeUpContent.js';
-import { expect, openFromMore, openSheet, test } from './fixtures.js';
+import { check, expect, openFromMore, test } from './fixtures.js';
 
 const UNVERIFIED = 'No verified local information for this municipality; national rules apply as shown';
 
@@ -7,11 +7,6 @@ const at = (latitude, longitude) => ({
   permissions: ['geolocation'],
   geolocation: { latitude, longitude, accuracy: 20 },
 });
-
-async function check(phone, vehicle) {
-  await openSheet(phone, vehicle);
-  await phone.tap('Check this vehicle');
-}
 
 test('acceptance 6: 30 km/h against a limit of 25 fails the rule and the check', async ({
   open,

@@ -53,6 +53,11 @@ export async function openSheet(phone, query) {
   await phone.row(query).first().click();
 }
 
+export async function check(phone, query) {
+  await openSheet(phone, query);
+  await phone.tap('Check this vehicle');
+}
+
 export async function openFromMore(phone, screen) {
   await phone.tab('More');
   await phone.row(screen).click();

@@ -3,14 +3,9 @@ import { randomBytes } from 'node:crypto';
 import { MANIFEST_OBJECT } from '../../domain/bundle/format.js';
 import { madeUpBundle, madeUpRule } from '../support/madeUpContent.js';
 import { answerInPart } from '../support/slowLink.js';
-import { expect, firstVehicle, openFromMore, openSheet, test } from './fixtures.js';
+import { check, expect, firstVehicle, openFromMore, test } from './fixtures.js';
 
 const DAY_MS = 86_400_000;
-
-async function check(phone, vehicle) {
-  await openSheet(phone, vehicle);
-  await phone.tap('Check this vehicle');
-}
 
 test('an unsigned, a forged and a replayed manifest are each refused, with the reason', async ({
   open,

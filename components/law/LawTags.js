@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { StatusTag, Wrap } from '../design-system';
 
-export const KIND_TAGS = {
+const KIND_TAGS = {
   requirement: { tone: 'info', icon: 'construct' },
   permitted: { tone: 'success' },
   prohibited: { tone: 'error', icon: 'ban' },

@@ -41,7 +41,7 @@ const CORNERS = [
 ];
 
 /** Clockwise, from the top left of its text. */
-export const cornersOf = (box) =>
+const cornersOf = (box) =>
   CORNERS.map(([along, across]) => fromCentreOf(box, { x: along * box.width, y: across * box.height }));
 
 /** The smallest box at this angle that holds them all. */
