@@ -21,7 +21,7 @@ const isMunicipality = (shape) => shape.id < FIRST_CODE_OF_OTHER_LAND;
 /** Gives the function that lists the municipalities drawn as one shape. */
 function municipalityFinder(shapes) {
   const drawn = new Set(shapes.map((shape) => shape.id));
-  const named = allMunicipalities([]);
+  const named = allMunicipalities([]).map(({ ineCode, name, province }) => ({ ineCode, name, province }));
   const missing = named.filter(({ ineCode }) => !drawn.has(ineCode));
   if (missing.length > 0) {
     const [{ name, ineCode }] = missing;
